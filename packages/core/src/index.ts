@@ -22,3 +22,4 @@ export * from './text/fold';
 export * from './time/days';
 export * from './time/instants';
 export * from './time/zoned';
+export * from './voice/actions';
