@@ -1,0 +1,2 @@
+/** An installed app already starts offline, so phones have nothing to register. */
+export function registerServiceWorker(): void {}
