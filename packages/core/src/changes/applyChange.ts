@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { demand, may } from '../access/roles';
+import { mayOnTask } from '../access/taskAccess';
+import type { Change } from '../contract/sync';
+import type { Entity } from '../entities/registry';
+import { taskFields } from '../entities/task';
+import type { Rows } from '../rows/rows';
+import { rules } from '../rules/registry';
+import { groupByRow, readStep, type RowEdits, type TimedStep } from './readSteps';
+import { parseOrRefuse, Refusal, refuse } from './refusal';
+import { type Context, type Outcome, transact, type Transaction } from './transaction';
+
+// Version 5 ids belong to rules, so nobody can take one ahead of them.
+const randomId = z.uuidv4();
+
+/** The centre of Crewlark: what one user action writes, or why it is refused. */
+export function applyChange(rows: Rows, context: Context, change: Change<unknown>): Outcome {
+  return transact(rows, { ...context, causeId: change.changeId }, (tx) => {
+    for (const rowEdits of groupByRow(change.edits)) {
+      try {
+        const { needs } = rules[rowEdits.entity];
+        if (needs) demand(tx, needs);
+        applyStep(tx, readStep(rowEdits, tx.now));
+      } catch (error) {
+        if (error instanceof Refusal) error.details.title ??= titleOf(tx, rowEdits);
+        throw error;
+      }
+    }
+  });
+}
+
+function applyStep<E extends Entity>(tx: Transaction, step: TimedStep<E>): void {
+  const { create, update, remove } = rules[step.entity];
+  tx.at = step.at;
+  if (step.set.created) {
+    if (!create) refuse('read_only');
+    parseOrRefuse(randomId, step.id, 'id');
+    if (tx.get(step.entity, step.id)) refuse('exists');
+    create(tx, step);
+    if (!step.set.deleted) return;
+  }
+  const apply = (step.set.deleted ? remove : update) ?? refuse('read_only');
+  apply(tx, tx.find(step.entity, step.id), step);
+}
+
+/** What people call the row that was being changed, where the actor may know of it. */
+function titleOf(tx: Transaction, { entity, id, edits }: RowEdits): string | undefined {
+  if (entity === 'group') return tx.get('group', id)?.name;
+  if (entity === 'clientRequest' && may(tx.actor, 'request.manage')) {
+    return tx.get('clientRequest', id)?.clientName;
+  }
+  if (entity !== 'task' && entity !== 'checklistItem') return undefined;
+  const task = tx.get('task', entity === 'task' ? id : tx.get(entity, id)?.taskId);
+  if (task && mayOnTask(tx, tx.actor, 'see', task)) return task.title;
+  return taskFields.shape.title.safeParse(edits.get('title')?.value).data;
+}

@@ -1,0 +1,59 @@
+import { demand, may } from '../../access/roles';
+import { refuse } from '../../changes/refusal';
+import type { Transaction } from '../../changes/transaction';
+import type { DayOff } from '../../entities/dayOff';
+import { limits } from '../../limits';
+import { daysBetween } from '../../time/days';
+import { managerIds, tell } from '../notices/tell';
+import { checkMember } from '../references';
+import type { Rule } from '../rule';
+
+function demandSees(tx: Transaction, dayOff: DayOff): void {
+  if (dayOff.memberId !== tx.actor.id && !may(tx.actor, 'shift.manage')) refuse('gone');
+}
+
+function checkDays({ startDay, endDay }: DayOff): void {
+  if (endDay < startDay) refuse('ends_before_start');
+  if (daysBetween(startDay, endDay) >= limits.daysOff) refuse('too_many_days_off');
+}
+
+function ask(tx: Transaction, { id, startDay, endDay }: DayOff): void {
+  tx.update('dayOff', id, { status: 'requested', answeredBy: null });
+  tell(tx, managerIds(tx), { kind: 'days_off_asked', details: { startDay, endDay } });
+}
+
+function answer(tx: Transaction, dayOff: DayOff, status: DayOff['status']): void {
+  const { id, memberId, startDay, endDay } = dayOff;
+  if (status === dayOff.status) return;
+  demand(tx, 'shift.manage');
+  if (status === 'requested') refuse('skipped_state', { from: dayOff.status, to: status });
+  tx.update('dayOff', id, { status, answeredBy: tx.actorId });
+  tell(tx, [memberId], { kind: `days_off_${status}`, details: { startDay, endDay } });
+}
+
+export const dayOffRule: Rule<'dayOff'> = {
+  create(tx, step) {
+    const { memberId = tx.actor.id, status = 'requested' } = step.set;
+    if (memberId !== tx.actor.id) demand(tx, 'shift.manage');
+    checkMember(tx, memberId);
+    const dayOff = tx.create(step, { memberId });
+    checkDays(dayOff);
+    if (status === 'requested') ask(tx, dayOff);
+    else answer(tx, dayOff, status);
+  },
+
+  update(tx, before, step) {
+    demandSees(tx, before);
+    const dayOff = tx.merge(step);
+    if (dayOff.memberId !== before.memberId) refuse('read_only', { field: 'memberId' });
+    checkDays(dayOff);
+    const moved = dayOff.startDay !== before.startDay || dayOff.endDay !== before.endDay;
+    if (moved && !may(tx.actor, 'shift.manage')) ask(tx, dayOff);
+    if (step.set.status) answer(tx, tx.find('dayOff', dayOff.id), step.set.status);
+  },
+
+  remove(tx, dayOff) {
+    demandSees(tx, dayOff);
+    tx.remove('dayOff', dayOff.id);
+  },
+};
