@@ -1,0 +1,3 @@
+export const proof = {
+  title: 'Photo proof',
+} as const;

@@ -1,0 +1,3 @@
+export const taskForm = {
+  title: 'New task',
+} as const;

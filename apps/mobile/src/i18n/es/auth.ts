@@ -1,0 +1,5 @@
+import type { Translation } from '../translation';
+
+export const auth: Translation<'auth'> = {
+  title: 'Iniciar sesión',
+};

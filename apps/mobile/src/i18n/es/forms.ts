@@ -1,0 +1,33 @@
+import type { Translation } from '../translation';
+
+export const forms: Translation<'forms'> = {
+  required: 'Este campo es obligatorio',
+  optional: 'Opcional',
+  invalid: 'Revisa este valor',
+  tooShort: 'Usa al menos {{count}} caracteres',
+  tooLong: 'Usa como máximo {{count}} caracteres',
+  tooFew: 'Elige al menos {{count}}',
+  tooMany: 'El límite es {{count}}',
+  tooSmall: 'Escribe {{count}} o más',
+  tooBig: 'Escribe {{count}} o menos',
+  wholeNumber: 'Escribe un número entero',
+  email: 'Escribe una dirección como nombre@ejemplo.com',
+  date: 'Escribe una fecha válida',
+  day: 'Fecha',
+  time: 'Hora',
+  pickDay: 'Elegir fecha',
+  pickTime: 'Elegir hora',
+  noDay: 'Sin fecha',
+  choose: 'Elegir',
+  otherDay: 'Otro día',
+  anyTime: 'Sin hora fija',
+  searchForMore: 'Busca para ver {{count}} más',
+  decrease: 'Reducir {{label}}',
+  increase: 'Aumentar {{label}}',
+  discard: {
+    title: '¿Descartar los cambios?',
+    message: 'Lo que has escrito aquí no se ha guardado.',
+    confirm: 'Descartar',
+    cancel: 'Seguir editando',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Translation } from '../translation';
+
+export const proof: Translation<'proof'> = {
+  title: 'Prueba con foto',
+};

@@ -1,0 +1,5 @@
+import type { Translation } from '../translation';
+
+export const reports: Translation<'reports'> = {
+  title: 'Informes',
+};

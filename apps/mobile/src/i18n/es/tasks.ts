@@ -1,0 +1,5 @@
+import type { Translation } from '../translation';
+
+export const tasks: Translation<'tasks'> = {
+  title: 'Tareas',
+};
