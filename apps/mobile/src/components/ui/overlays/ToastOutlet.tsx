@@ -1,0 +1,100 @@
+import { measures, palettes, radii, shadows } from '@crewlark/theme';
+import { type ReactNode, use, useEffect, useState } from 'react';
+import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { Icon } from '../content/Icon';
+import { Row } from '../content/layout';
+import { Text } from '../content/Text';
+import { TextButton } from '../controls/TextButton';
+import { toneIcons } from '../feedback/Banner';
+import { nativeDriver, useEntrance, useReducedMotion } from '../theme/motion';
+import { SchemeContext } from '../theme/theme';
+import { type ShownToast, ShownToastContext } from './toast';
+
+/** Where the toast is drawn. `Screen` puts it clear of its own buttons. */
+export function ToastOutlet(): ReactNode {
+  const toast = use(ShownToastContext);
+  return (
+    <View role="status" style={styles.outlet}>
+      {/* Dark in both schemes, to stand apart from the cards under it. */}
+      <SchemeContext value="dark">
+        {toast && <Toast key={toast.shownAt} {...toast} />}
+      </SchemeContext>
+    </View>
+  );
+}
+
+function Toast({ message, tone = 'green', icon, action, dismiss, ...time }: ShownToast): ReactNode {
+  const still = useReducedMotion();
+  const translateY = useEntrance().interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
+  return (
+    <Animated.View style={[styles.toast, { transform: [{ translateY }] }]}>
+      <Row grow style={styles.words}>
+        <Icon name={icon ?? toneIcons[tone]} color={tone} />
+        <Text variant="label" lines={4} grow>
+          {message}
+        </Text>
+      </Row>
+      {action && (
+        <View style={styles.action}>
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              dismiss();
+              action.onPress();
+            }}
+          />
+        </View>
+      )}
+      {action && !still && <Countdown {...time} />}
+    </Animated.View>
+  );
+}
+
+function Countdown({ shownAt, duration }: Pick<ShownToast, 'shownAt' | 'duration'>): ReactNode {
+  const [left] = useState(() => new Animated.Value(1));
+  useEffect(() => {
+    const remaining = Math.max(shownAt + duration - Date.now(), 0);
+    left.setValue(remaining / duration);
+    const countdown = Animated.timing(left, {
+      toValue: 0,
+      duration: remaining,
+      easing: Easing.linear,
+      useNativeDriver: nativeDriver,
+    });
+    countdown.start();
+    return () => countdown.stop();
+  }, [left, shownAt, duration]);
+  return <Animated.View style={[styles.countdown, { transform: [{ scaleX: left }] }]} />;
+}
+
+const styles = StyleSheet.create({
+  outlet: { alignItems: 'center', pointerEvents: 'box-none' },
+  // Only its action takes a press: the rest lets presses through to what it covers.
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 16,
+    width: '100%',
+    maxWidth: measures.dialog,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    overflow: 'hidden',
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: palettes.dark.fieldOutline,
+    backgroundColor: palettes.dark.soft,
+    boxShadow: shadows.floating,
+    pointerEvents: 'box-none',
+  },
+  words: { paddingVertical: 12, pointerEvents: 'none' },
+  action: { pointerEvents: 'auto' },
+  countdown: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    height: 3,
+    transformOrigin: 'left',
+    backgroundColor: palettes.dark.tones.blue.ink,
+  },
+});
