@@ -1,0 +1,91 @@
+import type {
+  ClientRequest,
+  Day,
+  RequestStatus,
+  ShiftFields,
+  TaskFields,
+  TaskStatus,
+} from '@crewlark/core';
+
+type None = Record<never, never>;
+
+interface OneRow {
+  id: string;
+}
+
+interface ListWithDetail {
+  /** The row that is open beside the list, when wide. */
+  selected?: string;
+}
+
+interface Form<Fields> {
+  /** The row to edit. Without it, the form makes one. */
+  id?: string;
+  /** Values to fill in, such as those of a voice action. They stay out of the URL. */
+  draft?: Partial<Fields>;
+}
+
+/** Every screen, and what it is opened with. */
+export interface Routes {
+  Today: None;
+  Board: None;
+  Notices: None;
+  Search: None;
+  Voice: None;
+
+  Requests: ListWithDetail & { status?: RequestStatus };
+  Request: OneRow;
+  RequestForm: Form<ClientRequest>;
+  Client: { name: string };
+
+  Tasks: ListWithDetail & {
+    scope?: 'mine' | 'group' | 'all';
+    status?: TaskStatus;
+    assigneeId?: string;
+    groupId?: string;
+    overdue?: boolean;
+  };
+  Task: OneRow;
+  TaskForm: Form<TaskFields> & {
+    requestId?: string;
+    parentTaskId?: string;
+    templateId?: string;
+    copyOf?: string;
+  };
+  Templates: None;
+  TemplateForm: { id?: string };
+
+  Shifts: { week?: Day };
+  Shift: OneRow;
+  ShiftForm: Form<ShiftFields> & { memberId?: string; day?: Day };
+  Cover: None;
+  DaysOff: None;
+
+  Proof: { taskId: string };
+  Review: None;
+  Bonuses: None;
+  Statement: { memberId?: string; month?: string };
+
+  Groups: ListWithDetail;
+  Group: OneRow;
+  Team: ListWithDetail;
+  Member: OneRow;
+  Invites: None;
+  Workspaces: None;
+
+  Settings: None;
+  NoticeSettings: None;
+  WorkspaceSettings: None;
+
+  Reports: { from?: Day; to?: Day };
+  ReportTasks: { from?: Day; to?: Day; kind?: string; memberId?: string };
+
+  More: None;
+  Changes: None;
+  SignIn: None;
+  Welcome: None;
+  Join: { code?: string };
+  NotFound: None;
+}
+
+export type RouteName = keyof Routes;

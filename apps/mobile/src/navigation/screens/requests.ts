@@ -1,0 +1,3 @@
+import type { Screens } from '../registration';
+
+export const requests: Screens = {};

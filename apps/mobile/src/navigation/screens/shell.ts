@@ -1,0 +1,6 @@
+import { MoreScreen } from '@/screens/shell/MoreScreen';
+import type { Screens } from '../registration';
+
+export const shell: Screens = {
+  More: { component: MoreScreen },
+};

@@ -1,0 +1,108 @@
+import { brand } from '@crewlark/theme';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type ParamListBase,
+  type Theme,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { createURL } from 'expo-linking';
+import { type ReactNode, useMemo, useState } from 'react';
+import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
+import { useColors, useReducedMotion, useScheme } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { ScreensContext } from '../destinations';
+import { pathOfState, stateOfPath } from '../links';
+import { isTab, routeNames, tabNames, TABS } from '../places';
+import { screens } from '../screens';
+import { AppFrame } from './AppFrame';
+import { RouteHost } from './RouteHost';
+import { TabBar } from './TabBar';
+
+// In browsers this takes covered screens out of the keyboard's reach. Phones have it on already.
+enableScreens();
+
+const Stack = createStackNavigator();
+const Tab = createBottomTabNavigator();
+
+function Tabs(): ReactNode {
+  return (
+    <Tab.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenOptions={{ headerShown: false }}
+    >
+      {tabNames.map((name) => (
+        <Tab.Screen key={name} name={name} component={RouteHost} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const createLinking = (): LinkingOptions<ParamListBase> => ({
+  prefixes: [createURL('/')],
+  getStateFromPath: stateOfPath,
+  getPathFromState: pathOfState,
+});
+
+function useNavigationTheme(): Theme {
+  const dark = useScheme() === 'dark';
+  const { page: background, card, text, outline: border } = useColors();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: brand.blue,
+        notification: brand.dangerFill,
+        background,
+        card,
+        text,
+        border,
+      },
+    }),
+    [dark, background, card, text, border],
+  );
+}
+
+export function AppNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  const still = useReducedMotion();
+  const [linking] = useState(createLinking);
+
+  function titleOf(route: { name: string } | undefined): string {
+    const name = routeNames.find((known) => known === route?.name);
+    return name ? `${t(`nav.titles.${name}`)} · Crewlark` : 'Crewlark';
+  }
+
+  return (
+    <ScreensContext value={screens}>
+      <NavigationContainer
+        theme={theme}
+        linking={linking}
+        documentTitle={{ formatter: (_, route) => titleOf(route) }}
+      >
+        <Stack.Navigator
+          layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+          screenOptions={{
+            headerShown: false,
+            // In browsers a card would otherwise grow with its content, and nothing would scroll.
+            cardStyle: { flex: 1 },
+            ...(still && { animation: 'none' }),
+          }}
+        >
+          <Stack.Screen name={TABS} component={Tabs} />
+          {routeNames
+            .filter((name) => !isTab(name))
+            .map((name) => (
+              <Stack.Screen key={name} name={name} component={RouteHost} />
+            ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+    </ScreensContext>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  CommonActions,
+  type NavigationAction,
+  NavigationContainerRefContext,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import { createContext, use, useMemo } from 'react';
+import { type GestureResponderEvent, Platform } from 'react-native';
+import type { Press } from '@/components/ui';
+import { isDestination } from './destinations';
+import { pathOf } from './links';
+import { isTab, TABS } from './places';
+import type { RouteName, Routes } from './routes';
+
+/** Params may be left out where none is required. */
+type Going<Result> = <Name extends RouteName>(
+  name: Name,
+  ...params: object extends Routes[Name] ? [params?: Routes[Name]] : [params: Routes[Name]]
+) => Result;
+
+export interface Nav {
+  /** Props for a button, card or row, which make it a real link in the browser. */
+  link: Going<Press>;
+  open: Going<void>;
+  /** Opens a screen in place of this one, as a form does once it is saved. */
+  replace: Going<void>;
+  back: () => void;
+}
+
+/** Set within a list and the detail beside it. */
+export interface Split {
+  detail: RouteName;
+  pane: 'list' | 'detail';
+  select: (id: string | undefined) => void;
+}
+
+export const SplitContext = createContext<Split | null>(null);
+
+/** Goes back to the screen if it is already open underneath, so the stack stays short. */
+const returnTo = (name: string, params?: object): NavigationAction =>
+  CommonActions.navigate(name, params, { pop: true });
+
+function asksForNewTab(event: GestureResponderEvent | undefined): boolean {
+  const click = event?.nativeEvent as Partial<MouseEvent> | undefined;
+  return !!(click?.metaKey || click?.ctrlKey || click?.shiftKey);
+}
+
+/** Goes to any screen by name, from anywhere: in a tab, on the stack or beside its list. */
+export function useNav(): Nav {
+  const { dispatch } = useNavigation();
+  const root = use(NavigationContainerRefContext);
+  const split = use(SplitContext);
+
+  return useMemo((): Nav => {
+    function open(name: RouteName, params?: object): void {
+      if (name === split?.detail) return split.select((params as { id: string }).id);
+      if (isTab(name)) return dispatch(returnTo(TABS, { screen: name, params }));
+      if (isDestination(name)) return dispatch(returnTo(name, params));
+
+      const current = root?.getCurrentRoute();
+      const isDoubleTap = current && pathOf(current.name, current.params) === pathOf(name, params);
+      if (!isDoubleTap) dispatch(StackActions.push(name, params));
+    }
+
+    return {
+      open: (name, ...[params]) => open(name, params),
+      link: (name, ...[params]) => ({
+        href: Platform.OS === 'web' ? pathOf(name, params) : undefined,
+        onPress(event) {
+          if (asksForNewTab(event)) return;
+          event?.preventDefault();
+          open(name, params);
+        },
+      }),
+      replace(name, ...[params]) {
+        if (split || isTab(name)) open(name, params);
+        else dispatch(StackActions.replace(name, params));
+      },
+      back() {
+        if (split?.pane === 'detail') split.select(undefined);
+        else dispatch(CommonActions.goBack());
+      },
+    };
+  }, [dispatch, root, split]);
+}

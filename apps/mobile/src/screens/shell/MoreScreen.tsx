@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Avatar, CountBubble, ListCard, ListRow, Screen } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { type Destination, useDestinations } from '@/navigation/destinations';
+import { isTab, type TabName } from '@/navigation/places';
+import { useViewer } from '@/navigation/viewer';
+
+type MenuDestination = Exclude<Destination, { name: TabName }>;
+
+const isInMenu = (destination: Destination): destination is MenuDestination =>
+  !isTab(destination.name);
+
+export function MoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const { displayName, role, workspaceName } = useViewer();
+  const destinations = useDestinations().filter(isInMenu);
+  return (
+    <Screen title={t('nav.titles.More')}>
+      <ListCard>
+        <ListRow
+          {...nav.link('Workspaces')}
+          leading={<Avatar name={displayName} size="large" />}
+          title={displayName}
+          subtitle={`${t(`common.roles.${role}`)} · ${workspaceName}`}
+        />
+      </ListCard>
+      <ListCard>
+        {destinations.map((destination) => (
+          <Entry key={destination.name} {...destination} />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}
+
+function Entry({ name, icon, tone, useCount }: MenuDestination): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const count = useCount();
+  return (
+    <ListRow
+      {...nav.link(name)}
+      icon={icon}
+      tone={tone}
+      title={t(`nav.titles.${name}`)}
+      subtitle={t(`nav.hints.${name}`)}
+      trailing={<CountBubble count={count} />}
+    />
+  );
+}
