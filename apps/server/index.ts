@@ -1,0 +1,20 @@
+import dotenv from 'dotenv';
+import { assistantPorts } from './src/assistantPorts';
+import { createSmtpMailer } from './src/mail/smtpMailer';
+import { createFolderPhotoStore } from './src/photos/folderPhotoStore';
+import { runProcess } from './src/process';
+import { startServer } from './src/server';
+import { readSettings } from './src/settings';
+
+dotenv.config({ quiet: true });
+
+await runProcess((log) => {
+  const settings = readSettings(process.env);
+  return startServer(settings, {
+    log,
+    clock: () => new Date().toISOString(),
+    mailer: createSmtpMailer(settings),
+    photos: createFolderPhotoStore(settings.PHOTO_DIR),
+    ...assistantPorts(settings),
+  });
+});

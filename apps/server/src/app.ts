@@ -1,0 +1,29 @@
+import { limits } from '@crewlark/core';
+import compression from 'compression';
+import express, { type Express } from 'express';
+import { answerErrors, unknownRoute } from './middleware/errors';
+import { neverCache, securityHeaders } from './middleware/headers';
+import { accountRoutes } from './routes/accounts';
+import { statusRoutes } from './routes/status';
+import { syncRoutes } from './routes/sync';
+import { webAppRoutes } from './routes/webApp';
+import { workspaceRoutes } from './routes/workspaces';
+import type { Runtime } from './runtime';
+
+export function createApp(runtime: Runtime): Express {
+  const app = express();
+  app.set('trust proxy', runtime.settings.TRUST_PROXY);
+  app.disable('etag');
+  runtime.middleware?.forEach((handler) => app.use(handler));
+  app.use(securityHeaders(runtime.settings), neverCache, compression());
+  app.use(express.json({ limit: limits.bytesPerPush }));
+
+  app.use(syncRoutes(runtime));
+  app.use(accountRoutes(runtime));
+  app.use(workspaceRoutes(runtime));
+  app.use(statusRoutes(runtime));
+
+  app.use(webAppRoutes());
+  app.use(unknownRoute, answerErrors(runtime.log));
+  return app;
+}

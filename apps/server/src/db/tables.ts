@@ -1,0 +1,41 @@
+import { entities, type Entity, entityNames } from '@crewlark/core';
+import { raw, type Sql } from 'sql-template-tag';
+
+export interface Table {
+  name: Sql;
+  /** Each field of the entity's schema, and the column that holds it. */
+  columns: [field: string, column: string][];
+  /** Selects the row aliased `t` as devices receive it. */
+  fields: Sql;
+}
+
+const snakeCase = (name: string): string =>
+  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+
+/** SQL for a timestamp as ISO text: to the millisecond for a field, the microsecond for a cursor. */
+export const isoText = (expression: string, fraction: 'MS' | 'US' = 'MS'): Sql =>
+  raw(`to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.${fraction}"Z"')`);
+
+/** Selects the row aliased `t`, but for the `omitted` fields. */
+export function selectFields(columns: Table['columns'], omitted: string[] = []): Sql {
+  const selected = columns
+    .filter(([field]) => !omitted.includes(field))
+    .map(([field, column]) => {
+      const value = `t."${column}"`;
+      return `${/At$|^deadline$/.test(field) ? isoText(value).text : value} AS "${field}"`;
+    });
+  return raw(selected.join(', '));
+}
+
+function describe(entity: Entity): Table {
+  const columns: Table['columns'] = Object.keys(entities[entity].row.shape).map((field) => [
+    field,
+    snakeCase(field),
+  ]);
+  return { name: raw(`"${snakeCase(entity)}"`), columns, fields: selectFields(columns) };
+}
+
+/** Each entity's table, read off its schema: the names are the same, in snake case. */
+export const tables = Object.fromEntries(
+  entityNames.map((entity) => [entity, describe(entity)]),
+) as Record<Entity, Table>;

@@ -1,0 +1,44 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { createApp } from './app';
+import { openDatabase } from './db/open';
+import { startJobs } from './jobs/runner';
+import type { Ports } from './ports';
+import { createRuntime, type Runtime } from './runtime';
+import type { Settings } from './settings';
+import { attachLiveUpdates } from './sockets/liveUpdates';
+
+export interface RunningServer {
+  port: number;
+  runtime: Runtime;
+  /** Stops listening, and resolves once the calls and jobs under way have finished. */
+  close(): Promise<void>;
+}
+
+/** Migrates the database, then serves the API, the web app and live updates on one port. */
+export async function listen(settings: Settings, ports: Ports): Promise<RunningServer> {
+  const pool = await openDatabase(settings.DATABASE_URL, ports.log);
+  const runtime = createRuntime(settings, ports, pool);
+  const http = createServer(createApp(runtime));
+  const sockets = attachLiveUpdates(http, runtime);
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+  return {
+    port: (http.address() as AddressInfo).port,
+    runtime,
+    async close() {
+      // A connection that is kept alive becomes idle only once its call is answered.
+      const sweep = setInterval(() => http.closeIdleConnections(), 100);
+      await sockets.close();
+      clearInterval(sweep);
+      await pool.end();
+    },
+  };
+}
+
+/** The whole server: `listen`, and the jobs. */
+export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
+  const server = await listen(settings, ports);
+  const jobs = await startJobs(server.runtime);
+  return { ...server, close: () => jobs.stop().then(server.close) };
+}

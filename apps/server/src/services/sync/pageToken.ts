@@ -1,0 +1,45 @@
+import { field } from '@crewlark/core';
+import { z } from 'zod';
+import { type Position, type Source, sources } from '../../db/sync/pull';
+
+/** Kept as it was sent, since a cursor has microseconds. */
+export const cursorSchema = z
+  .string()
+  .refine(
+    (text) => text.length < 40 && text.endsWith('Z') && field.instant.safeParse(text).success,
+    'Not a cursor',
+  );
+
+/** Where a pull goes on. Without `since` it is reading a fresh copy. */
+export interface PullFrom {
+  since?: string;
+  /** The first page's cursor. */
+  cursor?: string;
+  source?: Source;
+  after?: Position;
+}
+
+const SEPARATOR = '_';
+
+const tokenParts = z.union(
+  [
+    z.tuple([cursorSchema, cursorSchema, z.enum(sources), cursorSchema, field.id]),
+    z.tuple([z.literal(''), cursorSchema, z.enum(sources), field.id, field.id]),
+  ],
+  'Not a page of a pull',
+);
+
+/** A token is only a position. What its bearer may see is worked out for every page. */
+export const pageToken = z
+  .string()
+  .transform((token): unknown => token.split(SEPARATOR))
+  .pipe(tokenParts)
+  .transform(([since, cursor, source, ...after]): PullFrom => ({
+    since: since || undefined,
+    cursor,
+    source,
+    after,
+  }));
+
+export const toPageToken = ({ since, cursor, source, after }: PullFrom): string =>
+  [since, cursor, source, after].flat().join(SEPARATOR);
