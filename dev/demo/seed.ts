@@ -1,0 +1,21 @@
+import type { Runtime } from '@crewlark/server/runtime';
+import { Cafe } from './cafe';
+import { pastWork } from './pastWork';
+import { requests } from './requests';
+import { tasks } from './tasks';
+
+const scenes: ((cafe: Cafe) => Promise<void>)[] = [
+  // Oldest first.
+  pastWork,
+  requests,
+  tasks,
+];
+
+/** Fills a database that nobody has signed in to with the demo café, dated from today. */
+export async function seedDemoOnce(runtime: Runtime, zone: string): Promise<void> {
+  const { rowCount } = await runtime.pool.query('SELECT FROM account LIMIT 1');
+  if (rowCount) return;
+  const cafe = new Cafe(runtime, zone);
+  await cafe.open();
+  for (const scene of scenes) await scene(cafe);
+}

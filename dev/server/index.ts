@@ -1,0 +1,4 @@
+import { runProcess } from '@crewlark/server/process';
+import { startDevServer } from './start';
+
+await runProcess((log) => startDevServer(log, process.env));
