@@ -21,7 +21,8 @@ export function pathOf(name: string, params: object = {}): string {
   const shown = Object.entries(params).filter(
     ([key, value]) => key !== 'draft' && value !== undefined,
   );
-  return getPathFromState({ routes: [{ name, params: Object.fromEntries(shown) }] }, config);
+  const route = { name, params: Object.fromEntries(shown) };
+  return getPathFromState({ routes: [route] }, config).replace(/\b\/\?/, '?');
 }
 
 export function pathOfState(state: InitialState): string {

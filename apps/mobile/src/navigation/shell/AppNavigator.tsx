@@ -11,7 +11,6 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { createURL } from 'expo-linking';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
-import { enableScreens } from 'react-native-screens';
 import { useColors, useReducedMotion, useScheme } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { ScreensContext } from '../destinations';
@@ -20,10 +19,10 @@ import { isTab, routeNames, tabNames, TABS } from '../places';
 import { screens } from '../screens';
 import { AppFrame } from './AppFrame';
 import { RouteHost } from './RouteHost';
+import { Scene } from './Scene';
 import { TabBar } from './TabBar';
 
-// In browsers this takes covered screens out of the keyboard's reach. Phones have it on already.
-enableScreens();
+const inBrowser = Platform.OS === 'web';
 
 const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
@@ -32,7 +31,8 @@ function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      backBehavior={inBrowser ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
     >
       {tabNames.map((name) => (
@@ -88,11 +88,14 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Navigator
           layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+          screenLayout={({ children }) => <Scene>{children}</Scene>}
           screenOptions={{
             headerShown: false,
             // In browsers a card would otherwise grow with its content, and nothing would scroll.
             cardStyle: { flex: 1 },
-            ...(still && { animation: 'none' }),
+            // There it would also be detached with `display: none`: see Scene.
+            ...(inBrowser && { detachPreviousScreen: false }),
+            ...(still && !inBrowser && { animation: 'fade' }),
           }}
         >
           <Stack.Screen name={TABS} component={Tabs} />
