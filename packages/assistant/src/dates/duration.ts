@@ -1,0 +1,60 @@
+import {
+  type Day,
+  dayOf,
+  type Instant,
+  MINUTE,
+  moveToDay,
+  plusDays,
+  plusMonths,
+  plusTime,
+  weekdayOf,
+} from '@crewlark/core';
+import type { Lexicon } from '../languages/lexicon';
+import { capturesOf } from '../text/notation';
+import type { Now } from './when';
+
+/** Minutes are elapsed time. The others move along the calendar and keep the time of day. */
+export type Duration = Record<'minutes' | 'days' | 'workdays' | 'months', number>;
+
+const units: [name: string, measure: keyof Duration, size: number][] = [
+  ['minutes', 'minutes', 1],
+  ['quarters', 'minutes', 15],
+  ['hours', 'minutes', 60],
+  ['days', 'days', 1],
+  ['weeks', 'days', 7],
+  ['fortnights', 'days', 14],
+  ['workdays', 'workdays', 1],
+  ['months', 'months', 1],
+  ['years', 'months', 12],
+];
+
+/** Adds up every amount of time in the words: "1 day 2 hours", "an hour and a half". */
+export function readDuration(words: string, lexicon: Lexicon): Duration {
+  const duration: Duration = { minutes: 0, days: 0, workdays: 0, months: 0 };
+  for (const said of lexicon.matches('amountOfTime', ` ${words.trim()}`).map(capturesOf)) {
+    const unnumbered = said.couple ? 2 : said.few ? 3 : said.halfOf ? 0.5 : 1;
+    const count = Number(said.count?.replace(',', '.') ?? unnumbered) + (said.half ? 0.5 : 0);
+    for (const [name, measure, size] of units) {
+      if (said[name]) duration[measure] += Math.round(count * size);
+    }
+  }
+  return duration;
+}
+
+export function dayAfter(day: Day, duration: Duration, sign: 1 | -1 = 1): Day {
+  let result = plusDays(plusMonths(day, sign * duration.months), sign * duration.days);
+  for (let left = duration.workdays; left > 0;) {
+    const isWholeWeek = left > 5;
+    result = plusDays(result, isWholeWeek ? sign * 7 : sign);
+    if (isWholeWeek) left -= 5;
+    else if (weekdayOf(result) % 6 !== 0) left--;
+  }
+  return result;
+}
+
+export function moved(instant: Instant, duration: Duration, sign: 1 | -1, now: Now): Instant {
+  const from = dayOf(instant, now.timezone);
+  const day = dayAfter(from, duration, sign);
+  const onDay = day === from ? instant : moveToDay(instant, day, now.timezone);
+  return plusTime(onDay, sign * duration.minutes * MINUTE);
+}

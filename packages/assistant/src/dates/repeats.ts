@@ -1,0 +1,29 @@
+import { limits, type RepeatRule, type Weekday } from '@crewlark/core';
+import { capturesOf } from '../text/notation';
+import type { Phrase } from '../text/phrase';
+import { dayPartIn } from './clock';
+import type { DayPart } from './when';
+
+export interface Repeat {
+  rule: RepeatRule;
+  every: number;
+  weekdays: Weekday[];
+  part?: DayPart;
+}
+
+/** Reads words that the `repeat` list matches. */
+export function readRepeat({ text, tokens, lexicon }: Phrase): Repeat {
+  const said = capturesOf(lexicon.pattern('repeat', 'whole').exec(text));
+  const named = tokens.flatMap(
+    ({ word }) => lexicon.weekdays.get(word) ?? lexicon.weekdays.get(word.slice(0, -1)) ?? [],
+  );
+  const days = said.workdays ? [1, 2, 3, 4, 5] : said.weekends ? [0, 6] : named;
+  const weekdays = [...new Set(days)].sort() as Weekday[];
+  const isWeekly = weekdays.length === 1 || (said.weeks && weekdays.length === 0);
+  return {
+    rule: said.months ? 'monthly' : isWeekly ? 'weekly' : 'daily',
+    every: said.other ? 2 : Math.min(Number(said.count) || 1, limits.repeatEvery),
+    weekdays,
+    part: dayPartIn(text, lexicon),
+  };
+}

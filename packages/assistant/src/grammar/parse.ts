@@ -1,0 +1,44 @@
+import { type CommandContext, type CommandParser, limits, type VoiceAction } from '@crewlark/core';
+import { tagDates } from '../dates/tagDates';
+import { tagPeople } from '../names/people';
+import { type Scene, sceneOf } from '../proposals/scene';
+import { tagPhones } from '../text/phones';
+import type { Phrase } from '../text/phrase';
+import { tagQuotes } from '../text/quotes';
+import { tokenize } from '../text/tokenize';
+import { readSegments } from './clauses';
+import { withCorrections } from './corrections';
+import { segmentsOf } from './segments';
+
+const MAX_ACTIONS = 30;
+
+/** "Um" goes without a trace, with its commas. "Please" leaves a pause, since it ends a title. */
+function withoutFillers(phrase: Phrase): Phrase {
+  const hesitates = phrase.tokens.map(({ word }) => phrase.lexicon.lists('hesitation', word));
+  const fluent = phrase.with(
+    phrase.tokens
+      .map((token, at) =>
+        hesitates[at + 1] && token.pause === ',' ? { ...token, gap: ' ', pause: undefined } : token,
+      )
+      .filter((_, at) => !hesitates[at]),
+  );
+  return fluent.cut(...fluent.findAll('courtesy'));
+}
+
+/** The transcript with its phone numbers, people, groups and dates each as one token. */
+export function annotate(transcript: string, scene: Scene): Phrase {
+  const words = withoutFillers(tokenize(transcript.slice(0, limits.transcript), scene.lexicon));
+  const named = tagQuotes(tagPeople(tagPhones(words), scene.directory));
+  const monthFirst = scene.language === 'en' && /^(America|US)\//.test(scene.now.timezone);
+  return withCorrections(tagDates(named, scene.now, monthFirst));
+}
+
+/** The actions that a transcript asks for, found with no model. */
+export function parse(transcript: string, context: CommandContext): VoiceAction[] {
+  const scene = sceneOf(context);
+  return readSegments(segmentsOf(annotate(transcript, scene)), scene).slice(0, MAX_ACTIONS);
+}
+
+export const grammar: CommandParser = {
+  parse: async (transcript, context) => parse(transcript, context),
+};

@@ -1,0 +1,45 @@
+import type { Phrase } from '../text/phrase';
+import { endsSentence } from '../text/token';
+
+/** Beyond this many, the rest is read as one, which keeps the longest transcript quick. */
+const MAX_SEGMENTS = 24;
+
+/** Splits wherever a new command could start. Most such places turn out to start none. */
+const splitAtJoints = (sentence: Phrase): Phrase[] =>
+  sentence.split(({ pause }, at) => {
+    const [before, after] = [
+      sentence.slice(Math.max(0, at - 4), at + 1),
+      sentence.slice(at + 1, at + 6),
+    ];
+    if (before.endsWith('conjunction')) return false;
+    if (pause === ',' || after.startsWith('conjunction')) return true;
+    return (
+      after.startsWith('runOn') &&
+      !before.endsWith('smallWord') &&
+      !before.endsWith('preamble') &&
+      !before.endsWith('negation')
+    );
+  });
+
+/** The parts of a sentence that neither ask a question nor forbid something. */
+function ordersIn(sentence: Phrase): Phrase[] {
+  const segments = splitAtJoints(sentence);
+  const openings = segments.map((segment) => segment.trimStart('preamble'));
+  const isPolite =
+    sentence.has('politeQuestion') || openings.some((words) => words.startsWith('commandVerb'));
+  if (sentence.tokens.at(-1)?.pause === '?' && !isPolite) return [];
+  if (openings.find(({ length }) => length > 0)?.startsWith('question')) return [];
+  return segments.filter(
+    (segment, at) => !segment.startsWith('prohibition') && !openings[at]?.startsWith('prohibition'),
+  );
+}
+
+/** The pieces that clauses are put together from. "Never mind" takes back all before it. */
+export function segmentsOf(phrase: Phrase): Phrase[] {
+  const retraction = phrase
+    .findAll('retraction')
+    .findLast(({ followOn }) => followOn.length === 0 || followOn.startsWith('commandVerb'));
+  const segments = (retraction?.after ?? phrase).split(endsSentence).flatMap(ordersIn);
+  const [overflow, ...more] = segments.slice(MAX_SEGMENTS);
+  return overflow ? [...segments.slice(0, MAX_SEGMENTS), overflow.concat(...more)] : segments;
+}

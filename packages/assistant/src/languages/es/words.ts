@@ -1,0 +1,33 @@
+import { countingFrom } from '../wordLists';
+
+export const spellings = { al: 'a el', del: 'de el', pa: 'para', pal: 'para el', q: 'que' };
+
+export const numbers = {
+  ...countingFrom(
+    0,
+    1,
+    `cero uno dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce
+    quince dieciseis diecisiete dieciocho diecinueve veinte veintiuno veintidos veintitres veinticuatro
+    veinticinco veintiseis veintisiete veintiocho veintinueve`,
+  ),
+  ...countingFrom(30, 10, 'treinta cuarenta cincuenta sesenta setenta ochenta noventa cien'),
+  ...countingFrom(
+    100,
+    100,
+    `ciento doscientos trescientos cuatrocientos quinientos seiscientos setecientos
+    ochocientos novecientos mil`,
+  ),
+  veintiun: 21,
+  veintiuna: 21,
+};
+
+// "Cuarto" is left out, since it is far more often a quarter of an hour or a room.
+export const ordinals = {
+  ...countingFrom(1, 1, 'primero segundo tercero'),
+  ...countingFrom(1, 1, 'primera segunda tercera'),
+  primer: 1,
+  tercer: 3,
+};
+
+export const joinsNumber = (word: string, soFar: number): boolean =>
+  word === 'y' && soFar % 100 >= 30 && soFar % 10 === 0;

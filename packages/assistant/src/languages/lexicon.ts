@@ -1,0 +1,113 @@
+import { compile, type Notation, vocabularyOf } from '../text/notation';
+import type { cues } from './en';
+
+/** A list of phrases that the grammar asks for by name, and that every language has. */
+export type Cue = keyof typeof cues;
+
+export type Anchor = 'anywhere' | 'start' | 'end' | 'whole' | 'all';
+
+/** All that the grammar knows of a language. Lists are in the notation of text/notation.ts. */
+export interface Words {
+  cues: Record<Cue, string>;
+  /** Lists that only this language's other lists refer to. */
+  terms: Record<string, string>;
+  inflection: RegExp;
+  /** Whether an adjective comes after its noun. */
+  adjectivesFollow: boolean;
+  /** Contractions and other spellings, with the words that lists use for them. */
+  spellings: Record<string, string>;
+  numbers: Record<string, number>;
+  ordinals: Record<string, number>;
+  /** Whether a number can go on over this word, as in "a hundred and five". */
+  joinsNumber: (word: string, soFar: number) => boolean;
+  /** The names of each, from January and from Sunday, as `a | b`. */
+  months: string[];
+  weekdays: string[];
+  /** Verbs that the title of a task is likely to start with. */
+  workVerbs: string[];
+  /** What is left of a word when it is neither inflected nor derived. */
+  stem: (word: string) => string;
+  /** The form of a verb that a title starts with, given the one in "see that she sweeps". */
+  infinitive: (word: string) => string | undefined;
+}
+
+const anchored: Record<Anchor, (source: string) => RegExp> = {
+  anywhere: (source) => new RegExp(source),
+  start: (source) => new RegExp(`^${source}`),
+  end: (source) => new RegExp(`${source}$`),
+  whole: (source) => new RegExp(`^${source}$`),
+  all: (source) => new RegExp(source, 'g'),
+};
+
+/** Lists of everyday words, which stay the speaker's own although the grammar knows them. */
+const everydayLists: Cue[] = [
+  'numberedThing',
+  'countedThing',
+  'business',
+  'notWork',
+  'pastForm',
+  'abbreviation',
+];
+
+const numbered = (names: string[], first: number): Map<string, number> =>
+  new Map(names.flatMap((list, index) => list.split(' | ').map((name) => [name, index + first])));
+
+/** A language's words, ready to be looked up. Each list is compiled on first use. */
+export class Lexicon {
+  readonly spellings: ReadonlyMap<string, string>;
+  readonly numbers: ReadonlyMap<string, number>;
+  readonly ordinals: ReadonlyMap<string, number>;
+  readonly months: ReadonlyMap<string, number>;
+  readonly weekdays: ReadonlyMap<string, number>;
+  readonly #notation: Notation;
+  readonly #vocabulary: RegExp;
+  readonly #workStems: ReadonlySet<string>;
+  readonly #patterns = new Map<string, RegExp>();
+
+  constructor(readonly words: Words) {
+    this.spellings = new Map(Object.entries(words.spellings));
+    this.numbers = new Map(Object.entries(words.numbers));
+    this.ordinals = new Map(Object.entries(words.ordinals));
+    this.months = numbered(words.months, 1);
+    this.weekdays = numbered(words.weekdays, 0);
+    this.#workStems = new Set(words.workVerbs.map(words.stem));
+
+    const { inflection } = words;
+    const calendar = { month: words.months.join('|'), weekday: words.weekdays.join('|') };
+    const lists = { ...words.cues, ...words.terms, ...calendar };
+    const everyday = Object.fromEntries(everydayLists.map((name) => [name, '']));
+    this.#vocabulary = vocabularyOf({ lists: { ...lists, ...everyday }, inflection });
+    this.#notation = { lists: { ...lists, workVerb: words.workVerbs.join('|') }, inflection };
+  }
+
+  pattern(cue: Cue, anchor: Anchor): RegExp {
+    const key = `${cue} ${anchor}`;
+    const pattern = this.#patterns.get(key) ?? anchored[anchor](compile(cue, this.#notation));
+    this.#patterns.set(key, pattern);
+    return pattern;
+  }
+
+  matches(cue: Cue, text: string): RegExpExecArray[] {
+    // `matchAll` would copy the pattern, and now and then compile it again.
+    const pattern = this.pattern(cue, 'all');
+    const matches: RegExpExecArray[] = [];
+    pattern.lastIndex = 0;
+    for (let match = pattern.exec(text); match?.[0]; match = pattern.exec(text))
+      matches.push(match);
+    return matches;
+  }
+
+  lists(cue: Cue, word: string): boolean {
+    return this.pattern(cue, 'whole').test(` ${word}`);
+  }
+
+  /** Whether the word is the speaker's own: neither a tag nor in any of the grammar's lists. */
+  isFreeWord(word: string): boolean {
+    return !word.startsWith('@') && !this.#vocabulary.test(word);
+  }
+
+  /** Whether the word is a form of a work verb, such as "repairs" or "inspection". */
+  isWorkWord(word: string): boolean {
+    return this.#workStems.has(this.words.stem(word));
+  }
+}

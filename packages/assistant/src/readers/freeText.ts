@@ -1,0 +1,42 @@
+import { clip } from '@crewlark/core';
+import { hasFreeWord } from '../names/people';
+import type { Phrase } from '../text/phrase';
+import { endsSentence } from '../text/token';
+
+/** Up to a remark such as "because it's filthy". "Check that it's locked" has none. */
+function beforeAside(phrase: Phrase): Phrase {
+  const aside = phrase
+    .findAll('aside')
+    .find(({ from, leadIn }) => from > 0 && !leadIn.has('subordinator'));
+  return aside?.before ?? phrase;
+}
+
+/** The speaker's own words at the start of a phrase, without what leads in or trails off. */
+export function ownWords(phrase: Phrase): Phrase {
+  const [first, ...others] = beforeAside(phrase.trimStart('textLead')).split(({ pause }) => pause);
+  let text = first ?? phrase.slice(0, 0);
+  for (const piece of others) {
+    const last = text.tokens.at(-1);
+    if (endsSentence(last) || text.first('quote') || !hasFreeWord(piece)) break;
+    if (last?.pause === 'cut' && !piece.startsWith('continuation')) break;
+    if (piece.has('statement') && !piece.has('subordinator')) break;
+    text = text.concat(piece);
+  }
+  return text.trimEnd('dangling');
+}
+
+const capitalised = (text: string): string =>
+  text.replace(/^\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
+
+/** As a title or description: with a capital, and within the limit. */
+export const asSentence = (text: string, limit: number): string | undefined =>
+  clip(capitalised(text), limit) || undefined;
+
+/** As a name. Where the transcript has no capitals, each main word gets one. */
+export function asName(phrase: Phrase, limit: number): string | undefined {
+  if (/\p{Lu}/u.test(phrase.raw)) return asSentence(phrase.raw, limit);
+  const words = phrase.raw
+    .split(' ')
+    .map((word) => (phrase.lexicon.lists('smallWord', word) ? word : capitalised(word)));
+  return asSentence(words.join(' '), limit);
+}

@@ -1,0 +1,75 @@
+import { limits, type VoiceAction } from '@crewlark/core';
+import { workIn } from '../names/work';
+import { anyGroup, anyMember, withIds } from '../proposals/candidates';
+import { propose } from '../proposals/propose';
+import type { Scene } from '../proposals/scene';
+import type { Phrase } from '../text/phrase';
+import type { Span } from '../text/span';
+import { peopleIn } from './assignees';
+import { asName, ownWords } from './freeText';
+
+function groupNameIn(phrase: Phrase): string | undefined {
+  const [name] = phrase.trimStart('groupNameLead').split(({ pause }) => pause);
+  return name && asName(ownWords(name.find('afterGroupName')?.before ?? name), limits.groupName);
+}
+
+/** "Create a group called Bar with Tom and Priya", and "make a plumbers group". */
+export function readNewGroup(clause: Phrase): VoiceAction[] {
+  const frame = clause.affirms('newGroup');
+  if (!frame) return [];
+  const named = frame.after.find('called')?.after;
+  const within = frame.inside.trimStart('beforeGroupName').trimEnd('groupNoun');
+  const name = groupNameIn(named ?? (within.length > 0 ? within : frame.after));
+  const members = frame.after.find('afterGroupName')?.after.all('member') ?? [];
+  const memberIds = members.filter((ids) => ids.length === 1).flat();
+  return propose('group.create', { name, ...(memberIds.length > 0 && { memberIds }) });
+}
+
+/** Whether the words up to a group put someone in it or take them out. */
+function membershipAt({ phrase, to }: Span): 'group.addMember' | 'group.removeMember' | undefined {
+  const lead = phrase.slice(0, to);
+  const affirmed = (cue: 'leaves' | 'joins'): boolean =>
+    lead.find(cue, 'end')?.leadIn.endsWith('negation') === false;
+  if (affirmed('leaves')) return 'group.removeMember';
+  return affirmed('joins') ? 'group.addMember' : undefined;
+}
+
+function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
+  const groups = clause.spansOf('group');
+  const lists = clause.findAll('people');
+  const named = lists.filter(({ inside }) => inside.first('member'));
+  return groups.flatMap((span) => {
+    const type = membershipAt(span);
+    const list =
+      (named.length > 0 ? named : lists).findLast(({ to }) => to <= span.from) ?? named[0];
+    const groupIds = span.inside.first('group') ?? [];
+    if (!type || !list) return [];
+    const inGroup = new Set(withIds(scene.groups, groupIds).flatMap(({ memberIds }) => memberIds));
+    return peopleIn(list.inside, scene).flatMap((ids) => {
+      // Of two Annas, only one may be there to remove.
+      const fitting = ids.filter((id) => inGroup.has(id) === (type === 'group.removeMember'));
+      const memberId = anyMember(fitting.length > 0 ? fitting : ids, scene);
+      return propose(type, { groupId: anyGroup(groupIds, scene), memberId });
+    });
+  });
+}
+
+/** Renames or deletes a group, or changes who is in it. */
+export function readGroupChange(clause: Phrase, scene: Scene): VoiceAction[] {
+  const group = clause.first('group');
+  if (!group || clause.has('surelyTask') || clause.all('when').some(({ until }) => until))
+    return [];
+
+  const renaming = clause.affirms('renameGroup');
+  if (renaming) {
+    const draft = { groupId: anyGroup(group, scene), name: groupNameIn(renaming.after) };
+    return propose('group.rename', draft);
+  }
+  const membership = readMembership(clause, scene);
+  if (membership.length > 0) {
+    const lead = clause.spansOf('group')[0]?.leadIn ?? clause;
+    return workIn(lead, scene.directory('tasks')).length > 0 ? [] : membership;
+  }
+  const deleted = clause.affirms('deleteGroup')?.inside.all('group') ?? [];
+  return deleted.flatMap((ids) => propose('group.delete', { groupId: anyGroup(ids, scene) }));
+}

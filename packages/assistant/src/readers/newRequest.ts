@@ -1,0 +1,56 @@
+import { limits, type VoiceAction } from '@crewlark/core';
+import { newDeadline } from '../dates/deadlines';
+import { hasFreeWord } from '../names/people';
+import { propose } from '../proposals/propose';
+import type { Scene } from '../proposals/scene';
+import type { Phrase } from '../text/phrase';
+import { isCapitalised } from '../text/token';
+import { clientNameIn } from './clientName';
+import { takeDueDate } from './dueDate';
+import { asName, asSentence, ownWords } from './freeText';
+
+/** What the client wants: the first words that say anything, once the rest is taken out. */
+function descriptionIn(rest: Phrase): string | undefined {
+  const starts = rest.tokens.flatMap(({ pause }, at) => (pause ? at + 1 : [])).slice(0, 8);
+  const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) =>
+    ownWords(rest.slice(from).trimStart('descriptionLead')),
+  );
+  return asSentence(texts.find(hasFreeWord)?.raw ?? '', limits.requestDescription);
+}
+
+function readRequest(
+  clause: Phrase,
+  scene: Scene,
+  isClient: (name?: Phrase) => unknown,
+): VoiceAction[] {
+  const { when, rest } = takeDueDate(clause.cut(...clause.findAll('phoneGiven')), scene.now);
+  const frame = rest.find('newRequest');
+  const client = clientNameIn(rest, frame);
+  if (!isClient(client?.name)) return [];
+
+  const said = rest.cut(frame, client?.span);
+  const opening = Math.min(frame?.from ?? Infinity, client?.span.from ?? Infinity);
+  const draft = {
+    clientName: client && asName(client.name, limits.clientName),
+    clientPhone: clause.first('phone'),
+    description: descriptionIn(said.slice(opening)),
+    dueAt: when && newDeadline(when, scene.now),
+  };
+  return (frame ?? draft.description) ? propose('request.create', draft) : [];
+}
+
+/** "New request from…". */
+export const readStatedRequest = (clause: Phrase, scene: Scene): VoiceAction[] =>
+  clause.affirms('newRequest') ? readRequest(clause, scene, () => true) : [];
+
+/** "Mrs Patel rang, she wants…". A member who wants something is no client. */
+export function readReportedRequest(clause: Phrase, scene: Scene): VoiceAction[] {
+  const isSure = clause.has('gotInTouch') || clause.has('clientNoun') || clause.first('phone');
+  if (!clause.affirms('wants') && !(isSure && clause.has('enquires'))) return [];
+  return readRequest(clause, scene, (name) => {
+    if (!name || name.find('who', 'whole')) return false;
+    const looksLikeName =
+      name.length > 1 && (name.tokens.every(isCapitalised) || clause.first('when'));
+    return isSure || looksLikeName || name.has('nameTitle');
+  });
+}

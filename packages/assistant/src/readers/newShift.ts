@@ -1,0 +1,85 @@
+import { type Day, daysBetween, plusDays, type VoiceAction } from '@crewlark/core';
+import { dayPartIn, inDayPart } from '../dates/clock';
+import { moved } from '../dates/duration';
+import { endAfter, startOn } from '../dates/shiftHours';
+import type { Now, When } from '../dates/when';
+import { anyMember } from '../proposals/candidates';
+import { type Draft, propose } from '../proposals/propose';
+import type { Scene } from '../proposals/scene';
+import type { Phrase } from '../text/phrase';
+import { peopleIn } from './assignees';
+
+const LONGEST_RUN_OF_DAYS = 14;
+
+/** "Monday and Wednesday" or "Monday to Friday". A weekday follows the day said before it. */
+function daysIn(clause: Phrase, { today }: Now): Day[] {
+  const lists = clause
+    .cut(...clause.findAll('notShiftDay'))
+    .findAll('days')
+    .filter(({ inside }) => inside.first('when')?.day);
+  const list =
+    lists.find(({ inside }) => inside.all('when').some(({ time }) => time)) ?? lists.at(-1);
+  const days: Day[] = [];
+  for (const { inside, before } of list?.inside.spansOf('when') ?? []) {
+    const { day: said, floating } = inside.first('when') ?? {};
+    if (!said) continue;
+    const last = days.at(-1);
+    const day = floating && said <= (last ?? today) ? plusDays(said, 7) : said;
+    const count =
+      last && before.endsWith('through')
+        ? Math.min(daysBetween(last, day), LONGEST_RUN_OF_DAYS)
+        : 1;
+    for (let back = count - 1; back >= 0; back--) days.push(plusDays(day, -back));
+  }
+  return days;
+}
+
+/** The hours, said as a range or as a start and an end apart. */
+export function hoursIn(clause: Phrase): When {
+  const timed = clause.all('when').filter(({ time }) => time);
+  const first = timed.findLast(({ until }) => until) ?? timed[0];
+  const last = timed[1];
+  return {
+    time: first?.time,
+    until: first?.until ?? (last?.time && inDayPart(last.time, last.part)),
+    part:
+      first?.part ??
+      dayPartIn(clause.text, clause.lexicon) ??
+      clause.all('when').find(({ time }) => !time)?.part,
+  };
+}
+
+function timesOn(day: Day | undefined, clause: Phrase, now: Now): Draft<'shift.create'> {
+  const { time, until, part } = hoursIn(clause);
+  if (!time) return {};
+  const startFrom = (first: Day): string => startOn(first, { time, until, part }, now);
+  const startAt = startFrom(day ?? plusDays(now.today, startFrom(now.today) < now.instant ? 1 : 0));
+  const length = clause.first('duration');
+  return {
+    startAt,
+    endAt: until ? endAfter(startAt, until, now) : length && moved(startAt, length, 1, now),
+  };
+}
+
+/** A shift for each person and day that a clause names. */
+export function readNewShift(clause: Phrase, scene: Scene): VoiceAction[] {
+  const lists = clause.findAll('people');
+  const timeAt = clause.tokens.findLastIndex(({ meaning }) => meaning?.when?.time);
+  const named = lists.filter(({ inside }) => inside.first('member'));
+  const list = named.findLast(({ to }) => to <= timeAt) ?? named[0] ?? clause.find('ownShift');
+  const people = list ? peopleIn(list.inside, scene) : [];
+
+  const { time, until } = hoursIn(clause);
+  const hasHours = time && (until ?? clause.first('duration'));
+  const isStated = clause.affirms('newShift');
+  const isImplied = people.length > 0 && hasHours && !clause.has('notWorking');
+  if (!isStated && !isImplied) return [];
+
+  const days = daysIn(clause, scene.now);
+  return (people.length > 0 ? people : [undefined]).flatMap((ids) =>
+    (days.length > 0 ? days : [undefined]).flatMap((day) => {
+      const draft = { memberId: ids && anyMember(ids, scene), ...timesOn(day, clause, scene.now) };
+      return propose('shift.create', draft);
+    }),
+  );
+}

@@ -1,0 +1,92 @@
+import type { VoiceAction } from '@crewlark/core';
+import type { When } from '../dates/when';
+import { anyMember, anyShift } from '../proposals/candidates';
+import { propose, saysAnything } from '../proposals/propose';
+import type { Scene } from '../proposals/scene';
+import { shiftsOf } from '../proposals/shiftsOf';
+import type { Phrase } from '../text/phrase';
+import { peopleIn } from './assignees';
+import { newTimes } from './shiftTimes';
+
+/** Which of a clause's dates tell the shift, and which is the day that it moves to. */
+function datesIn(clause: Phrase, moves: boolean): { current: When[]; newDay: When } {
+  const days = clause.all('when').filter(({ day }) => day);
+  const old = clause.find('oldDate')?.inside.first('when');
+  const led = clause
+    .findAll('newShiftDay')
+    .map(({ inside }) => inside.first('when'))
+    .findLast((when) => when?.day);
+  const newDay = moves
+    ? (led ?? (days.length > 1 ? days.findLast((when) => when !== old) : undefined))
+    : undefined;
+  const listed =
+    clause
+      .find('shiftDays')
+      ?.inside.all('when')
+      .filter((when) => when.day && when !== newDay) ?? [];
+  const current = listed.length > 0 ? listed : [days.find((when) => when !== newDay) ?? {}];
+  return { current, newDay: newDay ?? {} };
+}
+
+/** Whose shift it is, and the other person that the clause names. */
+function peopleOf(
+  clause: Phrase,
+  isOwnByDefault: boolean,
+  scene: Scene,
+): { owner?: string[]; other?: string[] } {
+  const stated = clause.find('shiftOwner');
+  const rest = clause.cut(stated);
+  const [first, second] = rest.all('member');
+  const speaker = [scene.speakerId];
+  const taker = rest.has('toSpeaker') ? speaker : undefined;
+  if (stated)
+    return { owner: peopleIn(stated.inside, scene)[0] ?? speaker, other: second ?? first ?? taker };
+  if (isOwnByDefault && !clause.trimStart('preamble').tokens[0]?.meaning?.member)
+    return { owner: speaker, other: first };
+  return { owner: first ?? (clause.has('ownShift') ? speaker : undefined), other: second };
+}
+
+function kindOf(
+  clause: Phrase,
+): 'shift.swap' | 'shift.decline' | 'shift.delete' | 'shift.update' | undefined {
+  if (clause.affirms('declineShift')) return 'shift.decline';
+  if (clause.affirms('swapShift')) return 'shift.swap';
+  const changes = clause.affirms('changeShift');
+  const namesTime = clause.first('duration') ?? clause.has('handover');
+  if (clause.affirms('deleteShift') && !(changes && namesTime)) return 'shift.delete';
+  if (changes) return 'shift.update';
+  return clause.has('cannotWork') ? 'shift.decline' : undefined;
+}
+
+/** Moves, hands over, deletes, declines or asks to swap the shifts that a clause names. */
+export function readShiftChange(clause: Phrase, scene: Scene): VoiceAction[] {
+  const kind = kindOf(clause);
+  if (!kind) return [];
+  const { owner, other } = peopleOf(
+    clause,
+    kind === 'shift.swap' || kind === 'shift.decline',
+    scene,
+  );
+  if (!owner && (!clause.has('shiftNoun') || clause.has('strangersShift'))) return [];
+  const memberIds = owner ?? scene.members.map(({ id }) => id);
+  const memberId = other && other.join() !== owner?.join() ? anyMember(other, scene) : undefined;
+  const isOwn = owner?.includes(scene.speakerId);
+  // To swap someone else's shift with a named colleague is to hand it over.
+  const type = kind === 'shift.swap' && memberId && !isOwn ? 'shift.update' : kind;
+  const { current, newDay } = datesIn(clause, kind === 'shift.update');
+
+  return current.flatMap((when) => {
+    const found = shiftsOf(memberIds, when, scene);
+    const shifts = clause.has('nextShift') ? found.slice(0, 1) : found;
+    if (type === 'shift.swap') return propose(type, { shiftId: anyShift(shifts, scene), memberId });
+    if (type !== 'shift.update') return propose(type, { shiftId: anyShift(shifts, scene) });
+
+    const said = clause.cut(...clause.findAll('ratherThan'));
+    const shiftId = anyShift(shifts, scene, (shift) => newTimes(shift, said, newDay, scene.now));
+    if (memberId ?? saysAnything(shiftId.choices[0]?.fields ?? {}))
+      return propose(type, { shiftId, memberId });
+    return isOwn && clause.has('changeOrSwap')
+      ? propose('shift.swap', { shiftId: anyShift(shifts, scene) })
+      : [];
+  });
+}

@@ -1,0 +1,75 @@
+import { limits, type TaskSettings } from '@crewlark/core';
+import type { Repeat } from '../dates/repeats';
+import type { Cue } from '../languages/lexicon';
+import { hasFreeWord } from '../names/people';
+import type { Phrase } from '../text/phrase';
+import type { Span } from '../text/span';
+
+type Settings = Partial<Omit<TaskSettings, 'title' | 'description'>>;
+
+function repeatSettings(said: Phrase): Settings {
+  const { rule, every = 1, weekdays = [] } = said.first('repeat') ?? {};
+  return {
+    repeatRule: rule,
+    ...(every > 1 && { repeatEvery: every }),
+    ...(rule === 'daily' && weekdays.length > 0 && { repeatDays: weekdays }),
+  };
+}
+
+const points = ({ text }: Phrase): Settings => ({
+  bonusPoints: Math.min(Number(text.match(/\d+/g)?.at(-1) ?? 0), limits.bonusPoints),
+});
+
+/** In this order, so that "not urgent" is gone before "urgent" is looked for. */
+const settingCues: [Cue, (said: Phrase) => Settings][] = [
+  ['normalPriority', () => ({ priority: 'normal' })],
+  ['lowPriority', () => ({ priority: 'low' })],
+  ['highPriority', () => ({ priority: 'high' })],
+  ['noPhoto', () => ({ photoRequired: false })],
+  ['photo', () => ({ photoRequired: true })],
+  ['points', points],
+  ['noRepeat', () => ({ repeatRule: 'none' })],
+  ['repeating', repeatSettings],
+];
+
+/** "Answer the urgent mail", "write the weekly report" and "take a photo of the meter" set nothing. */
+function belongsToTitle({ inside, leadIn, followOn }: Span): boolean {
+  if (inside.has('photoNoun'))
+    return (
+      followOn.startsWith('photoSubject') &&
+      hasFreeWord(followOn.slice(0, 3)) &&
+      !inside.has('proofWord')
+    );
+  if (
+    !inside.find('adjective', 'whole') &&
+    !inside.with(inside.tokens[0]?.parts ?? []).find('adjective', 'whole')
+  )
+    return false;
+  if (inside.lexicon.words.adjectivesFollow)
+    return !!inside.first('repeat') && hasFreeWord(leadIn.slice(-1)) && !leadIn.endsWith('who');
+  return (
+    hasFreeWord(followOn.slice(0, 1)) &&
+    !followOn.slice(0, 2).has('workNoun') &&
+    (leadIn.endsWith('article') || leadIn.endsWith('verb'))
+  );
+}
+
+/** Takes a task's priority, photo proof, points and repeat out of a phrase. */
+export function takeSettings(phrase: Phrase): {
+  settings: Settings;
+  repeat?: Repeat;
+  rest: Phrase;
+} {
+  const settings: Settings = {};
+  let repeat: Repeat | undefined;
+  let rest = phrase;
+  for (const [cue, read] of settingCues) {
+    const spans = rest.findAll(cue).filter((span) => !belongsToTitle(span));
+    const said = spans.at(-1)?.inside;
+    if (!said) continue;
+    Object.assign(settings, read(said));
+    repeat ??= said.first('repeat');
+    rest = rest.cut(...spans);
+  }
+  return { settings, repeat, rest };
+}
