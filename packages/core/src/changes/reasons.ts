@@ -40,6 +40,11 @@ export const reasons = {
     es: 'Se ha eliminado o ya no se comparte contigo.',
   },
   malformed: { code: 'invalid', en: 'A value is not valid.', es: 'Hay un valor que no es válido.' },
+  too_large: {
+    code: 'invalid',
+    en: 'That is too much for one step. Do it in smaller parts.',
+    es: 'Es demasiado para un solo paso. Hazlo por partes.',
+  },
   exists: { code: 'invalid', en: 'It already exists.', es: 'Ya existe.' },
   no_such_member: {
     code: 'invalid',

@@ -18,6 +18,7 @@ export const common = {
   search: 'Search',
   seeAll: 'See all',
   undo: 'Undo',
+  tooLateToUndo: 'That has been sent, so it can’t be undone.',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

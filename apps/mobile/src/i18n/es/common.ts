@@ -20,6 +20,7 @@ export const common: Translation<'common'> = {
   search: 'Buscar',
   seeAll: 'Ver todo',
   undo: 'Deshacer',
+  tooLateToUndo: 'Ya se ha enviado y no se puede deshacer.',
   today: 'Hoy',
   tomorrow: 'Mañana',
   yesterday: 'Ayer',

@@ -1,0 +1,8 @@
+// The root opens a `Client` on the device and provides it. Below `WorkspaceProvider`, screens read
+// rows with the hooks and change them with `useCommit` (components/changes).
+export { type Failure, failureOf } from '@/services/failure';
+export * from './hooks';
+export { type Committed, UNDO_MS } from './replica/editor';
+export type { OutboxEntry, RefusedEntry, Rejection } from './replica/outbox';
+export { Client } from './session/client';
+export { ClientContext, useClient, useReplica, WorkspaceProvider } from './StoreProvider';

@@ -1,0 +1,33 @@
+import { type Change, limits } from '@crewlark/core';
+import type { OutboxEntry } from '../replica/outbox';
+
+// A character takes at most three bytes in UTF-8.
+const MOST_CHARACTERS = limits.bytesPerPush / 3 - 1000;
+
+const lengthOf = ({ edits }: Change): number => JSON.stringify(edits).length;
+
+export const fitsOnePush = (change: Change): boolean =>
+  change.edits.length <= limits.editsPerPush && lengthOf(change) <= MOST_CHARACTERS;
+
+/**
+ * The entries that the next push carries. Photos go by a call of their own: they hold up the later
+ * edits of their own task, and nothing else.
+ */
+export function nextBatch(outbox: readonly OutboxEntry[], mostEntries: number): OutboxEntry[] {
+  const batch: OutboxEntry[] = [];
+  const heldUp = new Set<string>();
+  let edits = 0;
+  let characters = 0;
+  for (const entry of outbox) {
+    if (entry.proof || entry.heldUntil || entry.taskIds.some((id) => heldUp.has(id))) {
+      entry.taskIds.forEach((id) => heldUp.add(id));
+      continue;
+    }
+    edits += entry.edits.length;
+    characters += lengthOf(entry);
+    if (batch.length >= mostEntries || edits > limits.editsPerPush || characters > MOST_CHARACTERS)
+      break;
+    batch.push(entry);
+  }
+  return batch;
+}
