@@ -37,9 +37,15 @@ export interface Split {
 
 export const SplitContext = createContext<Split | null>(null);
 
-/** Goes back to the screen if it is already open underneath, so the stack stays short. */
-const returnTo = (name: string, params?: object): NavigationAction =>
-  CommonActions.navigate(name, params, { pop: true });
+const inBrowser = Platform.OS === 'web';
+
+/** The stack's route for a screen: the tabs share one. */
+const onStack = (name: RouteName, params?: object): [name: string, params: object | undefined] =>
+  isTab(name) ? [TABS, { screen: name, params }] : [name, params];
+
+/** Goes back to the screen, if it is already open underneath. */
+const returnTo = (name: RouteName, params?: object): NavigationAction =>
+  CommonActions.navigate(...onStack(name, params), { pop: true });
 
 function asksForNewTab(event: GestureResponderEvent | undefined): boolean {
   const click = event?.nativeEvent as Partial<MouseEvent> | undefined;
@@ -55,18 +61,22 @@ export function useNav(): Nav {
   return useMemo((): Nav => {
     function open(name: RouteName, params?: object): void {
       if (name === split?.detail) return split.select((params as { id: string }).id);
-      if (isTab(name)) return dispatch(returnTo(TABS, { screen: name, params }));
-      if (isDestination(name)) return dispatch(returnTo(name, params));
 
       const current = root?.getCurrentRoute();
+      // A browser's Back retraces every step, so there the stack only grows.
+      const returns = inBrowser
+        ? isTab(name) && isTab(current?.name ?? '')
+        : isTab(name) || isDestination(name);
       const isDoubleTap = current && pathOf(current.name, current.params) === pathOf(name, params);
-      if (!isDoubleTap) dispatch(StackActions.push(name, params));
+
+      if (returns) dispatch(returnTo(name, params));
+      else if (!isDoubleTap) dispatch(StackActions.push(...onStack(name, params)));
     }
 
     return {
       open: (name, ...[params]) => open(name, params),
       link: (name, ...[params]) => ({
-        href: Platform.OS === 'web' ? pathOf(name, params) : undefined,
+        href: inBrowser ? pathOf(name, params) : undefined,
         onPress(event) {
           if (asksForNewTab(event)) return;
           event?.preventDefault();
@@ -74,7 +84,8 @@ export function useNav(): Nav {
         },
       }),
       replace(name, ...[params]) {
-        if (split || isTab(name)) open(name, params);
+        if (isTab(name)) dispatch(returnTo(name, params));
+        else if (split) open(name, params);
         else dispatch(StackActions.replace(name, params));
       },
       back() {

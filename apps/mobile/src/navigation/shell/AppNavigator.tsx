@@ -19,7 +19,7 @@ import { isTab, routeNames, tabNames, TABS } from '../places';
 import { screens } from '../screens';
 import { AppFrame } from './AppFrame';
 import { RouteHost } from './RouteHost';
-import { Scene } from './Scene';
+import { Scene, StackScene } from './Scene';
 import { TabBar } from './TabBar';
 
 const inBrowser = Platform.OS === 'web';
@@ -74,8 +74,8 @@ export function AppNavigator(): ReactNode {
   const still = useReducedMotion();
   const [linking] = useState(createLinking);
 
-  function titleOf(route: { name: string } | undefined): string {
-    const name = routeNames.find((known) => known === route?.name);
+  function titleOf(route: { name: string; params?: { screen?: string } } | undefined): string {
+    const name = routeNames.find((known) => known === (route?.params?.screen ?? route?.name));
     return name ? `${t(`nav.titles.${name}`)} · Crewlark` : 'Crewlark';
   }
 
@@ -88,7 +88,9 @@ export function AppNavigator(): ReactNode {
       >
         <Stack.Navigator
           layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
-          screenLayout={({ children }) => <Scene>{children}</Scene>}
+          screenLayout={({ route, children }) => (
+            <StackScene routeKey={route.key}>{children}</StackScene>
+          )}
           screenOptions={{
             headerShown: false,
             // In browsers a card would otherwise grow with its content, and nothing would scroll.

@@ -6,7 +6,7 @@ import {
   useFocusEffect,
   useIsFocused,
 } from '@react-navigation/native';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, use, useCallback, useMemo } from 'react';
 import {
   EmptyState,
   type Frame,
@@ -21,6 +21,7 @@ import { isTab, places } from '../places';
 import type { RouteName } from '../routes';
 import { type Split, SplitContext } from '../useNav';
 import { RouteScreen } from './RouteScreen';
+import { BuriedContext } from './Scene';
 
 interface Props {
   route: RouteProp<ParamListBase>;
@@ -67,6 +68,9 @@ export function RouteHost({ route, navigation }: Props): ReactNode {
       navigation.dispatch(StackActions.push(detail, { id: selected }));
     }, [wide, detail, selected, navigation]),
   );
+
+  // A form stays, since it may hold unsaved input.
+  if (use(BuriedContext) && !name.endsWith('Form')) return null;
 
   const screen = (
     <Pane {...listPane}>
