@@ -29,6 +29,7 @@ export * from './entities/template';
 export * from './entities/voiceCommand';
 export * from './entities/workspace';
 export * from './limits';
+export * from './rota/presence';
 export * from './rows/groupBy';
 export * from './rows/overlay';
 export * from './rows/rows';
