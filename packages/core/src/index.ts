@@ -10,6 +10,7 @@ export * from './changes/transaction';
 export * from './contract/accounts';
 export * from './contract/errors';
 export * from './contract/sync';
+export * from './doing/choices';
 export * from './entities/activity';
 export * from './entities/checklistItem';
 export * from './entities/clientRequest';

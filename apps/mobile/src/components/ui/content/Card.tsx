@@ -1,10 +1,10 @@
 import { brand, radii, shadows, type Space } from '@crewlark/theme';
 import type { ReactNode } from 'react';
-import { type Press, Tappable } from '../controls/Tappable';
+import { type Press, Tappable, type TappableState } from '../controls/Tappable';
 import { makeStyles } from '../theme/theme';
 import { Divided } from './layout';
 
-interface Props extends Partial<Press> {
+interface Props extends Partial<Press>, TappableState {
   children: ReactNode;
   /** The name of a card that can be pressed, where its text would read badly. */
   label?: string;
