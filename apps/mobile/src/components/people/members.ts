@@ -1,0 +1,59 @@
+import type { Member } from '@crewlark/core';
+import { useMemo } from 'react';
+import { type TFunction, useTranslation } from '@/i18n';
+import { useAll, useRows } from '@/store';
+
+export interface MemberNames {
+  full(memberId: string | null | undefined): string;
+  /** The first name, or the whole name where two members share a first name. */
+  short(memberId: string | null | undefined): string;
+}
+
+const firstName = ({ displayName }: Member): string => displayName.split(/\s/, 1)[0] ?? displayName;
+
+function namesOf(members: readonly Member[], t: TFunction): MemberNames {
+  const naming =
+    (nameOf: (member: Member) => string): MemberNames['full'] =>
+    (memberId) => {
+      if (!memberId) return t('common.unassigned');
+      const member = members.find(({ id }) => id === memberId);
+      return member?.userId ? nameOf(member) : t('common.formerMember');
+    };
+  const hasNamesake = (member: Member, name: string): boolean =>
+    members.some(
+      (other) =>
+        other !== member && other.displayName.startsWith(name) && firstName(other) === name,
+    );
+  return {
+    full: naming((member) => member.displayName),
+    short: naming((member) =>
+      hasNamesake(member, firstName(member)) ? member.displayName : firstName(member),
+    ),
+  };
+}
+
+/** Names members by id. Nobody is "Unassigned", and a deleted account is "Former member". */
+export function useMemberNames(): MemberNames {
+  const { t } = useTranslation();
+  const members = useAll('member');
+  return useMemo(() => namesOf(members, t), [members, t]);
+}
+
+/** Those who can be given work, by name. */
+export function useActiveMembers(): Member[] {
+  const members = useAll('member');
+  return useMemo(
+    () =>
+      members
+        .filter(({ active }) => active)
+        .sort((a, b) => a.displayName.localeCompare(b.displayName)),
+    [members],
+  );
+}
+
+/** Null for nobody, and for a deleted account. */
+export const useDisplayName = (memberId: string | null | undefined): string | null =>
+  useRows((rows) => {
+    const member = rows.get('member', memberId);
+    return member?.userId ? member.displayName : null;
+  });
