@@ -3,5 +3,5 @@ import { registerRootComponent } from 'expo';
 import { createApp } from './src/createApp';
 import { registerServiceWorker } from './src/platform/serviceWorker';
 
-registerRootComponent(createApp({}));
+registerRootComponent(createApp());
 registerServiceWorker();

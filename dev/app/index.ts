@@ -1,5 +1,7 @@
 import '@/platform/polyfills';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
+import { createDevice } from '@/platform/device';
+import { serverUrl } from './serverUrl';
 
-registerRootComponent(createApp({}));
+registerRootComponent(createApp({ device: createDevice(serverUrl) }));

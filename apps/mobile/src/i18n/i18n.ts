@@ -11,6 +11,9 @@ declare module 'i18next' {
   }
 }
 
+/** Each in its own words, so that its speakers find it whatever is showing. */
+export const languageNames: Record<Language, string> = { en: 'English', es: 'Español' };
+
 const isLanguage = (code: string | null): code is Language =>
   languages.some((language) => language === code);
 

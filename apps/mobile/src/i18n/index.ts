@@ -3,6 +3,6 @@ export { useTranslation } from 'react-i18next';
 export type { Format } from './format/createFormat';
 export { FormatProvider, useFormat } from './format/FormatProvider';
 export { deviceCalendar } from './format/device';
-export { deviceLanguage, i18n } from './i18n';
+export { deviceLanguage, i18n, languageNames } from './i18n';
 export { useNow } from './useNow';
 export { useSchemaForm } from './useSchemaForm';

@@ -1,7 +1,7 @@
 import { may, type Permission, type Role } from '@crewlark/core';
 import { createContext, use } from 'react';
 import type { IconName, Tone } from '@/components/ui';
-import { useViewer } from './viewer';
+import { useMe } from '@/store';
 import type { Screens } from './registration';
 import type { RouteName } from './routes';
 
@@ -36,9 +36,9 @@ const noCount = (): number => 0;
 /** The destinations that the user's role may open. */
 export function useDestinations(): Destination[] {
   const screens = use(ScreensContext);
-  const viewer = useViewer();
+  const me = useMe();
   return destinations
-    .filter(({ name }) => mayOpen(viewer, screens[name]))
+    .filter(({ name }) => mayOpen(me, screens[name]))
     .map((destination) => ({
       ...destination,
       useCount: screens[destination.name]?.useCount ?? noCount,

@@ -1,8 +1,10 @@
+import { palettes } from '@crewlark/theme';
 import type { PageLook } from './page';
 
 export function declareLook({ language, scheme }: PageLook): void {
   document.documentElement.lang = language;
   document.documentElement.style.colorScheme = scheme;
+  document.documentElement.style.background = palettes[scheme].page;
 }
 
 /** Has the browser ask before it closes or reloads the page, until the result is called. */

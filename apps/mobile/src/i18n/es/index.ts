@@ -1,5 +1,6 @@
 import { auth } from './auth';
 import { common } from './common';
+import { failures } from './failures';
 import { format } from './format';
 import { forms } from './forms';
 import { groups } from './groups';
@@ -23,6 +24,7 @@ import { voice } from './voice';
 export const es = {
   auth,
   common,
+  failures,
   format,
   forms,
   groups,

@@ -1,11 +1,15 @@
-import type { Calendar } from '@crewlark/core';
+import { type Calendar, isTimeZone, type Weekday } from '@crewlark/core';
 import { getCalendars } from 'expo-localization';
 
-/** The calendar that applies until a workspace is open. */
-export const deviceCalendar = (): Calendar => ({
-  timezone: getCalendars()[0].timeZone ?? 'UTC',
-  weekStartsOn: 1,
-});
+/** The calendar that applies until a workspace is open, and that a new one starts with. */
+export function deviceCalendar(): Calendar {
+  const [{ timeZone, firstWeekday }] = getCalendars();
+  return {
+    timezone: timeZone && isTimeZone(timeZone) ? timeZone : 'UTC',
+    // expo-localization counts from Sunday as 1.
+    weekStartsOn: firstWeekday ? ((firstWeekday - 1) as Weekday) : 1,
+  };
+}
 
 /** Browsers do not tell the system's setting, so there the locale's custom decides. */
 export const deviceUses24Hours = (): boolean =>

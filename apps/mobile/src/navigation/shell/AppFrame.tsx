@@ -1,23 +1,28 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
+import { FormatProvider } from '@/i18n';
+import { RefusalToasts } from '@/screens/sync/RefusalToasts';
+import { useWorkspace } from '@/store';
 import { SideBar } from './SideBar';
 
-/** What stays in view around every signed-in screen. */
-export function AppFrame({
-  state,
-  children,
-}: {
+interface Props {
   state: NavigationState;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** What stays around every screen for as long as a workspace is open. */
+export function AppFrame({ state, children }: Props): ReactNode {
   const wide = useWide();
   return (
-    <Row gap={0} align="stretch" grow>
-      {wide && <SideBar state={state} />}
-      <Stack role="main" gap={0} grow>
-        {children}
-      </Stack>
-    </Row>
+    <FormatProvider calendar={useWorkspace()}>
+      <Row gap={0} align="stretch" grow>
+        {wide && <SideBar state={state} />}
+        <Stack role="main" gap={0} grow>
+          {children}
+        </Stack>
+      </Row>
+      <RefusalToasts />
+    </FormatProvider>
   );
 }

@@ -13,11 +13,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useColors, useReducedMotion, useScheme } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { LostWorkspaceSheet } from '@/screens/auth/LostWorkspaceSheet';
+import { useMembership } from '@/store';
 import { ScreensContext } from '../destinations';
 import { pathOfState, stateOfPath } from '../links';
 import { isTab, routeNames, tabNames, TABS } from '../places';
 import { screens } from '../screens';
-import { AppFrame } from './AppFrame';
+import { Gate } from './Gate';
 import { RouteHost } from './RouteHost';
 import { Scene, StackScene } from './Scene';
 import { TabBar } from './TabBar';
@@ -72,11 +74,12 @@ export function AppNavigator(): ReactNode {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
   const still = useReducedMotion();
+  const membership = useMembership();
   const [linking] = useState(createLinking);
 
   function titleOf(route: { name: string; params?: { screen?: string } } | undefined): string {
     const name = routeNames.find((known) => known === (route?.params?.screen ?? route?.name));
-    return name ? `${t(`nav.titles.${name}`)} · Crewlark` : 'Crewlark';
+    return name && membership ? `${t(`nav.titles.${name}`)} · Crewlark` : 'Crewlark';
   }
 
   return (
@@ -87,7 +90,7 @@ export function AppNavigator(): ReactNode {
         documentTitle={{ formatter: (_, route) => titleOf(route) }}
       >
         <Stack.Navigator
-          layout={({ state, children }) => <AppFrame state={state}>{children}</AppFrame>}
+          layout={({ state, children }) => <Gate state={state}>{children}</Gate>}
           screenLayout={({ route, children }) => (
             <StackScene routeKey={route.key}>{children}</StackScene>
           )}
@@ -108,6 +111,7 @@ export function AppNavigator(): ReactNode {
             ))}
         </Stack.Navigator>
       </NavigationContainer>
+      <LostWorkspaceSheet />
     </ScreensContext>
   );
 }

@@ -16,6 +16,7 @@ import {
   useWide,
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { SyncLine } from '@/screens/sync/SyncLine';
 import { isDestination } from '../destinations';
 import { isTab, places } from '../places';
 import type { RouteName } from '../routes';
@@ -48,6 +49,7 @@ export function RouteHost({ route, navigation }: Props): ReactNode {
         split: split && { ...split, pane: 'list' },
         frame: {
           exit: isTop ? undefined : { kind: 'back', onPress: navigation.goBack },
+          status: name !== 'Changes' && <SyncLine />,
           toasts: <ToastsWhileFocused />,
           aboveTabBar: isTab(name) && !wide,
           inPane: !!split,

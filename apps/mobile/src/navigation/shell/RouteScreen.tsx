@@ -1,10 +1,10 @@
 import { type ReactNode, use } from 'react';
 import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { NotFoundScreen } from '@/screens/shell/NotFoundScreen';
+import { useMe } from '@/store';
 import { mayOpen, ScreensContext } from '../destinations';
 import type { Registration, ScreenProps } from '../registration';
 import type { RouteName } from '../routes';
-import { useViewer } from '../viewer';
 
 /** The screen that is registered under a name, if the user may open it. */
 export function RouteScreen<Name extends RouteName>({
@@ -12,9 +12,9 @@ export function RouteScreen<Name extends RouteName>({
   ...props
 }: ScreenProps<Name> & { name: Name }): ReactNode {
   const screens = use(ScreensContext);
-  const viewer = useViewer();
+  const me = useMe();
   const screen: Registration<Name> | undefined = screens[name];
-  if (!screen || !mayOpen(viewer, screen)) return <NotFoundScreen />;
+  if (!screen || !mayOpen(me, screen)) return <NotFoundScreen />;
   return (
     <ErrorBoundary>
       <screen.component {...props} />

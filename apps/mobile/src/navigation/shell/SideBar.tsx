@@ -15,9 +15,9 @@ import {
   Text,
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { useMe, useWorkspace } from '@/store';
 import { type Destination, isDestination, useDestinations } from '../destinations';
 import { useNav } from '../useNav';
-import { useViewer } from '../viewer';
 
 /** The destination that the open screen was reached from. */
 const currentDestination = ({ routes }: NavigationState): string | undefined =>
@@ -30,7 +30,8 @@ export function SideBar({ state }: { state: NavigationState }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const nav = useNav();
-  const { workspaceName, displayName, role } = useViewer();
+  const { displayName, role } = useMe();
+  const workspace = useWorkspace();
   const destinations = useDestinations();
   const current = currentDestination(state);
 
@@ -48,7 +49,7 @@ export function SideBar({ state }: { state: NavigationState }): ReactNode {
               Crewlark
             </Text>
             <Text variant="caption" color="quiet" lines={1}>
-              {workspaceName}
+              {workspace.name}
             </Text>
           </Stack>
           <Icon name="chevron-expand" size={16} color="quiet" label={t('nav.switchWorkspace')} />

@@ -4,7 +4,7 @@ import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { type Destination, useDestinations } from '@/navigation/destinations';
 import { isTab, type TabName } from '@/navigation/places';
-import { useViewer } from '@/navigation/viewer';
+import { useMe, useWorkspace } from '@/store';
 
 type MenuDestination = Exclude<Destination, { name: TabName }>;
 
@@ -14,7 +14,8 @@ const isInMenu = (destination: Destination): destination is MenuDestination =>
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const { displayName, role, workspaceName } = useViewer();
+  const { displayName, role } = useMe();
+  const workspace = useWorkspace();
   const destinations = useDestinations().filter(isInMenu);
   return (
     <Screen title={t('nav.titles.More')}>
@@ -23,7 +24,7 @@ export function MoreScreen(): ReactNode {
           {...nav.link('Workspaces')}
           leading={<Avatar name={displayName} size="large" />}
           title={displayName}
-          subtitle={`${t(`common.roles.${role}`)} · ${workspaceName}`}
+          subtitle={`${t(`common.roles.${role}`)} · ${workspace.name}`}
         />
       </ListCard>
       <ListCard>

@@ -1,0 +1,70 @@
+import { type Contact, languages } from '@crewlark/core';
+import type { ReactNode } from 'react';
+import { useServerCall } from '@/components/changes/useServerCall';
+import { Banner, Button, FormTextField, Row, TextButton } from '@/components/ui';
+import { languageNames, useFormat, useSchemaForm, useTranslation } from '@/i18n';
+import { useClient, useSession } from '@/store';
+import { AuthLayout } from './AuthLayout';
+import { contactForm } from './contact';
+
+interface Props {
+  address: string;
+  onSent: (contact: Contact) => void;
+}
+
+export function AddressStep({ address, onSent }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const client = useClient();
+  const { capabilities, expired } = useSession();
+  const { run, busy, error } = useServerCall();
+  const { control, handleSubmit } = useSchemaForm(contactForm(capabilities.sms), { address });
+
+  const send = handleSubmit(async ({ address: contact }) => {
+    if (await run(() => client.requestCode(contact, language))) onSent(contact);
+  });
+
+  return (
+    <AuthLayout
+      title={t('auth.signIn.title')}
+      hint={t('auth.signIn.hint')}
+      footer={
+        <Row justify="center" gap={24}>
+          {languages
+            .filter((other) => other !== language)
+            .map((other) => (
+              <TextButton
+                key={other}
+                icon="language"
+                label={languageNames[other]}
+                onPress={() => client.prefer({ language: other })}
+              />
+            ))}
+        </Row>
+      }
+    >
+      {expired && (
+        <Banner
+          tone="amber"
+          title={t('auth.signIn.expired')}
+          message={t('auth.signIn.expiredHint')}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="address"
+        label={t(capabilities.sms ? 'auth.signIn.emailOrPhone' : 'auth.signIn.email')}
+        placeholder={t('auth.signIn.placeholder')}
+        icon="mail-outline"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={send}
+      />
+      {error && <Banner tone="red" title={error} />}
+      <Button label={t('auth.signIn.send')} busy={busy} onPress={send} />
+    </AuthLayout>
+  );
+}
