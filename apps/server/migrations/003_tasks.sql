@@ -1,5 +1,11 @@
 -- Up Migration
 
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- search_text and client_key are folded by the server, with the function that devices use. Devices
+-- search open work themselves, so only closed rows are indexed for it.
+
 CREATE TABLE client_request (
   LIKE synced,
   client_name text NOT NULL,
@@ -10,12 +16,16 @@ CREATE TABLE client_request (
   status text NOT NULL,
   created_by uuid NOT NULL,
   closed_at timestamptz,
+  search_text text,
+  client_key text,
   PRIMARY KEY (workspace_id, id),
   FOREIGN KEY (workspace_id) REFERENCES workspace_clock ON DELETE CASCADE,
   FOREIGN KEY (workspace_id, created_by) REFERENCES member
 );
 CREATE INDEX ON client_request (workspace_id, stamp);
 CREATE INDEX ON client_request (workspace_id, closed_at);
+CREATE INDEX ON client_request USING gin (workspace_id, search_text gin_trgm_ops, client_key gin_trgm_ops)
+  WHERE closed_at IS NOT NULL;
 
 CREATE TABLE task (
   LIKE synced,
@@ -51,6 +61,7 @@ CREATE TABLE task (
   rejected_at timestamptz,
   review_comment text,
   closed_at timestamptz,
+  search_text text,
   PRIMARY KEY (workspace_id, id),
   CHECK ((closed_at IS NOT NULL) = (status IN ('done', 'cancelled'))),
   FOREIGN KEY (workspace_id) REFERENCES workspace_clock ON DELETE CASCADE,
@@ -65,6 +76,7 @@ CREATE INDEX ON task (workspace_id, closed_at);
 CREATE INDEX ON task (workspace_id, parent_task_id) WHERE parent_task_id IS NOT NULL;
 CREATE INDEX ON task (workspace_id, request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX ON task (workspace_id, group_id) WHERE group_id IS NOT NULL;
+CREATE INDEX ON task USING gin (workspace_id, search_text gin_trgm_ops) WHERE closed_at IS NOT NULL;
 CREATE UNIQUE INDEX one_successor ON task (workspace_id, previous_task_id)
   WHERE previous_task_id IS NOT NULL;
 

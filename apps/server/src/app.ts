@@ -4,6 +4,7 @@ import express, { type Express } from 'express';
 import { answerErrors, unknownRoute } from './middleware/errors';
 import { neverCache, securityHeaders } from './middleware/headers';
 import { accountRoutes } from './routes/accounts';
+import { recordRoutes } from './routes/records';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
 import { webAppRoutes } from './routes/webApp';
@@ -19,6 +20,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(express.json({ limit: limits.bytesPerPush }));
 
   app.use(syncRoutes(runtime));
+  app.use(recordRoutes(runtime));
   app.use(accountRoutes(runtime));
   app.use(workspaceRoutes(runtime));
   app.use(statusRoutes(runtime));

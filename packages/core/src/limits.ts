@@ -7,6 +7,8 @@ export const limits = {
   clientPhone: 40,
   address: 300,
   requestDescription: 2000,
+  clientHistory: 1000,
+  search: 200,
   taskTitle: 120,
   taskDescription: 5000,
   checklistText: 200,

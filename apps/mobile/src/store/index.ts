@@ -5,5 +5,6 @@ export * from './hooks';
 export { NotifierContext } from './notifier';
 export { type Committed, UNDO_MS } from './replica/editor';
 export type { OutboxEntry, RefusedEntry, Rejection } from './replica/outbox';
+export { type Lookup, useRecord } from './replica/useRecord';
 export { Client } from './session/client';
 export { ClientContext, useClient, useReplica, WorkspaceProvider } from './StoreProvider';

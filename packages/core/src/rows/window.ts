@@ -16,6 +16,10 @@ export const windowAt = (now: Instant): Window => ({
   rotaSince: plusTime(now, -35 * DAY),
 });
 
+/** Whether a device that holds this task or request may lack some of its family. */
+export const mayLackFamily = (row: Row<'task' | 'clientRequest'>, now: Instant): boolean =>
+  row.closedAt !== null && row.createdAt < windowAt(now).closedSince;
+
 /** Removals for the rows that a first pull at `now` would not bring. */
 export function agedOut(rows: Snapshot, now: Instant): Put[] {
   const { closedSince, rotaSince } = windowAt(now);

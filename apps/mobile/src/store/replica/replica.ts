@@ -1,8 +1,9 @@
-import { HOUR } from '@crewlark/core';
+import { HOUR, type RecordKey } from '@crewlark/core';
 import { type Persistor, persistStore } from 'redux-persist';
 import type { Device, DeviceEvent } from '@/services/device';
 import { createSignedInHttp, type Http } from '@/services/http';
 import { createLiveUpdates } from '@/services/liveUpdates';
+import { fetchFamily } from '@/services/records';
 import type { TokenSource } from '@/services/tokens';
 import { seatPrefix } from '../storage/keys';
 import { ReplicaStorage } from '../storage/replicaStorage';
@@ -69,6 +70,17 @@ export class Replica {
   /** Resolves once a sync that began after this call has ended, whether or not it succeeded. */
   async sync(): Promise<void> {
     if (this.store.getState().status.opened) await this.loop.request();
+  }
+
+  /** Brings a task or request from outside the window into the copy, with its family. */
+  async recall(key: RecordKey): Promise<void> {
+    const { cursor, rows } = await fetchFamily(this.http, key);
+    // A pull that overtook the answer may have removed some of its rows.
+    if ((this.store.getState().replica.copy.cursor ?? '') > cursor) {
+      return this.sync().then(() => this.recall(key));
+    }
+    const context = this.editor.context();
+    this.store.dispatch(replicaSlice.actions.recalled({ id: key.id, rows, context }));
   }
 
   dismissRefusal(changeId: string): void {

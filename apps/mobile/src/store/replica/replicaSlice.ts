@@ -6,6 +6,7 @@ import {
   type Pull,
   type Put,
   replay,
+  type RowsByEntity,
   Snapshot,
   withOwnWrites,
   type Write,
@@ -31,6 +32,8 @@ export interface StoredReplica {
 export interface ReplicaState extends StoredReplica {
   /** What screens show: the confirmed rows with the outbox replayed over them. */
   rows: Snapshot;
+  /** The ids of older records whose families were fetched, and have not been pruned since. */
+  recalled: string[];
 }
 
 export const emptyCopy: Copy = { confirmed: Snapshot.empty, cursor: null, clockOffset: 0 };
@@ -40,6 +43,7 @@ const initialState: ReplicaState = {
   outbox: [],
   refused: [],
   rows: Snapshot.empty,
+  recalled: [],
 };
 
 /** The server's word on an entry. Without a refusal, it was applied. */
@@ -55,7 +59,7 @@ interface Receipt {
   context: Context;
 }
 
-const putsOf = ({ changes, removed }: Pull): Put[] =>
+const putsOf = ({ changes, removed }: Pick<Pull, 'changes' | 'removed'>): Put[] =>
   entityNames.flatMap((entity): Put[] => [
     ...(removed[entity] ?? []).map((id) => ({ entity, id, row: undefined })),
     ...(changes[entity] ?? []).map((row) => ({ entity, id: row.id, row })),
@@ -95,8 +99,20 @@ export const replicaSlice = createSlice({
     pruned: reducer<Context>((state, context) => {
       const { copy } = state;
       const confirmed = copy.confirmed.with(agedOut(copy.confirmed, copy.cursor ?? context.now));
-      return replayed({ ...state, copy: { ...copy, confirmed } }, context);
+      return replayed({ ...state, copy: { ...copy, confirmed }, recalled: [] }, context);
     }),
+
+    /** Adds what the copy lacks of a record's family. Pulls keep those rows current from then on. */
+    recalled: reducer<{ id: string; rows: RowsByEntity; context: Context }>(
+      (state, { id, rows, context }) => {
+        const { confirmed } = state.copy;
+        const lacking = putsOf({ changes: rows, removed: {} }).filter(
+          (put) => !confirmed.get(put.entity, put.id),
+        );
+        const copy = { ...state.copy, confirmed: confirmed.with(lacking) };
+        return replayed({ ...state, copy, recalled: [...state.recalled, id] }, context);
+      },
+    ),
 
     queued: reducer<{ entry: OutboxEntry; writes: Write[]; actorId: string }>((state, payload) => ({
       ...state,
@@ -134,6 +150,7 @@ export const replicaSlice = createSlice({
       const next = {
         ...withVerdicts(state, verdicts),
         copy: { confirmed, cursor: first.cursor, clockOffset },
+        recalled: first.reset ? [] : state.recalled,
       };
       return confirmed === state.copy.confirmed && verdicts.length === 0
         ? next

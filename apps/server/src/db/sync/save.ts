@@ -1,6 +1,7 @@
 import { type Entity, entityNames, groupBy, type Write } from '@crewlark/core';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { type Db, query } from '../query';
+import { foldedColumns } from '../records/foldedColumns';
 import { tables } from '../tables';
 import type { Receipt } from './load';
 
@@ -13,12 +14,19 @@ export interface Lock {
 
 function upsert({ stamp }: Lock, entity: Entity, writes: Write[]): Sql {
   const { name, columns } = tables[entity];
+  const folded = foldedColumns(entity);
   const records = writes.map(({ row, editTimes }) => {
     const record: Record<string, unknown> = { stamp, edit_times: editTimes };
     for (const [field, column] of columns) record[column] = row?.[field as keyof typeof row];
+    for (const [column, fill] of folded) record[column] = row && fill(row);
     return record;
   });
-  const names = ['stamp', 'edit_times', ...columns.map(([, column]) => `"${column}"`)];
+  const names = [
+    'stamp',
+    'edit_times',
+    ...columns.map(([, column]) => `"${column}"`),
+    ...folded.map(([column]) => column),
+  ];
   const updates = names.map((column) => `${column} = excluded.${column}`);
   return sql`INSERT INTO ${name} (${raw(names.join())})
              SELECT ${raw(names.join())}
