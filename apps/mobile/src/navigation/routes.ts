@@ -4,7 +4,7 @@ import type {
   RequestStatus,
   ShiftFields,
   TaskFields,
-  TaskStatus,
+  TaskFilter,
 } from '@crewlark/core';
 
 type None = Record<never, never>;
@@ -38,13 +38,7 @@ export interface Routes {
   RequestForm: Form<ClientRequest>;
   Client: { name: string };
 
-  Tasks: ListWithDetail & {
-    scope?: 'mine' | 'group' | 'all';
-    status?: TaskStatus;
-    assigneeId?: string;
-    groupId?: string;
-    overdue?: boolean;
-  };
+  Tasks: ListWithDetail & TaskFilter;
   Task: OneRow;
   TaskForm: Form<TaskFields> & {
     requestId?: string;
