@@ -2,6 +2,7 @@
 // rows with the hooks and change them with `useCommit` (components/changes).
 export { type Failure, failureOf } from '@/services/failure';
 export * from './hooks';
+export * from './proof/hooks';
 export { NotifierContext } from './notifier';
 export { type Committed, UNDO_MS } from './replica/editor';
 export type { OutboxEntry, RefusedEntry, Rejection } from './replica/outbox';

@@ -33,6 +33,11 @@ export const outboxEntry = z.object({
 });
 export type OutboxEntry = z.infer<typeof outboxEntry>;
 
+export type ProofEntry = OutboxEntry & Required<Pick<OutboxEntry, 'proof'>>;
+
+export const isProof = <Entry extends OutboxEntry>(entry: Entry): entry is Entry & ProofEntry =>
+  entry.proof !== undefined;
+
 export interface Rejection extends Failure {
   details?: Partial<RefusalDetails>;
 }
