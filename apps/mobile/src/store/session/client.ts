@@ -141,8 +141,12 @@ export class Client {
     const stored = await readTokens(this.device);
     if (!stored) return;
     const read = await accounts.fetchAccount((this.signIn ?? this.signInAs(stored.userId)).http);
-    if (this.store.getState().session.account === account)
-      this.store.dispatch(actions.accountRead(read));
+    if (this.store.getState().session.account !== account) return;
+    for (const { workspaceId } of account?.memberships ?? []) {
+      const kept = read.memberships.some((each) => each.workspaceId === workspaceId);
+      if (!kept) this.loseAccess({ userId: read.user.id, workspaceId });
+    }
+    this.store.dispatch(actions.accountRead(read));
   }
 
   private signInAs(userId: string): SignIn {
@@ -179,11 +183,13 @@ export class Client {
   }): Replica {
     const { userId, tokens } = this.signedIn;
     const seat = { userId, workspaceId, memberId };
-    const onAccessLost = (): void => {
-      this.store.dispatch(actions.workspaceLeft({ workspaceId, unasked: true }));
-      this.erase(seatPrefix(seat)).catch(() => undefined);
-    };
+    const onAccessLost = (): void => this.loseAccess(seat);
     return new Replica({ device: this.device, seat, tokens, onAccessLost });
+  }
+
+  private loseAccess(seat: { userId: string; workspaceId: string }): void {
+    this.store.dispatch(actions.workspaceLeft({ workspaceId: seat.workspaceId, unasked: true }));
+    this.erase(seatPrefix(seat)).catch(() => undefined);
   }
 
   private async forget(userId: string): Promise<void> {
