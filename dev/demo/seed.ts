@@ -2,6 +2,7 @@ import type { Runtime } from '@crewlark/server/runtime';
 import { Cafe } from './cafe';
 import { pastWork } from './pastWork';
 import { requests } from './requests';
+import { shifts } from './shifts';
 import { tasks } from './tasks';
 
 const scenes: ((cafe: Cafe) => Promise<void>)[] = [
@@ -9,6 +10,7 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   pastWork,
   requests,
   tasks,
+  shifts,
 ];
 
 /** Fills a database that nobody has signed in to with the demo café, dated from today. */

@@ -1,0 +1,25 @@
+import { type Shift, shiftsToCover } from '@crewlark/core';
+import { useMemo } from 'react';
+import { useMemberNames } from '@/components/people/members';
+import { useNow, useTranslation } from '@/i18n';
+import { useAll, useMe } from '@/store';
+
+export function useShiftsToCover(): Shift[] {
+  const shifts = useAll('shift');
+  const now = useNow();
+  return useMemo(() => shiftsToCover(shifts, now), [shifts, now]);
+}
+
+/** Says why a shift needs cover: "Jonas asks to swap". */
+export function useCoverReason(): (shift: Shift) => string {
+  const { t } = useTranslation();
+  const me = useMe();
+  const members = useAll('member');
+  const names = useMemberNames();
+  return ({ memberId, status }) => {
+    const why = status === 'declined' ? status : 'swap_requested';
+    if (memberId === me.id) return t(`shifts.cover.whyMine.${why}`);
+    const stays = members.some(({ id, active }) => id === memberId && active);
+    return t(`shifts.cover.why.${stays ? why : 'left'}`, { name: names.short(memberId) });
+  };
+}
