@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { Stack } from '@/components/ui/content/layout';
 import { Button } from '@/components/ui/controls/Button';
 import { FieldButton } from '@/components/ui/fields/FieldButton';
+import { useWhenWords } from '@/components/ui/fields/useWhenWords';
 import { Sheet } from '@/components/ui/overlays/Sheet';
 import { useScheme } from '@/components/ui/theme/theme';
 import { useFormat, useTranslation } from '@/i18n';
@@ -28,26 +29,24 @@ const modes = {
     toDate: (day: Day): Date => parseISO(`${day}T12:00`),
     pattern: 'yyyy-MM-dd',
     icon: 'calendar-outline',
-    placeholder: 'forms.pickDay',
   },
   time: {
     toDate: (time: WallTime): Date => parseISO(`2024-01-10T${time}`),
     pattern: 'HH:mm',
     icon: 'time-outline',
-    placeholder: 'forms.pickTime',
   },
 } as const;
 
 export function WhenInput(props: WhenInputProps): ReactNode {
   const { mode, label, value, onChange, min, max, invalid } = props;
-  const { toDate, pattern, icon, placeholder } = modes[mode];
+  const { toDate, pattern, icon } = modes[mode];
   const { t } = useTranslation();
   const format = useFormat();
+  const words = useWhenWords(mode, value);
   const scheme = useScheme();
   // iOS has no dialog of its own: its picker stands in a sheet until Done.
   const [unconfirmed, setUnconfirmed] = useState<Date | null>(null);
 
-  const word = mode === 'date' ? format.date : format.wallTime;
   const range = {
     minimumDate: min ? parseISO(min) : undefined,
     maximumDate: max ? parseISO(`${max}T23:59`) : undefined,
@@ -73,14 +72,7 @@ export function WhenInput(props: WhenInputProps): ReactNode {
 
   return (
     <>
-      <FieldButton
-        label={label}
-        text={value ? word(value) : undefined}
-        placeholder={t(placeholder)}
-        icon={icon}
-        invalid={invalid}
-        onPress={open}
-      />
+      <FieldButton label={label} {...words} icon={icon} invalid={invalid} onPress={open} />
       {unconfirmed && (
         <Sheet
           open
