@@ -14,5 +14,8 @@ export function declareLook({ scheme, followsSystem }: PageLook): void {
   Appearance.setColorScheme(followsSystem ? 'unspecified' : scheme);
 }
 
+/** Only browsers show a page's title. */
+export const declareTitle: (title: string) => void = () => undefined;
+
 /** Phones close an app without asking it. */
 export const warnBeforeUnload = (): (() => void) | undefined => undefined;

@@ -12,9 +12,7 @@ import { createURL } from 'expo-linking';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Platform } from 'react-native';
 import { useColors, useReducedMotion, useScheme } from '@/components/ui';
-import { useTranslation } from '@/i18n';
 import { LostWorkspaceSheet } from '@/screens/auth/LostWorkspaceSheet';
-import { useMembership } from '@/store';
 import { ScreensContext } from '../destinations';
 import { pathOfState, stateOfPath } from '../links';
 import { isTab, routeNames, tabNames, TABS } from '../places';
@@ -71,24 +69,13 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigator(): ReactNode {
-  const { t } = useTranslation();
   const theme = useNavigationTheme();
   const still = useReducedMotion();
-  const membership = useMembership();
   const [linking] = useState(createLinking);
-
-  function titleOf(route: { name: string; params?: { screen?: string } } | undefined): string {
-    const name = routeNames.find((known) => known === (route?.params?.screen ?? route?.name));
-    return name && membership ? `${t(`nav.titles.${name}`)} · Crewlark` : 'Crewlark';
-  }
 
   return (
     <ScreensContext value={screens}>
-      <NavigationContainer
-        theme={theme}
-        linking={linking}
-        documentTitle={{ formatter: (_, route) => titleOf(route) }}
-      >
+      <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
         <Stack.Navigator
           layout={({ state, children }) => <Gate state={state}>{children}</Gate>}
           screenLayout={({ route, children }) => (

@@ -16,6 +16,7 @@ import {
   useWide,
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { declareTitle } from '@/platform/page';
 import { SyncLine } from '@/screens/sync/SyncLine';
 import { isDestination } from '../destinations';
 import { isTab, places } from '../places';
@@ -61,6 +62,8 @@ export function RouteHost({ route, navigation }: Props): ReactNode {
       },
     } satisfies Record<string, PaneProps>;
   }, [name, detail, wide, navigation]);
+
+  useFocusEffect(useCallback(() => declareTitle(t(`nav.titles.${name}`)), [name, t]));
 
   // A phone that follows a link from a wide window has no room beside the list.
   useFocusEffect(

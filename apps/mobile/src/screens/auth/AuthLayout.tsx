@@ -1,9 +1,10 @@
 import { measures } from '@crewlark/theme';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark, Card, IconButton, makeStyles, Row, Stack, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { declareTitle } from '@/platform/page';
 
 interface Props {
   title: string;
@@ -19,6 +20,7 @@ export function AuthLayout({ title, hint, onBack, footer, children }: Props): Re
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useEffect(() => declareTitle(title), [title]);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <ScrollView

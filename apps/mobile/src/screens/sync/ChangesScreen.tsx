@@ -13,6 +13,7 @@ export function ChangesScreen(): ReactNode {
   const { t } = useTranslation();
   const replica = useReplica();
   const { connection, storageFails } = useSyncStatus();
+  const cutOff = connection === 'offline' || connection === 'trouble';
   const outbox = useOutbox();
   const refused = useRefused();
   const sections = useMemo(
@@ -34,24 +35,26 @@ export function ChangesScreen(): ReactNode {
         sections={sections}
         renderItem={({ entry }) => <ChangeCard entry={entry} />}
         header={
-          <>
-            {storageFails && (
-              <Banner
-                tone="red"
-                title={t('sync.storageFails')}
-                message={t('sync.storageFailsHint')}
-              />
-            )}
-            {(connection === 'offline' || connection === 'trouble') && (
-              <Banner
-                tone="amber"
-                icon="cloud-offline"
-                title={t(`sync.${connection}`)}
-                message={t('sync.keepWorking')}
-                action={{ label: t('common.retry'), onPress: () => void replica.sync() }}
-              />
-            )}
-          </>
+          (storageFails || cutOff) && (
+            <>
+              {storageFails && (
+                <Banner
+                  tone="red"
+                  title={t('sync.storageFails')}
+                  message={t('sync.storageFailsHint')}
+                />
+              )}
+              {cutOff && (
+                <Banner
+                  tone="amber"
+                  icon="cloud-offline"
+                  title={t(`sync.${connection}`)}
+                  message={t('sync.keepWorking')}
+                  action={{ label: t('common.retry'), onPress: () => void replica.sync() }}
+                />
+              )}
+            </>
+          )
         }
         empty={
           <EmptyState
