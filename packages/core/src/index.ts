@@ -20,6 +20,7 @@ export * from './drafts/candidates';
 export * from './drafts/checklistDraft';
 export * from './drafts/firstDeadline';
 export * from './drafts/lines';
+export * from './drafts/opening';
 export * from './drafts/sources';
 export * from './drafts/taskDraft';
 export * from './drafts/templateDraft';

@@ -1,7 +1,8 @@
 import type { TaskSettings } from '../entities/task';
 import { type Day, plusDays, weekdayOf } from '../time/days';
 import type { Instant } from '../time/instants';
-import { dayOf, instantAt, type WallTime } from '../time/zoned';
+import { dayOf, END_OF_DAY, instantAt, moveToDay, timeOf, type WallTime } from '../time/zoned';
+import type { Edited } from './checklistDraft';
 
 export type RepeatSettings = Pick<TaskSettings, 'repeatRule' | 'repeatEvery' | 'repeatDays'>;
 
@@ -13,7 +14,7 @@ export interface DraftContext {
 }
 
 /** `from`, or the first day after it that is one of the repeat's weekdays. */
-export function firstRepeatDay({ repeatRule, repeatDays }: RepeatSettings, from: Day): Day {
+function firstRepeatDay({ repeatRule, repeatDays }: RepeatSettings, from: Day): Day {
   if (repeatRule !== 'daily' || !repeatDays?.length) return from;
   const waits = repeatDays.map((weekday) => (weekday - weekdayOf(from) + 7) % 7);
   return plusDays(from, Math.min(...waits));
@@ -28,4 +29,21 @@ export function firstDeadline(
   const today = dayOf(now, zone);
   const from = instantAt(today, time, zone) > now ? today : plusDays(today, 1);
   return instantAt(firstRepeatDay(repeat, from), time, zone);
+}
+
+/**
+ * A new task's deadline once its repeat is changed: it has one, on a day of that repeat. One that
+ * was the earliest possible stays so, and therefore does not drift as weekdays are tried out.
+ */
+export function deadlineForRepeat(
+  deadline: Instant | null,
+  { before, after }: Edited<RepeatSettings>,
+  context: DraftContext,
+): Instant | null {
+  if (after.repeatRule === 'none') return deadline;
+  const { zone } = context;
+  const time = deadline ? timeOf(deadline, zone) : END_OF_DAY;
+  return deadline && deadline !== firstDeadline(before, time, context)
+    ? moveToDay(deadline, firstRepeatDay(after, dayOf(deadline, zone)), zone)
+    : firstDeadline(after, time, context);
 }

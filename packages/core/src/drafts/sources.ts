@@ -58,3 +58,9 @@ export function duplicateDraft(rows: Rows, task: Task, context: DraftContext): T
     ),
   };
 }
+
+/** The next of several tasks that are handed out together: new work for the same people and day. */
+export function followingDraft(saved: TaskDraft, id: string): TaskDraft {
+  const { assigneeId, groupId, deadline, requestId, parentTaskId } = saved;
+  return { ...blankDraft(id), assigneeId, groupId, deadline, requestId, parentTaskId };
+}

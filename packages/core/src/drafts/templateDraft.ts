@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { changedFields } from '../changes/steps';
 import { type Task, taskSettings } from '../entities/task';
 import { templateFields, type TemplateFields } from '../entities/template';
 import type { Rows } from '../rows/rows';
@@ -55,3 +56,33 @@ export function draftFromTemplate(template: TemplateFields, context: DraftContex
     deadline: time && firstDeadline(template, time, context),
   };
 }
+
+/**
+ * Lays a template's draft under what the user has entered. What is still as the `previous` template
+ * left it gives way, so that a wrong pick is put right by picking again.
+ */
+export function withTemplate(draft: TaskDraft, next: TaskDraft, previous?: TaskDraft): TaskDraft {
+  const given = previous ?? blankDraft(draft.id);
+  const givenIds = new Set([...given.checklist, ...given.subtasks].map(({ id }) => id));
+  const isOwn = ({ id }: { id: string }): boolean => !givenIds.has(id);
+  const own = changedFields(given, draft);
+  const { repeatRule, repeatEvery, repeatDays } = own.repeatRule ? draft : next;
+  return {
+    ...next,
+    ...own,
+    id: draft.id,
+    title: own.title?.trim() ? own.title : next.title,
+    deadline: own.deadline ?? next.deadline ?? (repeatRule === 'none' ? null : draft.deadline),
+    repeatRule,
+    repeatEvery,
+    repeatDays,
+    checklist: [...next.checklist, ...draft.checklist.filter(isOwn)],
+    subtasks: [
+      ...next.subtasks.map((subtask) => ({ ...subtask, assigneeId: draft.assigneeId })),
+      ...draft.subtasks.filter(isOwn),
+    ],
+  };
+}
+
+export const byTitle = (a: { title: string }, b: { title: string }): number =>
+  a.title.localeCompare(b.title);

@@ -5,6 +5,7 @@ import { LineEditor } from './LineEditor';
 interface Props {
   value: readonly DraftItem[];
   onChange: (value: DraftItem[]) => void;
+  autoFocus?: boolean;
 }
 
 /**

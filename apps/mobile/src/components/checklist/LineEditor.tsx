@@ -17,6 +17,7 @@ interface Props<Item> extends Lines<Item> {
   /** An emptied line is an error, where otherwise it is simply not saved. */
   required?: boolean;
   ordered?: boolean;
+  autoFocus?: boolean;
   renderUnder?: (item: Item) => ReactNode;
 }
 
@@ -25,9 +26,9 @@ export function LineEditor<Item extends { id: string }>(props: Props<Item>): Rea
   const { kind, icon, value, most, longest, required, ordered, textOf, renderUnder } = props;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { typingId, act } = useLines(props);
   const [reordering, setReordering] = useState(false);
   const adder = useRef<TextInput>(null);
+  const { typingId, act } = useLines(props, () => adder.current?.focus());
 
   const listed = value.filter(({ id }) => id !== typingId);
   const typing = value.find(({ id }) => id === typingId);
@@ -81,6 +82,7 @@ export function LineEditor<Item extends { id: string }>(props: Props<Item>): Rea
           <LineMark icon="add" color="blue" />
           <LineInput
             ref={adder}
+            autoFocus={props.autoFocus}
             label={t(`taskForm.${kind}.add`)}
             placeholder={t(`taskForm.${kind}.add`)}
             value={typed}
@@ -92,10 +94,7 @@ export function LineEditor<Item extends { id: string }>(props: Props<Item>): Rea
               icon="return-down-back"
               variant="plain"
               label={t('taskForm.lines.next')}
-              onPress={() => {
-                act({ type: 'write', id: typingId, text: `${typed}\n` });
-                adder.current?.focus();
-              }}
+              onPress={() => act({ type: 'write', id: typingId, text: `${typed}\n` })}
             />
           )}
         </Row>

@@ -9,6 +9,7 @@ interface Props {
   value: string;
   placeholder?: string;
   invalid?: boolean;
+  autoFocus?: boolean;
   onChangeText: (text: string) => void;
   ref?: Ref<TextInput>;
 }
@@ -26,7 +27,7 @@ export function LineInput({ label, invalid, ...input }: Props): ReactNode {
     <TextInput
       {...input}
       multiline
-      rows={inBrowser ? 1 : undefined}
+      numberOfLines={inBrowser ? 1 : undefined}
       aria-label={label}
       aria-invalid={invalid}
       placeholderTextColor={useColors().quiet}

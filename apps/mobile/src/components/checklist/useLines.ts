@@ -20,7 +20,10 @@ interface Editing {
 }
 
 /** Edits a list of lines, in which a line break, typed or pasted, starts the next item. */
-export function useLines<Item extends { id: string }>(lines: Lines<Item>): Editing {
+export function useLines<Item extends { id: string }>(
+  lines: Lines<Item>,
+  onLineEnd: () => void,
+): Editing {
   const { value, onChange, most, write } = lines;
   const newId = useNewId();
   const [typingId, setTypingId] = useState(newId);
@@ -49,6 +52,7 @@ export function useLines<Item extends { id: string }>(lines: Lines<Item>): Editi
     if (action.type === 'write') next.splice(place, 0, ...written(action.id, action.text, item));
     if (action.type === 'move' && item) next.splice(place + action.by, 0, item);
     onChange(next);
+    if (action.type === 'write' && action.text.endsWith('\n')) onLineEnd();
   }
 
   const latest = useRef(act);

@@ -1,3 +1,6 @@
+import { TaskFormScreen } from '@/screens/taskForm/TaskFormScreen';
 import type { Screens } from '../registration';
 
-export const taskForm: Screens = {};
+export const taskForm: Screens = {
+  TaskForm: { component: TaskFormScreen },
+};

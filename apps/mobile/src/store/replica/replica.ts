@@ -1,4 +1,4 @@
-import { HOUR, type RecordKey } from '@crewlark/core';
+import { HOUR, type RecordKey, type Snapshot } from '@crewlark/core';
 import { type Persistor, persistStore } from 'redux-persist';
 import type { Device, DeviceEvent } from '@/services/device';
 import { createSignedInHttp, type Http } from '@/services/http';
@@ -65,6 +65,11 @@ export class Replica {
       onAccessLost,
     });
     this.persistor = persistStore(store, null, () => this.start(device));
+  }
+
+  /** The rows on screen now, for a handler. What is drawn reads them through the hooks. */
+  get rows(): Snapshot {
+    return this.store.getState().replica.rows;
   }
 
   /** Resolves once a sync that began after this call has ended, whether or not it succeeded. */
