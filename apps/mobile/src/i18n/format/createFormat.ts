@@ -35,6 +35,8 @@ export interface Format extends Calendar, DayWords, AmountWords {
   timeRange: (from: Instant, to: Instant) => string;
   /** "Today, 14:00". */
   dayAndTime: (instant: Instant) => string;
+  /** As `dayAndTime`, but today it is the time alone. */
+  moment: (instant: Instant) => string;
   /** As `dayAndTime`, but a deadline given as a day alone has no time. */
   deadline: (instant: Instant) => string;
   /** "40 min late". */
@@ -78,6 +80,7 @@ export function createFormat(t: TFunction, { abroad, ...settings }: Settings): F
     time,
     wallTime,
     dayAndTime,
+    moment: (instant) => (dayOf(instant) === today ? time(instant) : dayAndTime(instant)),
     shortTime: (instant) =>
       uses24Hours
         ? time(instant)

@@ -1,6 +1,6 @@
 import { measures } from '@crewlark/theme';
 import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Icon, type IconName } from '../content/Icon';
 import { fonts } from '../theme/fonts';
 import { useColors, useScheme } from '../theme/theme';
@@ -11,8 +11,11 @@ export interface InputProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** A button inside the box, such as Send. */
   trailing?: ReactNode;
-  /** `code` is large and spaced, for codes that are read off another screen. */
-  variant?: 'plain' | 'code';
+  /**
+   * `code` is large and spaced, for codes that are read off another screen. A multiline
+   * `message` starts one line high.
+   */
+  variant?: 'plain' | 'code' | 'message';
   invalid?: boolean;
   ref?: Ref<TextInput>;
 }
@@ -60,7 +63,7 @@ export function Input({
         style={[
           field.text,
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && (variant === 'message' ? styles.message : styles.multiline),
           variant === 'code' && styles.code,
         ]}
       />
@@ -82,5 +85,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   multiline: { minHeight: 100, maxHeight: 220, textAlignVertical: 'top' },
+  // Phones grow a multiline input by themselves.
+  message: {
+    maxHeight: 140,
+    paddingTop: 12,
+    ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
+  },
   code: { fontFamily: fonts.semibold, fontSize: 22, letterSpacing: 5, textAlign: 'center' },
 });
