@@ -4,11 +4,13 @@ import { pastWork } from './pastWork';
 import { requests } from './requests';
 import { shifts } from './shifts';
 import { tasks } from './tasks';
+import { teamwork } from './teamwork';
 
 const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
   pastWork,
   requests,
+  teamwork,
   tasks,
   shifts,
 ];

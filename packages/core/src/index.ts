@@ -13,6 +13,7 @@ export * from './contract/records';
 export * from './contract/sync';
 export * from './doing/choices';
 export * from './doing/moves';
+export * from './doing/progress';
 export * from './doing/severalTasks';
 export * from './doing/taskFilter';
 export * from './doing/taskSections';

@@ -1,7 +1,8 @@
 import { mayPostpone, mayTake, type Task } from '@crewlark/core';
 import { memo, type ReactNode, useCallback } from 'react';
 import { type GestureResponderEvent, StyleSheet } from 'react-native';
-import { Avatar, Card, Icon, Row } from '@/components/ui';
+import { MemberAvatar } from '@/components/people/MemberAvatar';
+import { Card, Icon, Row } from '@/components/ui';
 import { useNav } from '@/navigation';
 import { useMe, useRow, useRows } from '@/store';
 import { SwipeToPostpone } from './SwipeToPostpone';
@@ -32,7 +33,6 @@ function FoundTaskCard(props: Props & { task: Task }): ReactNode {
   const { task, showAssignee, hideOrigin, selected, picking, onPick } = props;
   const me = useMe();
   const link = useNav().link('Task', { id: task.id });
-  const assignee = useRow('member', showAssignee ? task.assigneeId : null);
   const takes = useRows((rows) => !picking && mayTake(rows, me, task));
   const swipes = useRows((rows) => !picking && mayPostpone(rows, me, task));
   const postpone = usePostpone();
@@ -44,7 +44,9 @@ function FoundTaskCard(props: Props & { task: Task }): ReactNode {
     if (picking) onPick?.(task.id);
   }
 
-  const avatar = assignee && <Avatar name={assignee.displayName} size="small" labelled />;
+  const avatar = showAssignee && !!task.assigneeId && (
+    <MemberAvatar memberId={task.assigneeId} size="small" labelled />
+  );
   const content = (
     <Row gap={12} style={styles.content}>
       {picking && (

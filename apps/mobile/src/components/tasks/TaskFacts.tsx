@@ -4,28 +4,14 @@ import {
   isOpen,
   isOverdue,
   MANY_POSTPONEMENTS,
-  type Rows,
   type Task,
+  taskProgress,
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { Meta } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useRows } from '@/store';
 import { repeatWords } from './repeatWords';
-
-type Counts = Record<'items' | 'ticked' | 'subtasks' | 'subtasksDone' | 'comments', number>;
-
-function countsOf(rows: Rows, taskId: string): Counts {
-  const items = rows.list('checklist', taskId);
-  const subtasks = rows.list('subtasks', taskId).filter(({ status }) => status !== 'cancelled');
-  return {
-    items: items.length,
-    ticked: items.filter(({ done }) => done).length,
-    subtasks: subtasks.length,
-    subtasksDone: subtasks.filter(({ status }) => status === 'done').length,
-    comments: rows.list('activity', taskId).filter(isComment).length,
-  };
-}
 
 function Due({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
@@ -41,9 +27,7 @@ function Due({ task }: { task: Task }): ReactNode {
     const text = onTime ? t('tasks.card.onTime') : format.late(deadline, finishedAt);
     return <Meta icon="checkmark-circle-outline" color={onTime ? 'green' : 'amber'} text={text} />;
   }
-  const isLaterToday =
-    format.dayOf(deadline) === format.today && format.timeOf(deadline) !== END_OF_DAY;
-  const text = isLaterToday ? format.time(deadline) : format.deadline(deadline);
+  const text = format[format.timeOf(deadline) === END_OF_DAY ? 'deadline' : 'moment'](deadline);
   return <Meta icon="time-outline" label={t('tasks.card.due')} text={text} />;
 }
 
@@ -51,9 +35,8 @@ function Due({ task }: { task: Task }): ReactNode {
 export function TaskFacts({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { items, ticked, subtasks, subtasksDone, comments } = useRows((rows) =>
-    countsOf(rows, task.id),
-  );
+  const { items, ticked, subtasks, subtasksDone } = useRows((rows) => taskProgress(rows, task.id));
+  const comments = useRows((rows) => rows.list('activity', task.id).filter(isComment).length);
   const repeat = repeatWords(task, t, format);
   const { bonusPoints, postponeCount } = task;
 

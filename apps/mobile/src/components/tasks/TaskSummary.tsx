@@ -1,7 +1,8 @@
 import type { Rows, Task } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Stack, Text } from '@/components/ui';
+import { useProofWaiting } from '@/components/proof/useProofWaiting';
+import { Icon, Meta, Row, Stack, Text } from '@/components/ui';
 import { type TFunction, useTranslation } from '@/i18n';
 import { useRows } from '@/store';
 import { TaskFacts } from './TaskFacts';
@@ -24,6 +25,7 @@ function originOf(rows: Rows, task: Task, t: TFunction): string | undefined {
 /** What a task's card says. */
 export function TaskSummary({ task, hideOrigin, corner }: Props): ReactNode {
   const { t } = useTranslation();
+  const waiting = useProofWaiting(task.id);
   const place = useRows(
     (rows) =>
       (hideOrigin ? undefined : originOf(rows, task, t)) ??
@@ -61,6 +63,9 @@ export function TaskSummary({ task, hideOrigin, corner }: Props): ReactNode {
       <Row>
         <Row wrap grow style={styles.facts}>
           <TaskFacts task={task} />
+          {waiting && (
+            <Meta icon="cloud-upload-outline" color="amber" text={t('proof.upload.waiting')} />
+          )}
         </Row>
         {!!corner && <View style={styles.corner}>{corner}</View>}
       </Row>

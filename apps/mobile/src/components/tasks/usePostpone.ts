@@ -16,7 +16,7 @@ export function usePostpone(): (task: Task, postponement: Postponement) => void 
       const clock = { now: editor.now(), zone: format.timezone };
       const postponedTo = deadlineAfter(task, postponement, clock);
       commit(editRow('task', task.id, { postponedTo }), {
-        done: t('tasks.done.postponed', { when: format.deadline(postponedTo) }),
+        done: t('tasks.changed.postponedTo', { to: format.deadline(postponedTo) }),
         undoable: true,
       });
     },

@@ -1,0 +1,86 @@
+import {
+  type Instant,
+  type PostponeBy,
+  postponedDeadline,
+  type Postponement,
+  reasons,
+  type Task,
+} from '@crewlark/core';
+import { type ReactNode, useState } from 'react';
+import { Button, DeadlineField, type IconName, ListRow, Sheet, Stack } from '@/components/ui';
+import { useFormat, useNow, useTranslation } from '@/i18n';
+
+const intervals: { by: PostponeBy; icon: IconName }[] = [
+  { by: 'hour', icon: 'time' },
+  { by: 'day', icon: 'sunny' },
+  { by: 'week', icon: 'play-forward' },
+];
+
+interface Props {
+  /** Undefined where several tasks are being postponed, each from its own deadline. */
+  task?: Task;
+  onChoose: (postponement: Postponement) => void;
+  onClose: () => void;
+}
+
+export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const clock = { now: useNow(), zone: format.timezone };
+  const [date, setDate] = useState<Instant>();
+  const deadline = task?.deadline ?? null;
+  const stillAhead = deadline && deadline > clock.now ? deadline : null;
+  const tooEarly = !!date && date <= (deadline ?? clock.now);
+
+  function choose(postponement: Postponement): void {
+    onClose();
+    onChoose(postponement);
+  }
+
+  return (
+    <Sheet
+      open
+      onClose={onClose}
+      title={t('tasks.action.postpone')}
+      subtitle={deadline ? t('tasks.postpone.due', { when: format.deadline(deadline) }) : undefined}
+      footer={
+        !!date && (
+          <Button
+            label={t('tasks.action.postpone')}
+            disabled={tooEarly}
+            onPress={() => choose({ to: date })}
+          />
+        )
+      }
+    >
+      {date ? (
+        <DeadlineField
+          required
+          label={t('tasks.postpone.newDeadline')}
+          value={date}
+          error={tooEarly ? reasons.not_later[format.language] : undefined}
+          onChange={(picked) => setDate(picked ?? date)}
+        />
+      ) : (
+        <Stack gap={0}>
+          {intervals.map(({ by, icon }) => (
+            <ListRow
+              key={by}
+              icon={icon}
+              tone="amber"
+              title={t(`tasks.postpone.${by}`)}
+              subtitle={task && format.deadline(postponedDeadline(task, by, clock))}
+              chevron={false}
+              onPress={() => choose({ by })}
+            />
+          ))}
+          <ListRow
+            icon="calendar"
+            title={t('forms.pickDay')}
+            onPress={() => setDate(postponedDeadline({ deadline: stillAhead }, 'day', clock))}
+          />
+        </Stack>
+      )}
+    </Sheet>
+  );
+}

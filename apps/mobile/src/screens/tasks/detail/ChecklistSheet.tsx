@@ -1,0 +1,43 @@
+import { checklistDraft, checklistSteps, draftOfChecklist } from '@crewlark/core';
+import { type ReactNode, useState } from 'react';
+import { useCommit } from '@/components/changes/useCommit';
+import { ChecklistEditor } from '@/components/checklist/ChecklistEditor';
+import { Button, Sheet, useConfirmDiscard } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useRows } from '@/store';
+
+export function ChecklistSheet({
+  taskId,
+  onClose,
+}: {
+  taskId: string;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const commit = useCommit();
+  const confirmDiscard = useConfirmDiscard();
+  const rows = useRows((current) => current);
+  const [before] = useState(() => draftOfChecklist(rows, taskId));
+  const [draft, setDraft] = useState(before);
+  const after = checklistDraft.safeParse(draft).data;
+
+  function save(): void {
+    if (after && commit(checklistSteps(rows, taskId, { before, after })).status === 'applied')
+      onClose();
+  }
+
+  async function leave(): Promise<void> {
+    if (draft === before || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      title={t('tasks.checklist.title')}
+      onClose={leave}
+      footer={<Button label={t('common.save')} disabled={!after} onPress={save} />}
+    >
+      <ChecklistEditor value={draft} onChange={setDraft} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  createRow,
+  deleteRow,
+  editRow,
+  type Task,
+  type TaskChoices,
+  templateFromTask,
+} from '@crewlark/core';
+import type { ReactNode } from 'react';
+import { useCommit } from '@/components/changes/useCommit';
+import { MenuButton, useConfirm } from '@/components/ui';
+import { useFormat, useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { useMay, useNewId, useRows } from '@/store';
+import type { TaskChanges } from '../changing/useTaskChanges';
+
+interface Props {
+  task: Task;
+  choices: TaskChoices;
+  changes: TaskChanges;
+}
+
+export function TaskMenu({ task, choices, changes }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { timezone } = useFormat();
+  const nav = useNav();
+  const commit = useCommit();
+  const confirm = useConfirm();
+  const newId = useNewId();
+  const rows = useRows((current) => current);
+  const savesTemplates = useMay('template.manage');
+  const { id, title } = task;
+
+  function saveAsTemplate(): void {
+    const template = templateFromTask(rows, task, timezone);
+    commit(createRow('template', newId(), template), { done: t('tasks.done.template') });
+  }
+
+  function putBack(): void {
+    commit(editRow('task', id, { assigneeId: null }), { done: t('tasks.done.putBack') });
+  }
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('tasks.remove.title', { title }),
+      message: t('tasks.remove.message'),
+      confirmLabel: t('tasks.remove.confirm'),
+      icon: 'trash',
+      danger: true,
+    });
+    if (!confirmed) return;
+    const { status } = commit(deleteRow('task', id), { done: t('tasks.done.deleted') });
+    if (status === 'applied') nav.back();
+  }
+
+  return (
+    <MenuButton
+      title={title}
+      items={[
+        choices.edit && {
+          label: t('common.edit'),
+          icon: 'create',
+          onPress: () => nav.open('TaskForm', { id }),
+        },
+        choices.reassign && {
+          label: t(task.assigneeId ? 'tasks.action.reassign' : 'tasks.action.assign'),
+          icon: 'person',
+          onPress: changes.reassign,
+        },
+        choices.postpone && {
+          label: t('tasks.action.postpone'),
+          icon: 'time',
+          onPress: changes.postpone,
+        },
+        choices.skip && {
+          label: t('tasks.action.skip'),
+          icon: 'play-skip-forward',
+          onPress: changes.skip,
+        },
+        choices.putBack && {
+          label: t('tasks.action.putBack'),
+          icon: 'arrow-undo',
+          onPress: putBack,
+        },
+        choices.duplicate && {
+          label: t('tasks.action.duplicate'),
+          icon: 'copy',
+          onPress: () => nav.open('TaskForm', { copyOf: id }),
+        },
+        savesTemplates && {
+          label: t('tasks.action.saveTemplate'),
+          icon: 'bookmark',
+          onPress: saveAsTemplate,
+        },
+        choices.cancel && {
+          label: t('tasks.action.cancel'),
+          icon: 'ban',
+          danger: true,
+          onPress: changes.cancel,
+        },
+        choices.delete && {
+          label: t('common.delete'),
+          icon: 'trash',
+          danger: true,
+          onPress: remove,
+        },
+      ]}
+    />
+  );
+}

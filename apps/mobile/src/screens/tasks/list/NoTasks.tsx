@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { EmptyState, type IconName } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { useMay } from '@/store';
+import type { FilterProps } from './useTaskFilter';
+
+const icons = { mine: 'checkmark-done', group: 'people', all: 'checkbox' } satisfies Record<
+  string,
+  IconName
+>;
+
+const unfiltered = {
+  status: undefined,
+  assigneeId: undefined,
+  groupId: undefined,
+  overdue: undefined,
+};
+
+export function NoTasks({ filter: { scope, ...chosen }, onChange }: FilterProps): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const mayAdd = useMay('task.manage') || scope === 'mine';
+
+  if (Object.values(chosen).some(Boolean)) {
+    return (
+      <EmptyState
+        icon="funnel"
+        tone="neutral"
+        title={t('common.noMatch.title')}
+        hint={t('tasks.list.noMatch')}
+        action={{
+          label: t('common.noMatch.clear'),
+          onPress: () => onChange({ scope, ...unfiltered }),
+        }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon={icons[scope]}
+      title={t(`tasks.list.empty.${scope}.title`)}
+      hint={t(`tasks.list.empty.${scope}.hint`)}
+      action={
+        mayAdd
+          ? { label: t('tasks.list.empty.add'), icon: 'add', ...nav.link('TaskForm') }
+          : undefined
+      }
+    />
+  );
+}
