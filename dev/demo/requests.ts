@@ -20,7 +20,12 @@ async function takeRequest(
 }
 
 async function earlierOrders(cafe: Cafe): Promise<void> {
-  const orders = { 'Pastries for the board meeting': -19, 'Coffee for a training day': -9 };
+  // The first is too old for a device to hold, so only the server finds it.
+  const orders = {
+    'Coffee and cake for a farewell': -38,
+    'Pastries for the board meeting': -19,
+    'Coffee for a training day': -9,
+  };
   for (const [description, day] of Object.entries(orders)) {
     const at = cafe.on(day - 2, '11:00');
     const dueAt = cafe.on(day, '09:00');
@@ -112,10 +117,25 @@ async function studioOpening(cafe: Cafe): Promise<void> {
   await begin(cafe, trays, cafe.minutesAgo(45));
 }
 
+/** Its one task is done, so it waits to be closed. */
+async function beanOrder(cafe: Cafe): Promise<void> {
+  const requestId = await takeRequest(cafe, cafe.on(-1, '08:15'), {
+    clientName: 'Café Lumière',
+    clientPhone: '+44 20 7946 0788',
+    address: '52 Mill Lane',
+    description: 'Five kilos of the house blend, ground for filter',
+    dueAt: cafe.on(0),
+  });
+  const title = 'Grind and bag the house blend';
+  const task = await assign(cafe, { title, to: 'theo', requestId, deadline: cafe.on(0) });
+  await finish(cafe, task, cafe.minutesAgo(35));
+}
+
 export async function requests(cafe: Cafe): Promise<void> {
   await earlierOrders(cafe);
   await officeBreakfast(cafe);
   await studioOpening(cafe);
+  await beanOrder(cafe);
   await takeRequest(cafe, cafe.minutesAgo(130), {
     clientName: 'Chloé Fontaine',
     clientPhone: '+44 7700 900214',

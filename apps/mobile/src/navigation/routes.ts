@@ -30,7 +30,7 @@ export interface Routes {
   Today: None;
   Board: None;
   Notices: None;
-  Search: None;
+  Search: { q?: string; kind?: 'tasks' | 'requests' };
   Voice: None;
 
   Requests: ListWithDetail & { status?: RequestStatus };

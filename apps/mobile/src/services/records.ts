@@ -1,4 +1,4 @@
-import type { Family, OlderRecords, OlderRequests, RecordKey } from '@crewlark/core';
+import type { Family, OlderRecords, OlderRequests, OlderSearch, RecordKey } from '@crewlark/core';
 import type { Http } from './http';
 
 export const fetchFamily = async (http: Http, { entity, id }: RecordKey): Promise<Family> =>
@@ -6,7 +6,7 @@ export const fetchFamily = async (http: Http, { entity, id }: RecordKey): Promis
 
 export const searchRecords = async (
   http: Http,
-  params: { q: string; page: number },
+  params: OlderSearch & { page: number },
 ): Promise<OlderRecords> => (await http.get<OlderRecords>('/records/search', { params })).data;
 
 export const findClients = async (http: Http, q: string): Promise<OlderRequests> =>

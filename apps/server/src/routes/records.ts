@@ -6,7 +6,10 @@ import type { Runtime } from '../runtime';
 import { clientHistory, familyOf, olderClients, searchOlder } from '../services/records';
 
 const typedQuery = z.object({ q: field.text(limits.search) });
-const searchQuery = typedQuery.extend({ page: z.coerce.number().pipe(z.uint32()).default(0) });
+const searchQuery = typedQuery.extend({
+  entity: z.enum(recordEntities).optional(),
+  page: z.coerce.number().pipe(z.uint32()).default(0),
+});
 const clientQuery = z.object({ name: field.requiredText(limits.clientName) });
 const recordKey = z.object({ entity: z.enum(recordEntities), id: field.id });
 

@@ -4,6 +4,7 @@ import {
   limits,
   type OlderRecords,
   type OlderRequests,
+  type OlderSearch,
   parseSearch,
   type RecordKey,
   windowAt,
@@ -39,7 +40,7 @@ export const familyOf = async (
 export async function searchOlder(
   runtime: Runtime,
   caller: Caller,
-  { q, page }: { q: string; page: number },
+  { q, entity, page }: OlderSearch & { page: number },
 ): Promise<OlderRecords> {
   const search = parseSearch(q);
   if (search.words.length === 0) return { requests: [], tasks: [], nextPage: null };
@@ -47,8 +48,8 @@ export async function searchOlder(
   const archive = archiveOf(runtime, caller);
   const range = { search, offset: page * PAGE_SIZE, limit: PAGE_SIZE + 1 };
   const [requests, tasks] = await Promise.all([
-    findRecords(archive, 'clientRequest', range),
-    findRecords(archive, 'task', range),
+    entity === 'task' ? [] : findRecords(archive, 'clientRequest', range),
+    entity === 'clientRequest' ? [] : findRecords(archive, 'task', range),
   ]);
   return {
     requests: requests.slice(0, PAGE_SIZE),

@@ -18,6 +18,12 @@ export interface Family {
   rows: RowsByEntity;
 }
 
+export interface OlderSearch {
+  q: string;
+  /** Without it, both are searched. */
+  entity?: RecordEntity;
+}
+
 export interface OlderRequests {
   requests: ClientRequest[];
 }

@@ -20,7 +20,7 @@ export function parseSearch(typed: string): Search {
   const digits = digitsOf(folded).replace(/^0+/, '').slice(-LAST_DIGITS);
   // A number copied from a phone's contacts comes wrapped in invisible marks.
   const isPhone = phoneLike.test(folded.replace(/\p{Cf}/gu, '')) && digits.length >= FEWEST_DIGITS;
-  return { words: folded ? [...new Set(folded.split(' '))] : [], digits: isPhone ? digits : null };
+  return { words: folded ? folded.split(' ') : [], digits: isPhone ? digits : null };
 }
 
 export const matches = ({ words, digits }: Search, text: string): boolean =>

@@ -17,6 +17,7 @@ export const requests = {
   noTasks: 'No tasks yet',
   ready: 'Ready to close',
   list: {
+    all: 'All',
     search: 'Search by client or phone',
     overdue: 'Overdue',
     closed: 'Closed',
@@ -51,7 +52,7 @@ export const requests = {
     createTask: 'Create task from request',
     markDone: 'Mark done',
     markedDone: 'Request done',
-    readyHint: 'None of its tasks is still open.',
+    noTasks: 'No tasks are linked to this request.',
     reopen: 'Reopen request',
     reopened: 'Request reopened',
     takenBy: 'Taken by {{name}} · {{when}}',
@@ -64,9 +65,6 @@ export const requests = {
   link: {
     open: 'Link existing tasks',
     manage: 'Link or unlink tasks',
-    search: 'Search open tasks',
-    emptyTitle: 'No tasks to link',
-    emptyHint: 'Open tasks that belong to no request are listed here.',
     saved: 'Linked tasks updated',
   },
   cancel: {
@@ -94,8 +92,6 @@ export const requests = {
   },
   client: {
     title: 'Client',
-    requests_one: '{{count}} request',
-    requests_other: '{{count}} requests',
     open: 'Open',
     earlier: 'Earlier',
     emptyTitle: 'No requests from this client',

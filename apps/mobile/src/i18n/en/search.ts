@@ -6,6 +6,7 @@ export const search = {
     'Type a few words from its title or description, or a client’s name, phone or address.',
   noMatchHint: 'Check the spelling, or try fewer words.',
   kind: 'What to search',
+  all: 'All',
   tasks: 'Tasks',
   requests: 'Requests',
   older: {

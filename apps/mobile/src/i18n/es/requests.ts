@@ -19,6 +19,7 @@ export const requests: Translation<'requests'> = {
   noTasks: 'Aún sin tareas',
   ready: 'Lista para cerrar',
   list: {
+    all: 'Todas',
     search: 'Buscar cliente o teléfono',
     overdue: 'Atrasadas',
     closed: 'Cerradas',
@@ -53,7 +54,7 @@ export const requests: Translation<'requests'> = {
     createTask: 'Crear tarea vinculada',
     markDone: 'Marcar como hecha',
     markedDone: 'Solicitud hecha',
-    readyHint: 'No le queda ninguna tarea abierta.',
+    noTasks: 'Esta solicitud no tiene tareas vinculadas.',
     reopen: 'Reabrir solicitud',
     reopened: 'Solicitud reabierta',
     takenBy: 'Anotada por {{name}} · {{when}}',
@@ -66,9 +67,6 @@ export const requests: Translation<'requests'> = {
   link: {
     open: 'Vincular tareas',
     manage: 'Vincular o desvincular',
-    search: 'Buscar tareas abiertas',
-    emptyTitle: 'No hay tareas que vincular',
-    emptyHint: 'Aquí aparecen las tareas abiertas que no son de ninguna solicitud.',
     saved: 'Tareas vinculadas actualizadas',
   },
   cancel: {
@@ -96,8 +94,6 @@ export const requests: Translation<'requests'> = {
   },
   client: {
     title: 'Cliente',
-    requests_one: '{{count}} solicitud',
-    requests_other: '{{count}} solicitudes',
     open: 'Abiertas',
     earlier: 'Anteriores',
     emptyTitle: 'Este cliente no tiene solicitudes',

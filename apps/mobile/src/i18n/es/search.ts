@@ -8,6 +8,7 @@ export const search: Translation<'search'> = {
     'Escribe algo de su título o descripción, o el nombre, teléfono o dirección de un cliente.',
   noMatchHint: 'Revisa lo que has escrito o prueba con menos palabras.',
   kind: 'Qué buscar',
+  all: 'Todo',
   tasks: 'Tareas',
   requests: 'Solicitudes',
   older: {

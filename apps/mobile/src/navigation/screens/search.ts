@@ -1,3 +1,4 @@
+import { SearchScreen } from '@/screens/search/SearchScreen';
 import type { Screens } from '../registration';
 
-export const search: Screens = {};
+export const search: Screens = { Search: { component: SearchScreen } };

@@ -1,0 +1,94 @@
+import {
+  changedFields,
+  type ClientRequest,
+  createRow,
+  type DeadlineMove,
+  editRow,
+  movesWithRequest,
+  requestFields,
+  type Step,
+} from '@crewlark/core';
+import { useRef, useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import { useCommit } from '@/components/changes/useCommit';
+import { useDiscardGuard } from '@/components/ui';
+import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { useNewId, useReplica } from '@/store';
+import type { MoveQuestion } from './MoveTasksSheet';
+
+type Fields = z.output<typeof requestFields>;
+export type RequestFormState = UseFormReturn<z.input<typeof requestFields>, unknown, Fields>;
+
+export interface RequestSource {
+  /** The request to edit. Without it, the form makes one. */
+  request?: ClientRequest;
+  draft?: Partial<Fields>;
+}
+
+interface Result {
+  form: RequestFormState;
+  submit: () => void;
+  /** Set while saving waits to hear whether the tasks move too. */
+  question: MoveQuestion | undefined;
+}
+
+const startingValues = ({ request, draft }: RequestSource): Fields => ({
+  clientName: draft?.clientName ?? request?.clientName ?? '',
+  clientPhone: draft?.clientPhone ?? request?.clientPhone ?? '',
+  address: draft?.address ?? request?.address ?? '',
+  description: draft?.description ?? request?.description ?? '',
+  dueAt: draft?.dueAt === undefined ? (request?.dueAt ?? null) : draft.dueAt,
+});
+
+export function useRequestForm({ request, draft }: RequestSource): Result {
+  const { t } = useTranslation();
+  const { timezone: zone } = useFormat();
+  const { store, editor } = useReplica();
+  const nav = useNav();
+  const commit = useCommit();
+  const newId = useNewId();
+  const form = useSchemaForm(requestFields, startingValues({ request, draft }));
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const [question, setQuestion] = useState<MoveQuestion>();
+  // Edits count from the request as it was opened, so what a colleague changes meanwhile stands.
+  const [opened] = useState(request);
+  // A second tap may land before the screen has left.
+  const saved = useRef(false);
+
+  function save(steps: Step[], leave: () => void): void {
+    setQuestion(undefined);
+    if (saved.current) return;
+    saved.current = commit(steps, { done: t('requests.form.saved') }).status === 'applied';
+    if (!saved.current) return;
+    allowLeaving();
+    leave();
+  }
+
+  function update(current: ClientRequest, changed: Partial<Fields>): void {
+    const saveWith = (moves: DeadlineMove[]): void => {
+      const taskSteps = moves.map(({ taskId, to }) => editRow('task', taskId, { deadline: to }));
+      save([editRow('clientRequest', current.id, changed), ...taskSteps], nav.back);
+    };
+    const { dueAt } = changed;
+    if (!dueAt) return saveWith([]);
+    const { rows } = store.getState().replica;
+    const moves = movesWithRequest(rows, current, { dueAt, zone, now: editor.now() });
+    if (moves.length === 0) return saveWith([]);
+    setQuestion({ dueAt, moves, onAnswer: saveWith, onClose: () => setQuestion(undefined) });
+  }
+
+  function accept(values: Fields): void {
+    const fields = {
+      ...values,
+      clientPhone: values.clientPhone || null,
+      address: values.address || null,
+    };
+    if (request && opened) return update(request, changedFields<Fields>(opened, fields));
+    const id = newId();
+    save([createRow('clientRequest', id, fields)], () => nav.replace('Request', { id }));
+  }
+
+  return { form, question, submit: () => void form.handleSubmit(accept)() };
+}
