@@ -17,6 +17,7 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', 'test-results/', 'playwright-report/']),
   {
     files: ['apps/mobile/**', 'dev/app/**'],
+    ignores: ['apps/mobile/test/sync/**'],
     extends: [expo],
     // TypeScript already resolves every import, and far faster.
     rules: Object.fromEntries(
