@@ -58,6 +58,27 @@ export default defineConfig(
   layer(['apps/mobile/src/components/**'], '/(screens|services)/', 'screens → components → store'),
   layer(['apps/mobile/src/screens/**'], '/services/', 'screens → store → services'),
   {
+    files: ['apps/mobile/src/**', 'packages/core/**'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'DisplayNames',
+          'DurationFormat',
+          'ListFormat',
+          'RelativeTimeFormat',
+          'Segmenter',
+          'supportedValuesOf',
+        ].map((property) => ({
+          object: 'Intl',
+          property,
+          message: 'Hermes lacks it, and platform/polyfills.ts does not add it.',
+        })),
+      ],
+    },
+  },
+  {
     files: tests,
     rules: {
       '@typescript-eslint/explicit-function-return-type': 'off',
