@@ -5,7 +5,7 @@ import { en } from '../../apps/mobile/src/i18n/en';
 import { es } from '../../apps/mobile/src/i18n/es';
 import { accessibilityFaults } from '../support/accessibility';
 import { type Demo, openDemo, startDemo } from '../support/demo';
-import { restart, settle, sizes } from '../support/device';
+import { settle, sizes } from '../support/device';
 import { options } from './options';
 import type { Scene, Screen } from './screen';
 
@@ -32,7 +32,7 @@ function report(file: string, faults: string[]): void {
 
 async function picture(demo: Demo, screen: Screen, scene: Scene, name: string): Promise<void> {
   const { page, rows } = scene;
-  await restart(page, typeof screen.path === 'string' ? screen.path : screen.path(rows));
+  await page.goto(typeof screen.path === 'string' ? screen.path : screen.path(rows));
   await settle(page);
   await screen.steps?.(scene);
   for (const colorScheme of options.themes) {

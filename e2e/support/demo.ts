@@ -1,3 +1,5 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { chromium, type Page } from '@playwright/test';
 import getPort from 'get-port';
@@ -54,12 +56,19 @@ async function twoFreePorts(): Promise<number> {
 /** The same, on a dev server of its own with a fresh demo, which `close` throws away. */
 export async function startDemo(): Promise<Demo> {
   const database = await createScratchDatabase();
+  const photos = await mkdtemp(path.join(tmpdir(), 'crewlark-demo-'));
   const port = await twoFreePorts();
   const stop = await startProgram(['--import', 'tsx', 'dev/run.ts'], {
     cwd: path.join(import.meta.dirname, '../..'),
-    env: { ...process.env, DATABASE_URL: database.url, DEV_PORT: String(port), DEV_NETWORK: 'off' },
+    env: {
+      ...process.env,
+      DATABASE_URL: database.url,
+      PHOTO_DIR: photos,
+      DEV_PORT: String(port),
+      DEV_NETWORK: 'off',
+    },
     ready: 'is running at',
-    cleanUp: database.drop,
+    cleanUp: () => rm(photos, { recursive: true }).then(database.drop),
   });
   const demo = await openDemo(`http://127.0.0.1:${port}`);
   return { ...demo, close: () => demo.close().finally(stop) };

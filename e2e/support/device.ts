@@ -30,10 +30,11 @@ export async function newDevice(browser: Browser, options: DeviceOptions): Promi
   return context.newPage();
 }
 
-/** Airplane mode, once the service worker holds the files that the app needs to start. */
+/** Airplane mode, once a build's service worker holds the files that the app needs to start. */
 export async function goOffline(page: Page): Promise<void> {
   await page.evaluate(async () => {
-    if (await navigator.serviceWorker.getRegistration()) await navigator.serviceWorker.ready;
+    const isBuild = document.querySelector('script[src^="/_expo/static/"]');
+    if (isBuild) await navigator.serviceWorker.ready;
   });
   await page.context().setOffline(true);
 }
@@ -42,6 +43,8 @@ export const goOnline = (page: Page): Promise<void> => page.context().setOffline
 
 /** Closes the app and opens it again. Only what it stored survives. */
 export async function restart(page: Page, path = '/'): Promise<void> {
+  // The app stores what it has pulled a moment later, sooner than a person could close it.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000)));
   await page.goto('about:blank');
   await page.goto(path);
 }

@@ -9,7 +9,10 @@ import { createTeam, type Team, ZONE } from './team';
 interface TestFixtures {
   team: Team;
   /** Opens the app on a device of its own, signed in as `person`, or fresh from the install. */
-  device(person?: { email: string }, options?: DeviceOptions & { path?: string }): Promise<Page>;
+  device(
+    person?: { email: string; id?: string },
+    options?: DeviceOptions & { path?: string },
+  ): Promise<Page>;
   /** Set its keys to choose what the AI answers. */
   models: ModelScript;
   /** Lets matching errors pass. Any other in a device's console fails the test. */
@@ -57,6 +60,8 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       pages.push(page);
       onConsoleError(page, (text) => consoleErrors.seen.push(text));
       if (person) await signIn(page, server, person.email);
+      // The tabs appear once a member's device has its first copy of the workspace.
+      if (person?.id) await page.getByRole('navigation').waitFor();
       if (!person || path !== '/') await page.goto(path);
       return page;
     });
