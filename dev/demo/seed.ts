@@ -5,9 +5,11 @@ import { requests } from './requests';
 import { shifts } from './shifts';
 import { tasks } from './tasks';
 import { teamwork } from './teamwork';
+import { templates } from './templates';
 
 const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
+  templates,
   pastWork,
   requests,
   teamwork,

@@ -23,6 +23,7 @@ export * from './drafts/firstDeadline';
 export * from './drafts/lines';
 export * from './drafts/opening';
 export * from './drafts/sources';
+export * from './drafts/starters/sets';
 export * from './drafts/taskDraft';
 export * from './drafts/templateDraft';
 export * from './entities/activity';

@@ -34,6 +34,15 @@ export const brand = {
   deepGradient: ['#0063bd', '#0070ce', '#00806f'],
   /** For fills that carry an icon at most. */
   brightGradient: ['#007adf', '#00c9a7'],
+  /** They tell groups apart and mean nothing. Each carries an icon at most. */
+  groupGradients: [
+    ['#007adf', '#4db8ff'],
+    ['#00997f', '#2dd4bf'],
+    ['#7c3aed', '#b197fc'],
+    ['#ea580c', '#fbb040'],
+    ['#db2777', '#f78fb3'],
+    ['#4f46e5', '#8ea2fb'],
+  ],
 } as const;
 
 export const palettes: Record<Scheme, Palette> = {

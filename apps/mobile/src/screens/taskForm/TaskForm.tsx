@@ -1,17 +1,17 @@
 import { draftSteps, type OpenedDraft, taskDraft, type TaskDraft } from '@crewlark/core';
-import { type ReactNode, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
-import { useCommit } from '@/components/changes/useCommit';
 import { useMemberNames } from '@/components/people/members';
-import { Banner, Button, Row, Screen, Text, useDiscardGuard, useToast } from '@/components/ui';
+import { Banner, Button, Row, Screen, Text } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
 import { useMay, useReplica, useRow } from '@/store';
 import { AssigneeField } from './AssigneeField';
 import { Details } from './Details';
 import { offeredDetails } from './detailList';
+import { TitleField } from './plainFields';
 import { TaskDeadlineField } from './TaskDeadlineField';
 import { TemplateChoice } from './TemplateChoice';
-import { TitleField } from './plainFields';
+import { useSave } from './useSave';
 
 interface Props extends OpenedDraft {
   onSaved: (saved: TaskDraft) => void;
@@ -20,38 +20,23 @@ interface Props extends OpenedDraft {
 
 export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNode {
   const { t } = useTranslation();
-  const toast = useToast();
-  const commit = useCommit();
   const replica = useReplica();
   const names = useMemberNames();
   const manages = useMay('task.manage');
   const parent = useRow('task', draft.parentTaskId);
   const inReview = useRow('task', draft.id)?.status === 'review';
   const form = useSchemaForm(taskDraft, draft);
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  // The form stays under the thumb while it slides away, where a second tap would save again.
-  const isSaved = useRef(false);
+  const save = useSave(form, (valid) => ({
+    steps: draftSteps(replica.rows, valid, before),
+    done:
+      valid.assigneeId && valid.assigneeId !== before?.assigneeId
+        ? t('taskForm.assigned', { name: names.short(valid.assigneeId) })
+        : t('taskForm.saved'),
+  }));
 
   const isNew = !before;
   const isSubtask = draft.parentTaskId !== null;
   const newKind = isSubtask ? 'subtask' : manages ? 'new' : 'personal';
-
-  function save(then: (saved: TaskDraft) => void): void {
-    void form.handleSubmit(
-      (valid) => {
-        if (isSaved.current) return;
-        const done =
-          valid.assigneeId && valid.assigneeId !== before?.assigneeId
-            ? t('taskForm.assigned', { name: names.short(valid.assigneeId) })
-            : t('taskForm.saved');
-        if (commit(draftSteps(replica.rows, valid, before), { done }).status === 'refused') return;
-        isSaved.current = true;
-        allowLeaving();
-        then(valid);
-      },
-      () => toast({ tone: 'red', message: t('taskForm.fix') }),
-    )();
-  }
 
   return (
     <FormProvider {...form}>

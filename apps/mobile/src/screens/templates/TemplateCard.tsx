@@ -1,0 +1,65 @@
+import { deleteRow } from '@crewlark/core';
+import { memo, type ReactNode } from 'react';
+import { useCommit } from '@/components/changes/useCommit';
+import { Button, Card, MenuButton, Row, Stack, Text, useConfirm } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { useRow } from '@/store';
+import { TemplateMeta } from './TemplateMeta';
+
+export const TemplateCard = memo(function TemplateCard(props: { templateId: string }): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const commit = useCommit();
+  const confirm = useConfirm();
+  const template = useRow('template', props.templateId);
+  if (!template) return null;
+  const { id, title, description, checklist } = template;
+  const gist = description ?? checklist[0];
+
+  async function remove(): Promise<void> {
+    const confirmed = await confirm({
+      title: t('templates.remove.title', { title }),
+      message: t('templates.remove.message'),
+      confirmLabel: t('templates.remove.confirm'),
+      danger: true,
+    });
+    if (confirmed) commit(deleteRow('template', id), { done: t('templates.deleted') });
+  }
+
+  return (
+    <Card gap={8}>
+      <Row gap={4} align="start">
+        <Stack gap={0} grow>
+          <Text variant="cardTitle">{title}</Text>
+          {!!gist && (
+            <Text variant="caption" color="quiet" lines={1}>
+              {gist}
+            </Text>
+          )}
+        </Stack>
+        <MenuButton
+          variant="plain"
+          label={t('templates.actions', { title })}
+          title={title}
+          items={[
+            {
+              label: t('common.edit'),
+              icon: 'create',
+              onPress: () => nav.open('TemplateForm', { id }),
+            },
+            { label: t('common.delete'), icon: 'trash', danger: true, onPress: remove },
+          ]}
+        />
+        <Button
+          {...nav.link('TaskForm', { templateId: id })}
+          size="small"
+          variant="tinted"
+          label={t('templates.use')}
+          spokenLabel={t('templates.useNamed', { title })}
+        />
+      </Row>
+      <TemplateMeta template={template} />
+    </Card>
+  );
+});
