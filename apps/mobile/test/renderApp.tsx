@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { memberRow, workspaceRow } from '@crewlark/core';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createApp } from '@/createApp';
+import * as accounts from '@/services/accounts';
+import * as sync from '@/services/sync';
+
+jest.mock('@/services/accounts');
+jest.mock('@/services/sync');
+jest.mock('@/services/liveUpdates', () => ({
+  createLiveUpdates: () => ({ isConnected: () => true, connect: jest.fn(), close: jest.fn() }),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: () => 'crewlark://',
+}));
+
+export const NOW = '2027-03-10T09:00:00.000Z';
+jest.useFakeTimers({ now: new Date(NOW) });
+
+const workspaceId = randomUUID();
+
+/** A row of the test workspace, with its schema's defaults. */
+export const rowOf = (schema, fields) =>
+  schema.parse({ id: randomUUID(), workspaceId, createdAt: NOW, updatedAt: NOW, ...fields });
+
+export const memberWith = (role, displayName = 'Maya Reyes') =>
+  rowOf(memberRow, { role, displayName, userId: randomUUID() });
+
+function memoryStorage() {
+  const items = new Map();
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
+
+const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+export async function press(role, name) {
+  fireEvent.press(screen.getByRole(role, { name }));
+  await settle();
+}
+
+/** The whole app, opened by a link and signed in to a workspace that holds `rows`. Edits stay unsent. */
+export async function renderApp({ path = '/', me = memberWith('manager'), rows = {} } = {}) {
+  const { id: memberId, userId, displayName, role } = me;
+  const name = 'Cafe Aurora';
+  const workspace = { id: workspaceId, name, timezone: 'Europe/Madrid', ownerId: memberId };
+  const changes = {
+    ...rows,
+    workspace: [rowOf(workspaceRow, workspace)],
+    member: [me, ...(rows.member ?? [])],
+  };
+  const pull = { cursor: NOW, now: NOW, reset: false, next: null, changes, removed: {} };
+
+  accounts.fetchCapabilities.mockResolvedValue({ sms: false, photoCheck: true, speech: true });
+  accounts.verifyCode.mockResolvedValue({
+    token: 'token',
+    refreshToken: 'refresh',
+    user: { id: userId, email: 'maya@example.test', phone: null },
+    memberships: [{ workspaceId, workspaceName: name, memberId, displayName, role }],
+  });
+  sync.pullPage.mockResolvedValue(pull);
+  sync.pushEdits.mockRejectedValue(new Error('Offline'));
+
+  const App = createApp({
+    device: {
+      apiUrl: 'http://server.invalid',
+      storage: memoryStorage(),
+      secrets: memoryStorage(),
+      now: () => Date.now(),
+      randomId: randomUUID,
+      exclusively: (_, work) => work(),
+      listen: () => jest.fn(),
+    },
+  });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`crewlark:/${path}`);
+  render(<App />);
+
+  fireEvent.changeText(await screen.findByLabelText('E-mail'), 'maya@example.test');
+  await press('button', 'Send code');
+  fireEvent.changeText(screen.getByLabelText('Code'), '123456');
+  await settle();
+}
