@@ -18,11 +18,14 @@ CREATE TABLE verification (
   auto_approved boolean NOT NULL,
   decided_at timestamptz,
   comment text,
+  -- Until then, one server process has the right to ask the model.
+  checking_until timestamptz,
   PRIMARY KEY (workspace_id, id),
   FOREIGN KEY (workspace_id, task_id) REFERENCES task ON DELETE CASCADE
 );
 CREATE INDEX ON verification (workspace_id, stamp);
 CREATE INDEX ON verification (workspace_id, task_id);
+CREATE INDEX ON verification (workspace_id, created_at) WHERE check_state = 'pending';
 
 CREATE TABLE proof_photo (
   LIKE synced,
@@ -42,6 +45,14 @@ CREATE TABLE proof_photo (
 CREATE INDEX ON proof_photo (workspace_id, stamp);
 CREATE INDEX ON proof_photo (workspace_id, task_id);
 CREATE INDEX ON proof_photo (workspace_id, digest);
+
+-- Files that no proof_photo owns, yet or any more. No foreign key: they may outlive a workspace.
+CREATE TABLE loose_photo (
+  workspace_id uuid NOT NULL,
+  file_ref text NOT NULL,
+  since timestamptz NOT NULL,
+  PRIMARY KEY (workspace_id, file_ref)
+);
 
 CREATE TABLE bonus_rule (
   LIKE synced,

@@ -5,6 +5,7 @@ import { answerErrors, unknownRoute } from './middleware/errors';
 import { neverCache, securityHeaders } from './middleware/headers';
 import { accountRoutes } from './routes/accounts';
 import { recordRoutes } from './routes/records';
+import { proofRoutes } from './routes/proof';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
 import { webAppRoutes } from './routes/webApp';
@@ -23,6 +24,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(recordRoutes(runtime));
   app.use(accountRoutes(runtime));
   app.use(workspaceRoutes(runtime));
+  app.use(proofRoutes(runtime));
   app.use(statusRoutes(runtime));
 
   app.use(webAppRoutes());

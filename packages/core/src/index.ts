@@ -61,6 +61,7 @@ export * from './rules/people/founding';
 export * from './rules/people/leaving';
 export { monthTotalId } from './rules/points/ledger';
 export { payoutId } from './rules/points/payout';
+export * from './rules/proof/obstacle';
 export * from './rules/proof/queue';
 export { mayReview } from './rules/proof/review';
 export * from './rules/proof/submission';

@@ -24,6 +24,8 @@ export const limits = {
   transcript: 2000,
   photosPerProof: 3,
   photoEdge: 1600,
+  photoMegabytes: 10,
+  photoMegapixels: 50,
   editsPerPush: 2000,
   bytesPerPush: 2 * 1024 * 1024,
   rowsPerPage: 5000,

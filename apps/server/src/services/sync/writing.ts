@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { type Context, transact, type Transaction, type Write, writesOf } from '@crewlark/core';
+import { markLoose } from '../../db/proof/photos';
 import { type Db, inTransaction } from '../../db/query';
 import { advanceClock } from '../../db/sync/clock';
 import type { Receipt } from '../../db/sync/load';
 import { type Lock, saveWrites } from '../../db/sync/save';
 import { assertApplied, noAccess } from '../../errors';
+import type { PhotoRef } from '../../ports';
 import type { Runtime } from '../../runtime';
+import { removeLoosePhotos } from '../proof/files';
 import { updateAudiences } from './audience';
 import { LoadedRows } from './loadedRows';
 
@@ -37,6 +40,9 @@ async function evaluate<T>(
   return outcome;
 }
 
+const deletedPhotos = (writes: Write[]): PhotoRef[] =>
+  writesOf(writes, 'proofPhoto').flatMap(({ before, row }) => (before && !row ? before : []));
+
 /** A database transaction that writes synced rows. Nothing else may write them. */
 export class Writer {
   readonly saved: { workspaceId: string; writes: Write[] }[] = [];
@@ -56,6 +62,7 @@ export class Writer {
   async save(lock: Lock, writes: Write[], receipts: Receipt[] = []): Promise<void> {
     await saveWrites(lock, writes, receipts);
     await updateAudiences(lock, writes);
+    await markLoose(this.db, deletedPhotos(writes), this.runtime.clock());
     if (writes.length > 0) this.saved.push({ workspaceId: lock.workspaceId, writes });
   }
 
@@ -64,12 +71,6 @@ export class Writer {
     const { value, writes } = await evaluate(this.db, contextOf(this.runtime, actor), rule);
     await this.save(lock, writes);
     return value;
-  }
-}
-
-async function removeDeletedPhotos({ photos, log }: Runtime, writes: Write[]): Promise<void> {
-  for (const { before, row } of writesOf(writes, 'proofPhoto')) {
-    if (before && !row) await photos.remove(before).catch((error: unknown) => log.error(error));
   }
 }
 
@@ -84,7 +85,7 @@ export async function writing<T>(
   });
   for (const { workspaceId, writes } of saved) {
     runtime.events.emit('written', workspaceId, writes);
-    await removeDeletedPhotos(runtime, writes);
+    await removeLoosePhotos(runtime, deletedPhotos(writes));
   }
   return result;
 }

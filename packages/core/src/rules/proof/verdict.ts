@@ -32,8 +32,12 @@ export function recordVerdict(
   return tx.find('verification', submissionId);
 }
 
-export function recordFailedCheck(tx: Transaction, submissionId: string): Verification {
+export function recordNoVerdict(
+  tx: Transaction,
+  submissionId: string,
+  checkState: 'failed' | 'unavailable',
+): Verification {
   const submission = tx.find('verification', submissionId);
   if (!awaitsVerdict(submission)) return submission;
-  return tx.update('verification', submissionId, { checkState: 'failed' });
+  return tx.update('verification', submissionId, { checkState });
 }
