@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { v4 } from 'uuid';
 import type { Device } from '@/services/device';
 import { apiUrl as builtInApiUrl } from './apiUrl';
+import { deviceFiles } from './files';
 import { deviceStorage } from './storage';
 
 /** This phone or browser. An entry point whose server is elsewhere passes its address. */
@@ -12,6 +13,7 @@ export function createDevice(apiUrl = builtInApiUrl()): Device {
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityShouldRun: () => false });
   return {
     ...deviceStorage,
+    ...deviceFiles,
     apiUrl,
     now: () => Date.now(),
     // `randomUUID` is missing from a page that is served over plain HTTP, as on a café's network.

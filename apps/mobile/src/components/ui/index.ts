@@ -52,6 +52,6 @@ export { Screen } from './screen/Screen';
 export { SplitView } from './screen/SplitView';
 export { fontFiles } from './theme/fonts';
 export { nativeDriver, useEntrance, useReducedMotion } from './theme/motion';
-export { makeStyles, useColors, useScheme } from './theme/theme';
+export { makeStyles, SchemeContext, useColors, useScheme } from './theme/theme';
 export { useTints } from './theme/tints';
 export { useWide } from './theme/useWide';

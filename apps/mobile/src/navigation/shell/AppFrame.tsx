@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
 import { FormatProvider } from '@/i18n';
+import { ResumeCapture } from '@/screens/proof/ResumeCapture';
 import { RefusalToasts } from '@/screens/sync/RefusalToasts';
 import { useWorkspace } from '@/store';
 import { SideBar } from './SideBar';
@@ -23,6 +24,7 @@ export function AppFrame({ state, children }: Props): ReactNode {
         </Stack>
       </Row>
       <RefusalToasts />
+      <ResumeCapture />
     </FormatProvider>
   );
 }

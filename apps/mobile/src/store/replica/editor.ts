@@ -14,7 +14,7 @@ import {
 } from '@crewlark/core';
 import type { Device } from '@/services/device';
 import { fitsOnePush } from '../sync/batch';
-import { mainTaskId, type OutboxEntry, subjectOf } from './outbox';
+import { mainTaskId, type OutboxEntry, type ProofEntry, subjectOf } from './outbox';
 import { replicaSlice, type ReplicaState } from './replicaSlice';
 import type { ReplicaStore } from './replicaStore';
 
@@ -93,9 +93,8 @@ export class Editor {
   }
 
   /** Queues photos behind their task's earlier edits, and gives the submission's id. */
-  queueProof(proof: NonNullable<OutboxEntry['proof']>): string {
+  queueProof(proof: ProofEntry['proof'], changeId = this.parts.device.randomId()): string {
     const { rows } = this.state;
-    const changeId = this.parts.device.randomId();
     const subject = {
       title: rows.get('task', proof.taskId)?.title,
       taskIds: [mainTaskId(rows, proof.taskId)],

@@ -5,6 +5,7 @@ import { createSignedInHttp, type Http } from '@/services/http';
 import { createLiveUpdates } from '@/services/liveUpdates';
 import { fetchFamily } from '@/services/records';
 import type { TokenSource } from '@/services/tokens';
+import { Proofs } from '../proof/proofs';
 import { seatPrefix } from '../storage/keys';
 import { ReplicaStorage } from '../storage/replicaStorage';
 import { Exchange } from '../sync/exchange';
@@ -27,6 +28,7 @@ export class Replica {
   readonly http: Http;
   readonly store: ReplicaStore;
   readonly editor: Editor;
+  readonly proofs: Proofs;
 
   private readonly storage: ReplicaStorage;
   private readonly persistor: Persistor;
@@ -53,8 +55,18 @@ export class Replica {
     this.store = store;
     this.editor = editor;
     this.storage = storage;
+    this.proofs = new Proofs({
+      device,
+      http,
+      store,
+      editor,
+      prefix: seatPrefix(seat),
+      sync: () => this.sync(),
+      save: () => this.save(),
+    });
+    const { uploader } = this.proofs;
     this.loop = new SyncLoop({
-      exchange: new Exchange({ device, http, store, editor, storage }),
+      exchange: new Exchange({ device, http, store, editor, storage, uploader }),
       live: createLiveUpdates({
         apiUrl: device.apiUrl,
         workspaceId: seat.workspaceId,
@@ -90,12 +102,14 @@ export class Replica {
 
   dismissRefusal(changeId: string): void {
     this.store.dispatch(replicaSlice.actions.dismissed(changeId));
+    void this.proofs.tidy();
   }
 
   /** Stops syncing, and resolves once all is stored. Nothing is written after that. */
   async close(): Promise<void> {
     this.closed = true;
     this.loop.stop();
+    this.proofs.close();
     this.stops.forEach((stop) => stop());
     await this.putAway();
     this.persistor.pause();
@@ -110,7 +124,7 @@ export class Replica {
     this.store.dispatch(statusChanged({ opened: true }));
     // Its Undo went with the last run of the app.
     this.editor.release();
-    void this.sync();
+    void this.sync().then(() => this.proofs.tidy());
 
     const pruning = setInterval(prune, HOUR);
     this.stops.push(
@@ -121,6 +135,7 @@ export class Replica {
 
   private react(event: DeviceEvent): void {
     if (event === 'background') return void this.putAway();
+    this.proofs.uploader.react(event);
     if (event === 'offline') this.loop.interrupt();
     else this.storage.lookAgain();
     void this.sync();
@@ -129,6 +144,10 @@ export class Replica {
   /** The app may not get to run again, so nothing can wait. */
   private async putAway(): Promise<void> {
     this.editor.release();
+    await this.save();
+  }
+
+  private async save(): Promise<void> {
     await this.persistor.flush();
     await this.storage.saveCopy();
   }

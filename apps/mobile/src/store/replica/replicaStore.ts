@@ -1,6 +1,7 @@
 import { combineReducers, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 import { persistReducer, type PersistConfig } from 'redux-persist';
 import type { Http } from '@/services/http';
+import { type Uploads, uploadsSlice } from '../proof/uploadsSlice';
 import type { ReplicaStorage } from '../storage/replicaStorage';
 import { remote } from './remote';
 import { replicaSlice, type ReplicaState } from './replicaSlice';
@@ -9,6 +10,7 @@ import { type Status, statusSlice } from './statusSlice';
 export interface WorkspaceState {
   replica: ReplicaState;
   status: Status;
+  uploads: Uploads;
   remote: ReturnType<typeof remote.reducer>;
 }
 
@@ -30,6 +32,7 @@ export function createReplicaStore(storage: ReplicaStorage, http: Http): Replica
     reducer: combineReducers({
       replica: persistReducer(persistence, replicaSlice.reducer),
       status: statusSlice.reducer,
+      uploads: uploadsSlice.reducer,
       remote: remote.reducer,
     }),
     // Both checks would walk every row on every action.

@@ -200,10 +200,12 @@ export class Client {
 
   private async erase(prefix: string, folder = ''): Promise<void> {
     await this.closing;
-    const keys = await keysBelow(this.device.storage, prefix);
-    await removeKeys(
-      this.device.storage,
-      keys.filter((key) => key.includes(folder)),
-    );
+    for (const place of [this.device.storage, this.device.files, this.device.fileCache]) {
+      const keys = await keysBelow(place, prefix);
+      await removeKeys(
+        place,
+        keys.filter((key) => key.includes(folder)),
+      );
+    }
   }
 }

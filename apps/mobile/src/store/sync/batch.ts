@@ -1,5 +1,5 @@
 import { type Change, limits } from '@crewlark/core';
-import type { OutboxEntry } from '../replica/outbox';
+import { isProof, type OutboxEntry, type ProofEntry } from '../replica/outbox';
 
 // A character takes at most three bytes in UTF-8.
 const MOST_CHARACTERS = limits.bytesPerPush / 3 - 1000;
@@ -30,4 +30,15 @@ export function nextBatch(outbox: readonly OutboxEntry[], mostEntries: number): 
     batch.push(entry);
   }
   return batch;
+}
+
+/** The proofs whose task has no earlier entry waiting. */
+export function readyProofs(outbox: readonly OutboxEntry[]): ProofEntry[] {
+  const ready: ProofEntry[] = [];
+  const waiting = new Set<string>();
+  for (const entry of outbox) {
+    if (isProof(entry) && !entry.taskIds.some((id) => waiting.has(id))) ready.push(entry);
+    entry.taskIds.forEach((id) => waiting.add(id));
+  }
+  return ready;
 }

@@ -3,6 +3,7 @@ import type { Device } from '@/services/device';
 import { failureOf } from '@/services/failure';
 import type { Http } from '@/services/http';
 import { pullPage, pushEdits } from '@/services/sync';
+import type { Uploader } from '../proof/uploader';
 import type { Editor } from '../replica/editor';
 import type { OutboxEntry } from '../replica/outbox';
 import { replicaSlice, type ReplicaState, type Verdict } from '../replica/replicaSlice';
@@ -16,6 +17,7 @@ interface Parts {
   store: ReplicaStore;
   editor: Editor;
   storage: ReplicaStorage;
+  uploader: Uploader;
 }
 
 const { received, recovered, withdrawn } = replicaSlice.actions;
@@ -33,7 +35,7 @@ export class Exchange {
 
   /** Resolves to whether there is more to send. */
   async run(signal: AbortSignal): Promise<boolean> {
-    const { store, storage, editor } = this.parts;
+    const { store, storage, editor, uploader } = this.parts;
     const { entries, complete } = await storage.recover();
     if (entries.length > 0) store.dispatch(recovered({ entries, context: editor.context() }));
 
@@ -45,6 +47,7 @@ export class Exchange {
       if (batch.length === 0 || failureOf(error).code !== 'too_large') throw error;
       this.shrink(batch);
     }
+    if (complete) uploader.afterPull();
     return nextBatch(this.state.outbox, 1).length > 0;
   }
 
@@ -53,9 +56,10 @@ export class Exchange {
   }
 
   private async send(batch: OutboxEntry[], signal: AbortSignal): Promise<void> {
-    const { device, http, store, editor } = this.parts;
+    const { device, http, store, editor, uploader } = this.parts;
     const since = this.state.copy.cursor ?? undefined;
     const edits = batch.flatMap((entry) => entry.edits);
+    const uploadsIn = uploader.beforePull();
     const askedAt = device.now();
     const reply = edits.length > 0 ? await pushEdits(http, { since, edits }, signal) : undefined;
     let page: Pull = reply?.cursor === undefined ? await pullPage(http, { since }, signal) : reply;
@@ -63,7 +67,7 @@ export class Exchange {
 
     const pages = [page];
     while (page.next) pages.push((page = await pullPage(http, { page: page.next }, signal)));
-    const verdicts = reply?.results.map(verdictOf) ?? [];
+    const verdicts = [...(reply?.results.map(verdictOf) ?? []), ...uploadsIn(pages)];
     store.dispatch(received({ pages, verdicts, clockOffset, context: editor.context() }));
   }
 

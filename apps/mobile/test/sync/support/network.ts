@@ -27,12 +27,13 @@ export async function createNetwork(serverUrl) {
         headers,
         body: body.length > 0 ? body : undefined,
       });
-      return { status: reply.status, text: await reply.text() };
+      const type = reply.headers.get('content-type') ?? '';
+      return { status: reply.status, type, body: Buffer.from(await reply.arrayBuffer()) };
     };
     const [reply] = await Promise.all(fate === 'repeated' ? [send(), send()] : [send()]);
     await network.afterReply(call);
     if (fate === 'reply lost') return response.destroy();
-    response.writeHead(reply.status, { 'content-type': 'application/json' }).end(reply.text);
+    response.writeHead(reply.status, { 'content-type': reply.type }).end(reply.body);
   }
 
   const underWay = new Set();

@@ -11,6 +11,8 @@ const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 export const createDisk = () => ({
   values: new Map(),
   secrets: new Map(),
+  files: new Map(),
+  fileCache: new Map(),
   locks: new Map(),
   fails: () => false,
 });
@@ -34,6 +36,13 @@ function storageOn(values, fails, run) {
     removeItem: attempt('write', (key) => void values.delete(key)),
   };
 }
+
+const filesOn = (files, run) => ({
+  ...storageOn(files, () => false, run),
+  write: async (key, jpeg) => void (run.dead || files.set(key, jpeg)),
+  uriOf: async (key) => (files.has(key) ? key : undefined),
+  partOf: async (key) => (files.has(key) ? new File([files.get(key)], 'photo.jpg') : undefined),
+});
 
 /** The app's real store and sync loop, on a network, a disk and a clock that a test controls. */
 class Phone {
@@ -59,6 +68,8 @@ class Phone {
       apiUrl: this.network.url,
       storage: storageOn(disk.values, (...args) => disk.fails(...args), run),
       secrets: storageOn(disk.secrets, () => false, run),
+      files: filesOn(disk.files, run),
+      fileCache: filesOn(disk.fileCache, run),
       now: () => Date.parse(this.person.server.now()) + this.clockError,
       randomId: randomUUID,
       exclusively(name, work) {
