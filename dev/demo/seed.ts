@@ -1,6 +1,7 @@
 import type { Runtime } from '@crewlark/server/runtime';
 import { Cafe } from './cafe';
 import { pastWork } from './pastWork';
+import { proof } from './proof';
 import { requests } from './requests';
 import { shifts } from './shifts';
 import { tasks } from './tasks';
@@ -14,6 +15,7 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   requests,
   teamwork,
   tasks,
+  proof,
   shifts,
 ];
 
