@@ -16,7 +16,10 @@ export interface RowContent {
   leading?: ReactNode;
 }
 
-interface Props extends RowContent, Partial<Press>, TappableState {
+interface Props extends Omit<RowContent, 'subtitle'>, Partial<Press>, TappableState {
+  subtitle?: ReactNode;
+  /** The most lines that the title and the subtitle each take. */
+  lines?: number;
   trailing?: ReactNode;
   /** Rows that can be pressed have one, unless they are a choice. */
   chevron?: boolean;
@@ -28,6 +31,7 @@ interface Props extends RowContent, Partial<Press>, TappableState {
 export function ListRow({
   title,
   subtitle,
+  lines,
   icon,
   tone,
   leading,
@@ -42,11 +46,11 @@ export function ListRow({
       {icon ? <IconBadge icon={icon} tone={danger ? 'red' : tone} /> : leading}
       <Stack gap={4} grow>
         <Stack gap={0}>
-          <Text variant="label" color={danger ? 'red' : 'text'}>
+          <Text variant="label" color={danger ? 'red' : 'text'} lines={lines}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" color="quiet">
+            <Text variant="caption" color="quiet" lines={lines}>
               {subtitle}
             </Text>
           )}
