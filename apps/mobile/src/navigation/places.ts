@@ -11,6 +11,7 @@ interface Place {
 
 export const places: Record<RouteName, Place> = {
   Today: { path: '' },
+  Attention: { path: 'attention', parent: 'Today' },
   Board: { path: 'board', parent: 'Today' },
   Notices: { path: 'notices', parent: 'Today' },
   Search: { path: 'search', parent: 'Today' },

@@ -28,7 +28,8 @@ interface Form<Fields> {
 /** Every screen, and what it is opened with. */
 export interface Routes {
   Today: None;
-  Board: None;
+  Attention: None;
+  Board: { day?: Day };
   Notices: None;
   Search: { q?: string; kind?: 'tasks' | 'requests' };
   Voice: None;

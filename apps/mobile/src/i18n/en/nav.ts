@@ -12,6 +12,7 @@ export const nav = {
     Templates: 'Templates',
     TemplateForm: 'Template',
     Search: 'Search',
+    Attention: 'Needs attention',
     Board: 'Team board',
     Notices: 'Notices',
     Shifts: 'Shifts',

@@ -14,6 +14,7 @@ export const nav: Translation<'nav'> = {
     Templates: 'Plantillas',
     TemplateForm: 'Plantilla',
     Search: 'Buscar',
+    Attention: 'Requiere atención',
     Board: 'Panel del equipo',
     Notices: 'Avisos',
     Shifts: 'Turnos',

@@ -1,0 +1,82 @@
+import { dayStart, monthTotalId } from '@crewlark/core';
+import type { ReactNode } from 'react';
+import { Row, StatCard } from '@/components/ui';
+import { useFormat, useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
+import { useAll, useMay, useMe, useRow } from '@/store';
+import { useOverdueCount } from './useOverdueCount';
+
+export function Counts(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const overdue = useOverdueCount();
+  const manages = useMay('task.manage');
+  return (
+    <Row align="stretch">
+      <StatCard
+        icon="alert-circle"
+        tone={overdue > 0 ? 'red' : 'neutral'}
+        value={overdue}
+        label={t('today.counts.overdue')}
+        {...nav.link('Tasks', { overdue: true })}
+      />
+      {manages ? <TeamCounts /> : <OwnCounts />}
+    </Row>
+  );
+}
+
+function TeamCounts(): ReactNode {
+  const { t } = useTranslation();
+  const nav = useNav();
+  const requests = useAll('clientRequest');
+  const tasks = useAll('task');
+  return (
+    <>
+      <StatCard
+        icon="file-tray"
+        tone="blue"
+        value={requests.filter(({ status }) => status === 'new').length}
+        label={t('today.counts.requests')}
+        {...nav.link('Requests', { status: 'new' })}
+      />
+      <StatCard
+        icon="camera"
+        tone="amber"
+        value={tasks.filter(({ status }) => status === 'review').length}
+        label={t('today.counts.review')}
+        {...nav.link('Review')}
+      />
+    </>
+  );
+}
+
+function OwnCounts(): ReactNode {
+  const { t } = useTranslation();
+  const { today, timezone, number } = useFormat();
+  const nav = useNav();
+  const { id } = useMe();
+  const midnight = dayStart(today, timezone);
+  const done = useAll('task').filter(
+    ({ assigneeId, status, closedAt }) =>
+      assigneeId === id && status === 'done' && (closedAt ?? '') >= midnight,
+  );
+  const month = useRow('monthTotal', monthTotalId(id, today.slice(0, 7)));
+  return (
+    <>
+      <StatCard
+        icon="checkmark-circle"
+        tone="green"
+        value={done.length}
+        label={t('today.counts.done')}
+        {...nav.link('Tasks', { scope: 'mine', status: 'done' })}
+      />
+      <StatCard
+        icon="star"
+        tone="violet"
+        value={number(month?.points ?? 0)}
+        label={t('today.counts.points')}
+        {...nav.link('Bonuses')}
+      />
+    </>
+  );
+}
