@@ -26,7 +26,7 @@ function weekdayIn(said: Captures, lexicon: Lexicon): number {
 /** The first days of the months that the words allow, nearest first. */
 function* monthsMeant(said: Captures, { today }: Now, lexicon: Lexicon): Generator<Day> {
   const month = lexicon.months.get(said.month ?? '') ?? Number(said.month);
-  const year = said.nextYear ? Number(today.slice(0, 4)) + 1 : said.year;
+  const year = said.nextYear ? Number(today.slice(0, 4)) + 1 : said.year?.replace(' ', '');
   const first = `${year ?? today.slice(0, 4)}-${month ? twoDigits(month) : today.slice(5, 7)}-01`;
   if (year) yield first;
   else if (said.nextMonth) yield plusMonths(first, 1);

@@ -24,7 +24,11 @@ const meantAsDates = (phrase: Phrase): Refiner => ({
     const spans = results.map(({ index, text }) => phrase.spanAt(index, text));
     const sure = spans.filter((span) => !isDoubtful(span));
     const meant = spans.map((span) => isMeantAsDate(span, sure));
-    return results.filter((_, index) => meant[index]);
+    // After "at", "ten to five" is one time.
+    const isPoint = spans.map(
+      ({ leadIn, inside }) => leadIn.endsWith('pointLead') && inside.find('clock', 'whole'),
+    );
+    return results.filter(({ end }, index) => meant[index] && !(end && isPoint[index]));
   },
 });
 
@@ -61,7 +65,11 @@ const offsets = ({ lexicon }: Phrase): Refiner =>
   joining((offset, base, between) => {
     const { day } = whenOf(base);
     if (between || !day || !offset.tags().has('offset') || whenOf(offset).day) return false;
-    return writeWhen(offset, { day: dayAfter(day, readDuration(offset.text, lexicon)) });
+    const sign = lexicon.pattern('earlierThan', 'anywhere').test(offset.text) ? -1 : 1;
+    const said = readDuration(offset.text, lexicon);
+    // "The day before" has no number.
+    const duration = Object.values(said).some(Boolean) ? said : { ...said, days: 1 };
+    return writeWhen(offset, { day: dayAfter(day, duration, sign) });
   });
 
 const nonEmpty: Refiner = {

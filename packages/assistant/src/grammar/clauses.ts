@@ -2,7 +2,7 @@ import type { VoiceAction, VoiceChoice } from '@crewlark/core';
 import type { Scene } from '../proposals/scene';
 import { readClause } from '../readers';
 import type { Phrase } from '../text/phrase';
-import { withPerson, withVerb } from './ellipsis';
+import { completed, withDay, withPerson } from './ellipsis';
 
 interface Clause {
   phrase: Phrase;
@@ -59,6 +59,9 @@ function standsApart(next: Clause, current: Clause): boolean {
   // A title goes on over "and finish the tiling".
   return (
     opening.has('domainNoun') ||
+    (next.phrase.startsWith('conjunction') &&
+      opening.has('statement') &&
+      !opening.startsWith('verb')) ||
     action.type.startsWith('shift') ||
     (isOrder && (!opening.startsWith('verb') || action.type !== 'task.status'))
   );
@@ -66,7 +69,7 @@ function standsApart(next: Clause, current: Clause): boolean {
 
 /** The clause that the first of these segments would start, read in the light of the last one. */
 function clauseFrom(segment: Phrase, later: Phrase[], current: Clause, scene: Scene): Clause {
-  const borrowed = withVerb(segment, current.phrase);
+  const borrowed = completed(segment, current.phrase);
   const gapped = borrowed && read(borrowed, scene);
   if (gapped?.actions.some(({ missing }) => !missing)) return gapped;
 
@@ -90,7 +93,12 @@ export function readSegments(segments: Phrase[], scene: Scene): VoiceAction[] {
       clauses.push(read(segment, scene));
       continue;
     }
-    const next = clauseFrom(segment, segments.slice(at + 1), current, scene);
+    const next = clauseFrom(
+      withDay(segment, current.phrase),
+      segments.slice(at + 1),
+      current,
+      scene,
+    );
     if (standsApart(next, current)) {
       clauses.push(current, read(next.phrase, scene));
       continue;

@@ -8,22 +8,10 @@ import { tagQuotes } from '../text/quotes';
 import { tokenize } from '../text/tokenize';
 import { readSegments } from './clauses';
 import { withCorrections } from './corrections';
+import { withoutFillers } from './fillers';
 import { segmentsOf } from './segments';
 
 const MAX_ACTIONS = 30;
-
-/** "Um" goes without a trace, with its commas. "Please" leaves a pause, since it ends a title. */
-function withoutFillers(phrase: Phrase): Phrase {
-  const hesitates = phrase.tokens.map(({ word }) => phrase.lexicon.lists('hesitation', word));
-  const fluent = phrase.with(
-    phrase.tokens
-      .map((token, at) =>
-        hesitates[at + 1] && token.pause === ',' ? { ...token, gap: ' ', pause: undefined } : token,
-      )
-      .filter((_, at) => !hesitates[at]),
-  );
-  return fluent.cut(...fluent.findAll('courtesy'));
-}
 
 /** The transcript with its phone numbers, people, groups and dates each as one token. */
 export function annotate(transcript: string, scene: Scene): Phrase {

@@ -2,7 +2,7 @@ import type { Phrase } from '../text/phrase';
 import { endsSentence } from '../text/token';
 
 /** Beyond this many, the rest is read as one, which keeps the longest transcript quick. */
-const MAX_SEGMENTS = 24;
+const MAX_SEGMENTS = 16;
 
 /** Splits wherever a new command could start. Most such places turn out to start none. */
 const splitAtJoints = (sentence: Phrase): Phrase[] =>
@@ -21,7 +21,7 @@ const splitAtJoints = (sentence: Phrase): Phrase[] =>
     );
   });
 
-/** The parts of a sentence that neither ask a question nor forbid something. */
+/** The parts of a sentence that do not ask, forbid or only think aloud. */
 function ordersIn(sentence: Phrase): Phrase[] {
   const segments = splitAtJoints(sentence);
   const openings = segments.map((segment) => segment.trimStart('preamble'));
@@ -30,7 +30,10 @@ function ordersIn(sentence: Phrase): Phrase[] {
   if (sentence.tokens.at(-1)?.pause === '?' && !isPolite) return [];
   if (openings.find(({ length }) => length > 0)?.startsWith('question')) return [];
   return segments.filter(
-    (segment, at) => !segment.startsWith('prohibition') && !openings[at]?.startsWith('prohibition'),
+    (segment, at) =>
+      !segment.has('musing') &&
+      !segment.startsWith('prohibition') &&
+      !openings[at]?.startsWith('prohibition'),
   );
 }
 

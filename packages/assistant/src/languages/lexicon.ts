@@ -1,4 +1,5 @@
 import { compile, type Notation, vocabularyOf } from '../text/notation';
+import { remembering } from '../text/remembering';
 import type { cues } from './en';
 
 /** A list of phrases that the grammar asks for by name, and that every language has. */
@@ -45,6 +46,8 @@ const everydayLists: Cue[] = [
   'countedThing',
   'business',
   'notWork',
+  'gathering',
+  'offTopic',
   'pastForm',
   'abbreviation',
 ];
@@ -62,7 +65,7 @@ export class Lexicon {
   readonly #notation: Notation;
   readonly #vocabulary: RegExp;
   readonly #workStems: ReadonlySet<string>;
-  readonly #patterns = new Map<string, RegExp>();
+  readonly #patternsOf = remembering<Cue, Partial<Record<Anchor, RegExp>>>(() => ({}));
 
   constructor(readonly words: Words) {
     this.spellings = new Map(Object.entries(words.spellings));
@@ -81,10 +84,7 @@ export class Lexicon {
   }
 
   pattern(cue: Cue, anchor: Anchor): RegExp {
-    const key = `${cue} ${anchor}`;
-    const pattern = this.#patterns.get(key) ?? anchored[anchor](compile(cue, this.#notation));
-    this.#patterns.set(key, pattern);
-    return pattern;
+    return (this.#patternsOf(cue)[anchor] ??= anchored[anchor](compile(cue, this.#notation)));
   }
 
   matches(cue: Cue, text: string): RegExpExecArray[] {
@@ -101,9 +101,9 @@ export class Lexicon {
     return this.pattern(cue, 'whole').test(` ${word}`);
   }
 
-  /** Whether the word is the speaker's own: neither a tag nor in any of the grammar's lists. */
+  /** Whether the word is the speaker's own: no tag or number, and in none of the grammar's lists. */
   isFreeWord(word: string): boolean {
-    return !word.startsWith('@') && !this.#vocabulary.test(word);
+    return !/^[@\d]/.test(word) && !this.#vocabulary.test(word);
   }
 
   /** Whether the word is a form of a work verb, such as "repairs" or "inspection". */

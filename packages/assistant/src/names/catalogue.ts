@@ -1,79 +1,75 @@
 import { fold } from '@crewlark/core';
 import type { Lexicon } from '../languages/lexicon';
-import { formsOf, likeness, likenessOf, type WordForms } from './likeness';
+import { remembering } from '../text/remembering';
+import { likeness, likenessOf, soundOf, WordForms } from './likeness';
 
 export interface Entry {
   id: string;
   /** The words that tell it from others: no articles or prepositions. */
   words: WordForms[];
-  smallWords: string[];
+  smallWords: WordForms[];
 }
 
-interface IndexedWord extends WordForms {
-  isSmall: boolean;
-  entries: Entry[];
+class WrittenWord extends WordForms {
+  isSmall = false;
+  readonly entries: Entry[] = [];
 }
+
+class HeardWord extends WordForms {
+  readonly fit = remembering((written: WordForms) => likenessOf(this, written));
+}
+
+const wordShape = /\p{L}+(?:'(?!s\b)\p{L}+)*|'s|\d+(?:st|nd|rd|th)?/gu;
 
 /** Names or titles, indexed by word, so that a word heard is compared with few others. */
 export class Catalogue {
-  readonly #words = new Map<string, IndexedWord>();
-  readonly #byInitial = new Map<string, IndexedWord[]>();
-  readonly #heard = new Map<string, WordForms>();
-  readonly #found = new Map<string, Entry[]>();
+  readonly #words = new Map<string, WrittenWord>();
+  readonly #withFirstSound = remembering<string, WrittenWord[]>(() => []);
+  readonly #startingLike = remembering((start: string) =>
+    this.#withFirstSound(soundOf(start).charAt(0)),
+  );
+
+  readonly hear = remembering((word: string) => new HeardWord(word, this.stem));
+
+  /** The entries that hold this word, or one close to it. */
+  readonly entriesWith = remembering((word: string) =>
+    this.#startingLike(word.slice(0, 3))
+      .filter((written) => likenessOf(this.hear(word), written) >= likeness.close)
+      .flatMap((written) => written.entries),
+  );
 
   constructor(
     names: readonly (readonly [id: string, name: string])[],
     private readonly lexicon: Lexicon,
     private readonly stem: (word: string) => string = lexicon.words.stem,
   ) {
-    for (const [id, name] of names) {
-      const all = (fold(name).match(/\p{L}+(?:'(?!s\b)\p{L}+)*|'s|\d+/gu) ?? []).map((word) =>
-        this.#index(word),
-      );
-      const telling = all.filter(({ isSmall }) => !isSmall);
-      const words = [...new Set(telling.length > 0 ? telling : all)];
-      const entry = {
-        id,
-        words,
-        smallWords: all.filter(({ isSmall }) => isSmall).map(({ word }) => word),
-      };
-      for (const word of words) word.entries.push(entry);
-    }
-  }
-
-  #index(spelling: string): IndexedWord {
-    const known = this.#words.get(spelling);
-    if (known) return known;
-    const word = String(this.lexicon.numbers.get(spelling) ?? spelling);
-    const isSmall = this.lexicon.lists('smallWord', word);
-    const indexed = { ...formsOf(word, this.stem(word)), isSmall, entries: [] };
-    this.#words.set(spelling, indexed);
-    const initial = indexed.sound.charAt(0);
-    const neighbours = this.#byInitial.get(initial) ?? [];
-    neighbours.push(indexed);
-    this.#byInitial.set(initial, neighbours);
-    return indexed;
+    // One long text folds much faster than many short ones. No stored name holds a NUL.
+    const folded = fold(names.map(([, name]) => name).join('\0')).split('\0');
+    names.forEach(([id], index) => this.#add(id, folded[index] ?? ''));
   }
 
   has(word: string): boolean {
     return this.#words.get(word)?.isSmall === false;
   }
 
-  formsOf(word: string): WordForms {
-    const forms = this.#heard.get(word) ?? formsOf(word, this.stem(word));
-    this.#heard.set(word, forms);
-    return forms;
+  #add(id: string, name: string): void {
+    const telling: WrittenWord[] = [];
+    const smallWords: WrittenWord[] = [];
+    for (const spelling of name.match(wordShape) ?? []) {
+      const word = this.#words.get(spelling) ?? this.#index(spelling);
+      if (!telling.includes(word)) (word.isSmall ? smallWords : telling).push(word);
+    }
+    const entry = { id, words: telling.length > 0 ? telling : smallWords, smallWords };
+    for (const word of entry.words) word.entries.push(entry);
   }
 
-  /** The entries that hold this word, or one close to it. */
-  entriesWith(word: string): Entry[] {
-    const heard = this.formsOf(word);
-    const entries =
-      this.#found.get(word) ??
-      (this.#byInitial.get(heard.sound.charAt(0)) ?? [])
-        .filter((written) => likenessOf(heard, written) >= likeness.close)
-        .flatMap((written) => written.entries);
-    this.#found.set(word, entries);
-    return entries;
+  #index(spelling: string): WrittenWord {
+    // Numbers are written as a transcript's tokens have them.
+    const number = this.lexicon.numbers.get(spelling);
+    const word = new WrittenWord(`${number ?? spelling.replace(/^(\d+)\D+/, '$1th')}`, this.stem);
+    word.isSmall = this.lexicon.lists('smallWord', spelling);
+    this.#words.set(spelling, word);
+    this.#startingLike(word.word.slice(0, 3)).push(word);
+    return word;
   }
 }

@@ -32,6 +32,7 @@ export function directoryOf(context: CommandContext, lexicon: Lexicon): Director
       new Catalogue(
         groups.map((row) => [row.id, row.name]),
         lexicon,
+        withoutPossessive,
       ),
     tasks: () =>
       new Catalogue(

@@ -7,35 +7,47 @@ export const likeness = { same: 1, inflected: 0.9, soundsAlike: 0.8, close: 0.65
 const sounds: [RegExp, string][] = [
   [/ph/g, 'f'],
   [/c(?=[eiy])|z/g, 's'],
-  [/c(?!h)|qu?/g, 'k'],
+  [/c(?!h)|ch(?=[lr])|qu?/g, 'k'],
   [/(?<![cs])h/g, ''],
   [/y|ee/g, 'i'],
   [/v/g, 'b'],
   [/(\D)\1+/g, '$1'],
 ];
 
-export interface WordForms {
-  word: string;
-  stem: string;
-  sound: string;
-}
+export const soundOf = (word: string): string =>
+  sounds.reduce((text, [spelling, sound]) => text.replace(spelling, sound), word);
 
-export const formsOf = (word: string, stem: string): WordForms => ({
-  word,
-  stem,
-  sound: sounds.reduce((text, [spelling, sound]) => text.replace(spelling, sound), word),
-});
+/** Few of a workspace's words are ever compared, so their forms are worked out on demand. */
+export class WordForms {
+  #stem?: string;
+  #sound?: string;
+
+  constructor(
+    readonly word: string,
+    private readonly stemOf: (word: string) => string,
+  ) {}
+
+  get stem(): string {
+    return (this.#stem ??= this.stemOf(this.word));
+  }
+
+  get sound(): string {
+    return (this.#sound ??= soundOf(this.word));
+  }
+}
 
 /** Zero for words that are not alike. A number is like no other. */
 export function likenessOf(heard: WordForms, written: WordForms): number {
   if (heard.word === written.word) return likeness.same;
+  if (/^\d/.test(heard.word)) return 0;
   if (heard.stem === written.stem) return likeness.inflected;
   if (heard.sound === written.sound) return likeness.soundsAlike;
-  if (Math.abs(heard.sound.length - written.sound.length) > 2 || /\d/.test(heard.word)) return 0;
+  if (Math.abs(heard.sound.length - written.sound.length) > 2) return 0;
 
   const letters = Math.max(heard.word.length, written.word.length);
   const slips = Math.min(leven(heard.sound, written.sound), leven(heard.word, written.word));
   const startsAlike = heard.sound[0] === written.sound[0];
-  if (startsAlike && slips <= 2 && letters >= 1 + 4 * slips) return likeness.close;
+  const isShort = Math.min(heard.word.length, written.word.length) < 4;
+  if (startsAlike && !isShort && slips <= 2 && letters >= 1 + 4 * slips) return likeness.close;
   return slips <= 2 && letters >= 1 + 2 * slips ? likeness.faint : 0;
 }

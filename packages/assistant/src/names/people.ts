@@ -1,33 +1,31 @@
 import type { Phrase } from '../text/phrase';
-import { isCapitalised, plainTokens } from '../text/token';
+import { isCapitalised } from '../text/token';
 import type { Directory } from './directory';
 import { likeness } from './likeness';
 import { type Mention, mentionsIn } from './mentions';
 
-export const hasFreeWord = ({ tokens, lexicon }: Phrase): boolean =>
-  plainTokens(tokens).some(({ word }) => lexicon.isFreeWord(word) && !/^\d/.test(word));
-
 /** A misheard name, or one such as Mark or Will, counts only where a name would stand. */
 function namesMember({ span, score }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
-  const isFree = hasFreeWord(inside);
+  const isFree = inside.hasFreeWord;
   if (score > likeness.same || (isFree && score >= likeness.soundsAlike)) return true;
   if (!isFree && followOn.startsWith('object')) return false;
   return (
     leadIn.endsWith('beforeName') ||
     followOn.startsWith('afterName') ||
-    (leadIn.length > 0 && isCapitalised(inside.tokens[0]))
+    ((leadIn.length > 0 || followOn.length === 0) && isCapitalised(inside.tokens[0]))
   );
 }
 
 /** Part of a name, or a name such as Night Shift, counts only where a group is spoken of. */
-function namesGroup({ span, isWhole }: Mention): boolean {
+function namesGroup({ span, isWhole, score }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
-  const isFree = hasFreeWord(inside);
-  if (isWhole && (isFree || inside.has('groupNoun'))) return true;
+  const isFree = inside.hasFreeWord;
+  const isClear = isWhole && score >= likeness.inflected;
+  if (isClear && (isFree || inside.has('groupNoun'))) return true;
   if (!isWhole && !isFree) return false;
   if (followOn.startsWith('groupNoun')) return true;
-  return leadIn.endsWith('beforeGroup') && !hasFreeWord(followOn.slice(0, 1));
+  return leadIn.endsWith('beforeGroup') && !followOn.slice(0, 1).hasFreeWord;
 }
 
 /** Tags every `@member` and `@group`. "Tom's Crew" is the group, where there is one. */

@@ -1,7 +1,7 @@
 import type { Phrase } from '../text/phrase';
-import type { Token } from '../text/token';
+import { isCapitalised, type Token } from '../text/token';
 import type { Catalogue, Entry } from './catalogue';
-import { likenessOf, type WordForms } from './likeness';
+import type { WordForms } from './likeness';
 
 /** Neighbouring tokens that each fit a different word of one entry, in any order. */
 export interface Run {
@@ -15,6 +15,9 @@ export interface Run {
 
 /** "The lock on the back door" has two small words in a row. */
 const MAX_SMALL_WORDS = 2;
+
+/** Reached only by a string of words that hundreds of titles share. */
+const MAX_RUNS = 5000;
 
 /** The words that each token offers. "Backdoor" offers two, and "mira mar" one between them. */
 function wordsHeard({ tokens, lexicon }: Phrase, catalogue: Catalogue): string[][] {
@@ -35,7 +38,7 @@ function wordsHeard({ tokens, lexicon }: Phrase, catalogue: Catalogue): string[]
 export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
   const { tokens, lexicon } = phrase;
   const heard = wordsHeard(phrase, catalogue).map((words) =>
-    words.map((word) => catalogue.formsOf(word)),
+    words.map((word) => catalogue.hear(word)),
   );
   const isSmall = tokens.map(({ word }) => lexicon.lists('smallWord', word));
   const isLink = tokens.map(({ word }) => lexicon.lists('nameLink', word));
@@ -46,7 +49,7 @@ export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
     let { unsaid, score } = run;
     for (const word of heard[at] ?? []) {
       const fits = unsaid.map((written) =>
-        isFree[at] || word.stem === written.stem ? likenessOf(word, written) : 0,
+        isFree[at] || word.stem === written.stem ? word.fit(written) : 0,
       );
       const best = Math.max(0, ...fits);
       if (best === 0) return false;
@@ -64,7 +67,7 @@ export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
     for (let at = run.to; at - run.to <= MAX_SMALL_WORDS; at++) {
       const token: Token | undefined = tokens[at];
       if (!token || tokens[at - 1]?.pause) return;
-      const links = isLink[at] || run.entry.smallWords.includes(token.word);
+      const links = isLink[at] || run.entry.smallWords.some(({ word }) => word === token.word);
       if (isSmall[at] ? !links : !take(run, at)) return;
     }
   }
@@ -72,7 +75,9 @@ export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
   const runs: Run[] = [];
   const reached = new Map<Entry, number>();
   for (const [at, [first]] of heard.entries()) {
-    for (const entry of first ? catalogue.entriesWith(first.word) : []) {
+    if (!first || (isSmall[at] && !isCapitalised(tokens[at]))) continue;
+    if (runs.length > MAX_RUNS) break;
+    for (const entry of catalogue.entriesWith(first.word)) {
       const run = { entry, from: at, to: at, score: 0, unsaid: entry.words };
       if ((reached.get(entry) ?? 0) > at || !take(run, at)) continue;
       grow(run);

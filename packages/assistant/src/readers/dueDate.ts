@@ -1,16 +1,18 @@
 import { fromNow } from '../dates/parsers';
 import type { Now, When } from '../dates/when';
-import { hasFreeWord } from '../names/people';
 import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 
 /** "The Sunday menu", "tomorrow's bookings" and "print Monday labels" describe a thing. */
 export function describesThing({ inside, leadIn, followOn }: Span): boolean {
   if (followOn.startsWith('possessive')) return true;
-  const beforeNoun = hasFreeWord(followOn.slice(0, 1)) && !followOn.tokens[0]?.meaning;
+  const beforeNoun = followOn.slice(0, 1).hasFreeWord && !followOn.tokens[0]?.meaning;
   if (inside.slice(0, -1).endsWith('article')) return beforeNoun;
   if (inside.length > 1) return false;
-  return leadIn.endsWith('attributive') || (beforeNoun && leadIn.endsWith('verb'));
+  return (
+    leadIn.endsWith('attributive') ||
+    (beforeNoun && !followOn.startsWith('verb') && leadIn.endsWith('beforeNoun'))
+  );
 }
 
 /** In "book the van for Saturday by Thursday", "by" outranks "for". */
@@ -22,13 +24,14 @@ function rankOf({ inside, followOn }: Span): number {
 
 /** Takes out of a phrase the date that its work is due, and leaves dates that belong to its text. */
 export function takeDueDate(phrase: Phrase, now: Now): { when?: When; rest: Phrase } {
+  const reasonAt = phrase.find('reason')?.from ?? phrase.length;
   const dates = phrase
     .findAll('dueDate')
     .filter((span) => !describesThing(span))
     .sort(
       (a, b) =>
         rankOf(b) - rankOf(a) ||
-        Number(a.before.has('reason')) - Number(b.before.has('reason')) ||
+        Number(a.from > reasonAt) - Number(b.from > reasonAt) ||
         b.from - a.from,
     )
     .map((span) => ({ span, when: span.inside.first('when') ?? {} }));

@@ -1,10 +1,9 @@
-import { clip } from '@crewlark/core';
-import { hasFreeWord } from '../names/people';
+import { clip, fold } from '@crewlark/core';
 import type { Phrase } from '../text/phrase';
 import { endsSentence } from '../text/token';
 
 /** Up to a remark such as "because it's filthy". "Check that it's locked" has none. */
-function beforeAside(phrase: Phrase): Phrase {
+export function beforeAside(phrase: Phrase): Phrase {
   const aside = phrase
     .findAll('aside')
     .find(({ from, leadIn }) => from > 0 && !leadIn.has('subordinator'));
@@ -17,12 +16,19 @@ export function ownWords(phrase: Phrase): Phrase {
   let text = first ?? phrase.slice(0, 0);
   for (const piece of others) {
     const last = text.tokens.at(-1);
-    if (endsSentence(last) || text.first('quote') || !hasFreeWord(piece)) break;
+    if (endsSentence(last) || text.first('quote') || !piece.hasFreeWord) break;
     if (last?.pause === 'cut' && !piece.startsWith('continuation')) break;
     if (piece.has('statement') && !piece.has('subordinator')) break;
     text = text.concat(piece);
   }
   return text.trimEnd('dangling');
+}
+
+/** "See that Tom sweeps the yard" and "que barra el patio" give "sweep…" and "barrer…". */
+export function inInfinitive(text: Phrase): Phrase {
+  const [verb, ...others] = text.tokens;
+  const raw = verb && text.lexicon.words.infinitive(verb.word);
+  return verb && raw ? text.with([{ ...verb, word: fold(raw), raw }, ...others]) : text;
 }
 
 const capitalised = (text: string): string =>

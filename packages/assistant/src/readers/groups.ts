@@ -18,7 +18,10 @@ export function readNewGroup(clause: Phrase): VoiceAction[] {
   const frame = clause.affirms('newGroup');
   if (!frame) return [];
   const named = frame.after.find('called')?.after;
-  const within = frame.inside.trimStart('beforeGroupName').trimEnd('groupNoun');
+  const words = frame.inside.untagged;
+  const within = (words.find('afterNameInFrame', 'end')?.before ?? words).trimStart(
+    'beforeGroupName',
+  );
   const name = groupNameIn(named ?? (within.length > 0 ? within : frame.after));
   const members = frame.after.find('afterGroupName')?.after.all('member') ?? [];
   const memberIds = members.filter((ids) => ids.length === 1).flat();
@@ -35,6 +38,7 @@ function membershipAt({ phrase, to }: Span): 'group.addMember' | 'group.removeMe
 }
 
 function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
+  if (clause.has('whereabouts')) return [];
   const groups = clause.spansOf('group');
   const lists = clause.findAll('people');
   const named = lists.filter(({ inside }) => inside.first('member'));

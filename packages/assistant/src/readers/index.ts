@@ -1,46 +1,28 @@
 import type { VoiceAction } from '@crewlark/core';
-import { clientsIn, workIn } from '../names/work';
 import type { Scene } from '../proposals/scene';
 import type { Phrase } from '../text/phrase';
 import { readGroupChange, readNewGroup } from './groups';
-import { readReportedRequest, readStatedRequest } from './newRequest';
-import { readNewShift } from './newShift';
-import { readBareTask, readDelegation, readStatedTask } from './newTask';
-import { readRequestChange } from './requestChange';
-import { readShiftChange } from './shiftChange';
-import { readTaskChange, readUnnamedTaskChange } from './taskChange';
-
-type Reader = (clause: Phrase, scene: Scene) => VoiceAction[];
-
-/** People and hours make a shift, unless the clause is about a task or a client instead. */
-function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
-  const changes = clause.has('newShift') ? [] : readShiftChange(clause, scene);
-  const actions =
-    changes.length > 0 || clause.has('existingShift') ? changes : readNewShift(clause, scene);
-  if (actions.length === 0) return [];
-  const others = [
-    ...workIn(clause, scene.directory('tasks')),
-    ...clientsIn(clause, scene.directory('clients')).filter(
-      ({ span }) => !span.inside.first('member'),
-    ),
-  ];
-  const rest = clause.cut(...others.map(({ span }) => span));
-  return rest.has('shiftNoun') || (others.length === 0 && !clause.has('surelyTask')) ? actions : [];
-}
+import { readRequestChange } from './requests/change';
+import { readReportedRequest, readStatedRequest } from './requests/create';
+import { readShift } from './shifts';
+import { readTaskChange, readUnnamedTaskChange } from './tasks/change';
+import { readDelegatedTask } from './tasks/delegated';
+import { readImpliedTask } from './tasks/implied';
+import { readStatedTask } from './tasks/stated';
 
 /** The plainest ways of asking come first, since a new title may hold any other command's words. */
-const readers: Reader[] = [
+const readers: ((clause: Phrase, scene: Scene) => VoiceAction[])[] = [
   readStatedTask,
   readStatedRequest,
   readNewGroup,
-  readDelegation,
+  readDelegatedTask,
   readGroupChange,
   readShift,
   readRequestChange,
   readTaskChange,
   readUnnamedTaskChange,
   readReportedRequest,
-  readBareTask,
+  readImpliedTask,
 ];
 
 /** The actions of the first reader that finds any. */

@@ -13,11 +13,15 @@ export interface Reschedule {
 
 /** How a phrase moves the date of its `@task` or `@request`, if it does. */
 export function rescheduleIn(phrase: Phrase, now: Now): Reschedule | undefined {
-  const when = targetDate(phrase);
-  const by = phrase.has('newDate') ? undefined : phrase.first('duration');
   const advances = phrase.affirms('advance');
+  const delays = advances ? undefined : phrase.affirms('delay');
+  // In "I can't do it by Friday, push it to Monday", what counts comes after the verb.
+  const order = phrase.slice((advances ?? delays ?? phrase.affirms('move'))?.from ?? 0);
+  const said = (order.first('when') ?? order.first('duration')) ? order : phrase;
+  const when = targetDate(said);
+  const by = said.has('newDate') ? undefined : said.first('duration');
 
-  if (!advances && phrase.affirms('delay')) {
+  if (delays) {
     if (by) return { kind: 'delay', to: (current) => shiftedDeadline(current, by, 1, now) };
     return { kind: 'delay', to: when && ((current) => postponedDeadline(current, when, now)) };
   }

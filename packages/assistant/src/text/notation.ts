@@ -51,6 +51,10 @@ export interface Notation {
 const wordSource = (word: string, { inflection }: Notation): string =>
   numberShapes.get(word) ?? word.replace('*', '[a-z]*').replace('~', `(?:${inflection.source})?`);
 
+// A choice among single words shares one space and one boundary, which compiles far faster.
+const wordChoices = /(?<=\(\?[:=!]|\|)(?: [\w@']+\(\?!\\S\)\|)+ [\w@']+\(\?!\\S\)(?=[|)])/g;
+const factored = (choices: string): string => ` (?:${choices.replace(/ |\(\?!\\S\)/g, '')})(?!\\S)`;
+
 /** The source of the regular expression for one of the lists. */
 export function compile(list: string, notation: Notation): string {
   let captures = 0;
@@ -62,7 +66,7 @@ export function compile(list: string, notation: Notation): string {
     if (!parts) throw new Error(`No list is named ${part}`);
     return `(?:${parts.map(translate).join('')})`;
   };
-  return translate(`<${list}>`);
+  return translate(`<${list}>`).replace(wordChoices, factored);
 }
 
 /** Matches each word that the lists spell out. */

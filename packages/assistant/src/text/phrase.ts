@@ -1,6 +1,6 @@
 import type { Anchor, Cue, Lexicon } from '../languages/lexicon';
 import { Span } from './span';
-import { type Meanings, pauses, rawText, type Tag, tagged, type Token } from './token';
+import { type Meanings, pauses, plainTokens, rawText, type Tag, tagged, type Token } from './token';
 
 /** Words of a transcript, to be searched for the cues of their language. It never changes. */
 export class Phrase {
@@ -17,13 +17,28 @@ export class Phrase {
 
   /** What cues are matched against. */
   get text(): string {
-    return (this.#text ??= this.tokens.map(({ word }) => ` ${word}`).join(''));
+    return (this.#text ??= this.tokens.reduce((text, { word }) => `${text} ${word}`, ''));
   }
 
   /** The words as they were written. */
   get raw(): string {
     const text = rawText(this.tokens).replace(/\s+/g, ' ').trim();
     return /\([^)]*$/.test(text) ? `${text})` : text;
+  }
+
+  /** The phrase with each tag taken apart into its words again. */
+  get untagged(): Phrase {
+    return this.with(plainTokens(this.tokens));
+  }
+
+  /** The speaker's own words, as against the grammar's, tags and numbers. */
+  get freeWords(): Phrase {
+    return this.with(this.tokens.filter(({ word }) => this.lexicon.isFreeWord(word)));
+  }
+
+  /** A name counts, since it may be part of a title. */
+  get hasFreeWord(): boolean {
+    return plainTokens(this.tokens).some(({ word }) => this.lexicon.isFreeWord(word));
   }
 
   with(tokens: readonly Token[]): Phrase {
@@ -40,8 +55,13 @@ export class Phrase {
 
   /** The tokens behind a piece of `text`. */
   spanAt(index: number, text: string): Span {
-    const from = this.text.slice(0, index + 1).split(' ').length - 2;
-    return new Span(this, from, from + text.trim().split(' ').length);
+    return new Span(this, this.#wordsBefore(index + 1) - 1, this.#wordsBefore(index + text.length));
+  }
+
+  #wordsBefore(index: number): number {
+    let count = 0;
+    for (let at = 0; at < index; count++) at += (this.tokens[count]?.word.length ?? 0) + 1;
+    return count;
   }
 
   find(cue: Cue, anchor: Anchor = 'anywhere'): Span | undefined {

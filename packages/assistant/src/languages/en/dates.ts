@@ -26,20 +26,17 @@ export const weekdays = [
 export const terms = {
   next: `next | following`,
   weekdays: `mondays | tuesdays | wednesdays | thursdays | fridays | saturdays | sundays`,
-  year: `[of | in] {year #year} | [of] {nextYear next year} | [of] this year`,
+  year: `[of | in] {year #year | 20 #minutes !(am | pm)} | [of] {nextYear next year} | [of] this year`,
   someMonth: `[next | this] {month <month>} [<year>] | [the] {nextMonth <next> month} | (this | the | the current) month`,
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | point~)}`,
-  afterHour: `am | pm | oclock | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half) | in the <dayPart>`,
+  afterHour: `am | pm | p | a m | oclock | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half) | in the <dayPart>`,
   dayPart: `morning | afternoon | evening | night`,
-  meridiem: `{am am} | {pm pm | p &($)}`,
+  meridiem: `{am am | a m} | {pm pm | p m | p &($ | on | <weekday> | today | tomorrow)}`,
   inDayPart: `(in the [early | late] | at) <dayPart>`,
   unit: `{minutes minute~ | min~} | {hours hour~ | hr~ | h} | {workdays (business | working | work) day~ | weekdays | workdays}
     | {days day~} | {weeks week~ | wk~} | {fortnights fortnight~} | {months month~} | {years year~}`,
   minutesOff: `{half half} | [a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~) | {minute 5 | 10 | 20 | 25}`,
-  plainClock: `(<minutesOff> (past | after) {hour #hour} | ([a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~)) {before to | till | before | of} {hour #hour}
-    | {minute #minutes | #day} past {hour #hour} | {half half} {hour #hour} | [12 [oclock]] ({noon noon | midday | lunchtime | lunch time} | {midnight midnight})
-    | {digits #:# | #hhmm &(am | pm | hours | to | - | $)} | {hour #hour} [oh {minute #day} | {minute #minutes} !(point~ | bonus | <month>)] [oclock])
-    [<meridiem>] [<inDayPart>] [sharp | ish]`,
+  plainClock: `(<minutesOff> (past | after) {hour #hour} | ([a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~)) {before to | till | before | of} {hour #hour} | {minute #minutes | #day} past {hour #hour} | {half half} {hour #hour} | [12 [oclock]] ({noon noon | noonish | noontime | midday | mid day | lunchtime | lunch time} | {midnight midnight}) | {digits #:# | #hhmm &(am | pm | hours | to | - | $)} | {hour #hour} [oh {minute #day} | 100 [hours] | {minute #minutes} !(point~ | bonus | <month>)] [oclock]) [<meridiem>] [<inDayPart>] [sharp | ish]`,
 };
 
 export const cues = {
@@ -48,25 +45,19 @@ export const cues = {
   dayAfterTomorrow: `[the] day after tomorrow`,
   comingWeekday: `[this week [on] | this [coming | upcoming] | [the] (coming | upcoming)] {weekday <weekday>} [[of] this week]
     | (this | the) {weekend weekend} | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow}`,
-  laterWeek: `[the] {weekday <weekday>} {afterNext after next} | [{weekday <weekday>}] the {afterNext week after next}
-    | [the | this] <next> {weekday <weekday>} | {weekday <weekday>} ([of | in] [the] <next> week | week)
-    | {weekday <weekday>} in {span <duration>} ['s] [time] | in {span <duration>} ['s] [time] on [the | a] {weekday <weekday>}
-    | [the] <next> week ['s | on] {weekday <weekday>} | <next> {weekend weekend}
-    | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next> week}`,
+  laterWeek: `{weekday <weekday>} {span (# | a) week~} (from (now | today) | later) | {span (# | a) week~} from now [on] {weekday <weekday>} | [the] {weekday <weekday>} {afterNext after next} | [{weekday <weekday>} [of]] the {afterNext week after next} | [the | this] <next> {weekday <weekday>} | {weekday <weekday>} ([of | in] [the] <next> week | week) | {weekday <weekday>} in {span <duration>} ['s] [time] | in {span <duration>} ['s] [time] on [the | a] {weekday <weekday>} | [the] <next> week ['s | on] {weekday <weekday>} | <next> {weekend weekend} | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next> week}`,
   dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -] <someMonth>
       | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th} | the <dayNumber>)
     | [this | next] {weekday <weekday>} <dayNumber> !(#minutes | oh) | {year #year} {month <month>} <dayNumber>
-    | {nextMonth next month} [on] the <dayNumber> | [the] (start | beginning) of <someMonth> | {nextMonth next month}`,
+    | {nextMonth next month} [on] the <dayNumber> | [the] (start | beginning) of <someMonth> | {nextMonth next month} | on <dayNumber> &($ | at)`,
   weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last)
     ({weekday <weekday>} (of | in) <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
   endOfMonth: `[the] (end | last day) of (<someMonth> | month) | month end | [later] this month`,
-  fromNow: `(in | within) [about | around | the next] <duration> ['s] [time] | <duration> from now`,
-  offset: `<duration> (after | from) | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
+  fromNow: `(in | within) [about | around | the next | the] <duration> ['s] [time] | <duration> from now | [the] next (working | business) day`,
+  offset: `(<duration> | the day) (after | from | before) | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
+  earlierThan: `before`,
 
-  amountOfTime: `{count 3} {quarters quarters of an hour} | [a] {quarters quarter of an hour}
-    | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more] | [a | another] {few few} [more]
-      | [another] {count #.# | #} [{half and a half}] [more | extra] | (a | an | another) [extra | whole | full | further])
-    <unit> [{half and a half}]`,
+  amountOfTime: `{count 3} {quarters quarters of an hour} | [a] {quarters quarter of an hour} | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more] | [a | another] {few few} [more] | [another] {count #.# | #} [{half and a half}] [more | extra] | next &(working | business | hour) | (a | an | another) [extra | whole | full | further]) <unit> [{half and a half}]`,
   duration: `<amountOfTime> [[and] <amountOfTime>]+`,
 
   clock: `<plainClock> !(to #hour) | {minute 5 | 10 | 20 | 25} {before to} {hour #hour} [<meridiem>] [<inDayPart>] | <plainClock>`,
@@ -80,16 +71,16 @@ export const cues = {
   afternoon: `afternoon~ | late shift`,
   evening: `evening~`,
   night: `night~ | tonight | nightly | overnight`,
-  dateJoint: `(at | by) [around | about] | on [the] | of | around | about | before | for | starting [at] | no later than | in`,
+  dateJoint: `(at | by) [around | about] | on [the] | of | around | about | before | for | starting [at] | no later than | in | 's`,
 
   bareTime: `#hour [#minutes] | #hhmm | #:# &(<countedThing>) | half #hour | #hour (to | -) #hour &(<countedThing>)`,
   bareDay: `[the] #th | the #day | <weekday> #day | sun | sat | wed | mon`,
   bareDayPart: `[early | late] <dayPart>`,
   timeLead: `at | by | around | until | till | before | at about | instead of | rather than | due | no later than
-    | (move | push | change | bring | postpone | delay | reschedule | extend | deadline | start~ | end~ | finish* | shift) … (to | from | not) | reminder for`,
+    | (move | push | change | bring | postpone | delay | reschedule | extend | deadline | start~ | end~ | finish* | shift) … (to | from | not) | reminder for | (at | by) #hour <correction>`,
+  pointLead: `at | by | until | till | before`,
   amountLead: `for | to | of | than | with`,
-  numberedThing: `table~ | room~ | number | no | unit | flat | apartment | floor | level | chair | bay | van | aisle | plot | station | suite | lane
-    | site | line | invoice | order | buy | size | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
+  numberedThing: `table~ | room~ | number | unit | flat | apartment | floor | level | chair | bay | van | aisle | plot | station | suite | lane | site | line | invoice | order | buy | size | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
   countedThing: `<unit> | point~ | bonus | percent | % | degrees | people | guests | pounds | euros | dollars | more | extra | of !(@repeat) | thing | time
     | floor | task~ | shift~ | request~ | photo~ | client~ | customer~ | order~ | <numberedThing> !(<the>)
     | !(<smallWord> | <verb>) _ [_] (street | road | avenue | lane | drive | close | way | square | st | rd)`,
@@ -104,15 +95,13 @@ export const cues = {
   surelyDue: `due | deadline | by | before | latest | later than | starting`,
   perhapsDue: `for | until`,
   beforeTitle: `to | that | about | <who> (<must> | to)`,
-  attributive: `<the> | of | from | about | last | since`,
+  attributive: `!(her | that | this) <the> | of | from | about | last | since | called | named`,
+  beforeNoun: `<verb> | the !(task | job) _`,
   newDate: `(to | until | till | for | by | before | due [on] | is [now]) [the] @when !('s)`,
   oldDate: `(from | instead of | rather than | not) [on | at] @when &(… @when) | <ratherThan> | @when 's | <the> @when &(<shiftNoun> | @task)`,
   ratherThan: `(instead of | rather than | not) [on | at | from] @when`,
-  delay: `postpon* | delay~ | defer* | snooze~ | push* | bump~ &(… (@when | @duration)) | put … (off | back) &(… (@when | @duration)) | put off
-    | (move | shift | set | knock) … back | (can | will have to | <must>) wait | hold off | leave &(… (until | till | for) @when) | extend | extension
-    | (give | need~ | allow) … (more time | &(@duration)) | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till)) | kick &(… to @when)`,
+  delay: `postpon* | delay~ | defer* | snooze~ | push* | bump~ &(… (@when | @duration)) | put … (off | back) &(… (@when | @duration)) | put off | (move | shift | set | knock) … back | (can | will have to | <must>) wait | hold off | leave &(… (until | till | for) @when) | extend | extension | (give | need~ | allow) … (more time | &(@duration)) | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till)) | kick &(… to @when) | (hold | save | keep) &(… (until | till | for) @when) | wait &((until | till) @when | [for] @duration) | down the road | not until | more time | give (<who> | him | her | them) &((until | till) @when)`,
   advance: `(bring | brought | pull | move | push | bump) … (forward | up &(to @when | by | @duration)) | earlier | sooner`,
-  setDate: `deadline | due | date | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished) &(@when) | (finish | complete | do) … (by | before) &(@when)
-    | (set | change | update) &(… (to | for) @when) | <is> now [on | for | at] &(@when) | (want~ | need~) (<it> | [the] @task) &(@when) | @when instead`,
-  move: `move~ | moving | reschedul* | shift | switch | rebook | rearrange | put | schedule | (@task | @request) [<workNoun>] to &(@when)`,
+  setDate: `deadline | due | date | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished) &(@when) | (finish | complete | do) … (by | before) &(@when) | (set | change | update) &(… (to | for) @when) | <is> now [on | for | at] &(@when) | (want~ | need~) (<it> | [the] @task) &(@when) | (<must> be | need~) [<thing>] (<pastForm> | *ing) &([by | on | before] @when)`,
+  move: `move~ | moving | reschedul* | shift | switch | rebook | rearrange | put | schedule | (@task | @request) [<workNoun>] to &(@when) | @when instead | (do | make | <will> [have to] be | can be | happen~) &([<thing> | <it>] [on | for] @when)`,
 };

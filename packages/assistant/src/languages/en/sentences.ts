@@ -7,7 +7,7 @@ export const terms = {
   will: `will | shall | <is> going to`,
   create: `create | add | make | set up | set | put in | put down | put | open | start | log | schedule
     | write down | write | note down | note | jot down | record | enter | raise | register | stick in
-    | pop in | take down | need | want | would like | have | got | there <is>`,
+    | pop in | take down | need | want | would like | have | got | there <is> | there <must> be`,
   change: `change~ | changing | update~ | set | switch | edit | amend | correct | adjust | alter | make | modify`,
   delete: `delete | remove | cancel | scrap | drop | bin | ditch | kill | axe | erase | scratch | trash
     | get rid of | call off | wipe`,
@@ -17,6 +17,7 @@ export const cues = {
   abbreviation: `mr | mrs | ms | dr | st | jan | feb | mar | apr | jun | jul | aug | sep | sept | oct
     | nov | dec | mon | tue | tues | wed | thu | thur | thurs | fri | sat | tel | approx`,
   hesitation: `um | umm | uh | uhh | uhm | er | erm | err | hmm | hm | mm | mmm | ah | eh`,
+  stutter: `the | a | to | for | and | from | by | at | i | add | create | task | new`,
   courtesy: `please | pls | plz | kindly | (many thanks | thanks | thank you) [a lot | so much | very much]
     | cheers [mate] | (when | whenever | if) you (get | have) a (chance | moment | minute | sec | 2th)
     | if you (can | could | would | do not mind) | if (possible | that <is> (ok | okay | alright))
@@ -33,11 +34,14 @@ export const cues = {
     | postpone | delay | defer | snooze | push | bump | move | bring | pull | reschedule | extend | shorten
     | assign | reassign | unassign | give | hand | pass | transfer | change | update | switch | rename | take
     | swap | trade | decline | reject | turn down | disband | flag | require | request &(a) | task &(for)`,
-  runOn: `remind me | (create | add) (a | another) [new] (task | shift | group | request) | postpone | reassign
-    | (ask | tell) @member to | (decline | swap) my`,
+  runOn: `remind me | (create | add) (a | another) [new] (task | shift | group | request) | (cancel | delete | mark | assign | push | rename) (the | @member) | (add | put | remove | take) @member !('s) | postpone | reassign | (ask | tell) @member to | (decline | swap) my`,
+  editVerb: `postpone | delay | push | move | cancel | delete | decline | reassign | swap`,
   sharedVerb: `(add | put | remove | take | drop | move | ask | tell | get | remind | give | assign | reassign
     | postpone | push | delay | mark | cancel | delete | schedule | book | make | rename)`,
   verbless: `!(… <statement> !(… <shiftNoun>)) (@member | @group | the | my)`,
+  thatGroup: `it | (that | the) <groupNoun>`,
+  bareRemoval: `(remove | drop) <people> | take <people> (out | off)`,
+  another: `[create | add | make] (another [1] | 1 more | a 2th 1 | 1) &(to | for | called | named | from | on)`,
   question: `(what | how) !(about) | who | whose | which | why | where | when (<is> | do | does | did | will | can | should)
     | (is | are | was | were | am | does | did | has) | (do | have | should) (i | we | you | they)
     | (tell | show | give | read) me (if | whether | what | when | who | how | about) | show | check (if | whether)
@@ -47,6 +51,8 @@ export const cues = {
     | who can (cover | take | swap) | (ok | okay | alright | yeah) $ | (can | could) … (be | wait | go | move)`,
   prohibition: `[no] (do not | never | no need to | (i | we) do not want [you] to | let 's not | (i | we | you) (should | must) not)
     [ever | actually] !(need | require) <commandVerb>`,
+  offTopic: `lights | light | lighting | lamp | music | song~ | playlist | album | radio | podcast | audiobook | volume | speaker | weather | forecast | news | traffic | recipe~ | movie~ | game | joke | nearby | near me | how (long | much | many | do | to) | what`,
+  musing: `(was | were) going to | (i | we) (hope | wish | might | almost | nearly) | hopefully | (am | are | was | been) thinking | should think about | i thought`,
   retraction: `never mind | (forget | scratch | ignore) (all that | i said) | (no | wait | actually) [wait] (forget | scratch | ignore) (it | that) | scratch that`,
   negation: `(not | never | no longer | no need | nobody | no 1 | without | neither)
     [yet | even | ever | really | quite | be | been | being | have | has | 's | had | got | to | want | need | going | able | managed | you | actually | fully | all]+`,
@@ -63,6 +69,8 @@ export const cues = {
   nameLink: `the | a | an | my | our | of | 's | on | in | for | some | all`,
   article: `<the> | 's | all | any`,
   definite: `the`,
+  ofThe: `of [<the>]`,
+  indefinite: `a | an | some | any | another`,
   possessive: `'s`,
   object: `<the> | it | them | as | task | you | @member | be`,
 

@@ -37,12 +37,7 @@ export const terms = {
   inDayPart: `(de | por | en | a) la <dayPart> | de madrugada`,
   unit: `{minutes minuto | minutos | min | mins} | {hours hora | horas | h} | {workdays (dia | dias) (laborable* | habil* | laboral*)} | {days dia | dias}
     | {weeks semana | semanas} | {fortnights quincena*} | {months mes | meses} | {years ano | anos}`,
-  plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche})
-    | ([un] {quarter cuarto} | {minute #day} minutos) {before para} (las | la) {hour #hour}
-    | ([las | la] {digits #:#} | ([las | la] {hour #hour} | la una | una &(a | y | de la | $))
-      [[horas] (y | con | {before menos}) ({half media} | [un] {quarter cuarto} | {minute #minutes | #day} [minutos] !(punto*)) | {minute #minutes} !(punto* | de <month>)])
-      [horas | h | hs | hrs] [en punto])
-    [{am am} | {pm pm | de el mediodia}] [<inDayPart>]`,
+  plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche}) | ([un] {quarter cuarto} | {minute #day} minutos) {before para} (las | la) {hour #hour} | ([las | la] {digits #:#} | ([las | la] {hour #hour} | la una | una &(a | y | de la | $)) [[horas] (y | con | {before menos}) ({half media} | [un] {quarter cuarto} | {minute #minutes | #day} [minutos] !(punto*)) | [h] {minute #minutes} !(punto* | de <month>)]) [horas | h | hs | hrs] [en punto]) [{am am} | {pm pm | de el mediodia}] [<inDayPart>]`,
 };
 
 export const cues = {
@@ -61,10 +56,10 @@ export const cues = {
     ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
   endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth> | este mes`,
   fromNow: `(en | dentro de | de aqui a) [unos | unas] <duration> | <duration> (a partir de | desde) ahora`,
-  offset: `<duration> (despues de | a partir de | desde)`,
+  offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)`,
+  earlierThan: `antes`,
 
-  amountOfTime: `({count 3} | un) {quarters (cuarto | cuartos) de hora}
-    | ({halfOf media | medio} | un {couple par} de | {few unos | unas} [pocos | pocas] | {count #.# | #} | <un>) <unit> [y {half media | medio}]`,
+  amountOfTime: `({count 3} | un) {quarters (cuarto | cuartos) de hora} | ({halfOf media | medio} | un {couple par} de | {few unos | unas} [pocos | pocas] | {count #.# | #} | <un> | &((hora | dia | semana | mes) y (media | medio))) <unit> [y {half media | medio}]`,
   duration: `<amountOfTime> [[y] <amountOfTime>]+`,
 
   clock: `<plainClock>`,
@@ -73,7 +68,7 @@ export const cues = {
   startOfDay: `1th hora [de la manana] | temprano`,
   endOfDay: `[el] ((fin | final) de | finalizar | acabar | terminar) (&(el dia de) | [el] dia | la jornada | &(hoy | manana | [el | este] <weekday>)) | ultima hora`,
   partOfToday: `esta [misma] <dayPart>`,
-  partOfDay: `<inDayPart> | (la | media) manana | tarde | noche`,
+  partOfDay: `<inDayPart> | (la | media) manana | tarde | noche | la (noche | tarde) &(de)`,
   morning: `(la | esta | misma | media | cada) manana | mananas | madrugada`,
   afternoon: `(la | esta | misma | de | cada | ^) tarde | tardes`,
   evening: `atardecer`,
@@ -84,6 +79,7 @@ export const cues = {
   bareDay: `el (#day | #th) | [el] <weekday> #day | [el] (mar | dom | vie)`,
   bareDayPart: `tarde | noche`,
   timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de | en (vez | lugar) de | para`,
+  pointLead: `a | hasta`,
   amountLead: `para | de | con | turno*`,
   numberedThing: `mesa | mesas | habitacion* | sala | numero | piso | planta | portal | puerta | local | pasillo | furgoneta | silla | cabina | factura | pedido | talla | bloque | nave | apartamento | parcela | horno`,
   countedThing: `<unit> | punto* | personas | euros | grados | por 100 | % | mas !(o menos) | tarea* | turno* | foto* | cliente* | <numberedThing>`,
@@ -100,6 +96,7 @@ export const cues = {
   perhapsDue: `hasta | desde`,
   beforeTitle: `que | <verb> | <who> <must>`,
   attributive: `de`,
+  beforeNoun: `<el>`,
   newDate: `(a [el] | para | hasta | antes de | (es | sea | vence) [ahora]) @when`,
   oldDate: `de @when &(… @when) | <ratherThan> | (@task | turno) de @when`,
   ratherThan: `(en (vez | lugar) de | [y] no) [a | de] @when`,
@@ -108,5 +105,5 @@ export const cues = {
   advance: `adelant* | anticipa~ | @duration antes`,
   setDate: `fecha | plazo | vence* | venza | vencimiento | (<must> (estar | quedar | ser) | necesit* | quier*) … (para | antes de) &(@when) | <must> (terminar | acabar | hacer) … &(@when)
     | (<change> | <put>) &(… (a | para) [el] @when) | (es | son) [ahora] (para &(@when) | &(@when))`,
-  move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~ | corre~ | prefiere | (@task | @request) [mejor] a &(@when)`,
+  move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~ | corre~ | prefiere | (@task | @request) [mejor] a &(@when) | (mejor | hacemos | hare | haremos | queda) &([para] @when)`,
 };

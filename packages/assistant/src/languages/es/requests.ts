@@ -8,6 +8,7 @@ export const cues = {
   clientLabel: `[que] se llama | a nombre de | de parte de | [su | el] nombre [es] | [de | para] [<the>] (<clientNoun> [llamado | llamada | es] | (senor | senora | chico | chica) (llamado | llamada))
     | <gotInTouch> | llamada de`,
   clientLead: `de | para`,
+  beforeClient: `<el> | (apunta | anota | registra) que`,
   gotInTouch: `[me | nos] (<have> (llamado | escrito | venido | pasado) | llamo | llamaron | escribio | vino | acaba de (llamar | escribir | venir)) [de]`,
   wants: `quiere | quieren | queria | querian | necesita | necesitan | pide | piden | pidiendo | solicita | busca | <have> (pedido | encargado) | pidio | encarga | pregunta* por | le gustaria`,
   enquires: `<gotInTouch> … (para | por | porque)`,
@@ -18,7 +19,7 @@ export const cues = {
   afterClient: `<wants> | <gotInTouch> | <verb> | que | para`,
   phoneGiven: `[y] [con] [su | el] [numero de] [<phoneNoun>] [de contacto] [es] [el] @phone`,
   descriptionLabel: `descripcion [es]`,
-  descriptionLead: `<gotInTouch> | <wants> [que [<clitic>] | encargar | reservar] | que | y | para | por | porque | sobre | de | dice | es`,
+  descriptionLead: `<gotInTouch> | <wants> [que [<clitic>] | encargar | reservar] | que | y | para | por | porque | sobre | de | dice | es | pedir | encargar`,
   newClientName: `(nombre | renombra~) … @request … (a | por | como | es) !(@phone) | @request … (en realidad se llama | se llama [en realidad])`,
   newDescription: `(descripcion | detalle*) … @request (a | por | [ahora] es | [para] que (diga | ponga) | &(_)) | @request … ((descripcion | detalle*) [a | por | es] | que (diga | ponga) | ahora quiere !(… @when))`,
 };

@@ -5,7 +5,7 @@ export const terms = {
   clitic: `me | te | se | le | les | nos | lo | la | los | las`,
   is: `es | son | esta | estan | estoy | estamos | sea | sera | era | queda | quedan`,
   have: `he | has | ha | hemos | han`,
-  must: `(tiene | tienen | tengo | tenemos | tienes | tendra | tendria | hay | habra | habria) que | (debe | deben | debo | debemos | deberia*) [de]`,
+  must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendra | tendria | hay | habra | habria) que | (debe | deben | debo | debemos | deberia*) [de]`,
   put: `pon~ | pone~ | ponga~`,
   create: `crea~ | cree~ | anad* | agreg* | haz~ | hace~ | haga~ | <put> | apunt* | anot* | abre~ | abri~ | abra~ | registr* | mete~ | meta~
     | programa~ | genera~ | monta~ | (da | dar | das) de alta | agenda~ | necesito | necesitamos | quiero | tengo | tenemos | hay | toma nota de`,
@@ -17,6 +17,7 @@ export const cues = {
   abbreviation: `sr | sra | srta | dr | dra | ene | feb | mar | abr | jun | jul | ago | sep | sept | oct | nov | dic
     | lun | mie | jue | vie | sab | dom | tel | tfno | aprox`,
   hesitation: `eh | ehh | em | emm | ehm | mm | mmm | um | ah | eee`,
+  stutter: `el | un | una | de | para | a | en | y | que | crea | tarea`,
   courtesy: `por favor | porfa | porfi | porfavor | [muchas | mil] gracias | cuando (puedas | tengas un (momento | rato)) | si (puedes | puede ser | es posible | no te importa) | o sea`,
   preamble: `<conjunction> | vale | ok | bueno | pues | oye | mira | hola | venga | a ver | anda | este &(!(@when)) | entonces | ahora | nada | perdona | buenas | buenos dias
     | (una | 2 | 3 | otra) cosa* | [<clitic>] (puedes | podrias | puede | podria | podemos | podeis) | (quiero | quisiera | necesito | me gustaria | queria) [que &(!(<who> | alguien))]
@@ -25,14 +26,19 @@ export const cues = {
   commandVerb: `crea~ | anade~ | anadir* | agrega~ | haz~ | <put> | apunta~ | anota~ | abre~ | registra~ | mete~ | programa~ | nueva | nuevo | recuerda~ | di~ | pide~ | encarga~
     | marca~ | da~ | cierra~ | completa~ | termina~ | empieza~ | inicia~ | <delete> | aplaza~ | pospon~ | pospone~ | retrasa~ | atrasa~ | posterga~ | mueve~ | mover~ | pasa~ | adelanta~
     | alarga~ | acorta~ | amplia~ | asigna~ | reasigna~ | <change> | renombra~ | saca~ | intercambia~ | rechaza~ | deja~ | sube~ | baja~ | solicita~ | busca~ &(… (alguien | cambio | quien)) | tarea &(para)`,
-  runOn: `recuerdame | (crea | anade) <un> (tarea | turno | grupo | solicitud) | aplaza | pospon | reasigna | dile a | rechaza`,
+  runOn: `recuerdame | (crea | anade) <un> (tarea | turno | grupo | solicitud) | aplaza | pospon | reasigna | dile a | rechaza | (cancela | borra | elimina | marca | asigna) (<el> | lo de) | (anade | mete | saca | quita) a @member`,
+  editVerb: `aplaza~ | pospon~ | retrasa~ | mueve~ | cancela~ | borra~ | elimina~ | rechaza~ | reasigna~`,
   sharedVerb: `anade | agrega | mete | pon~ | quita~ | saca | pasa~ | mueve | dile | pidele | asigna~ | dale | aplaza | pospon | retrasa | marca | cancela | borra | elimina | apunta`,
   verbless: `!(… <statement>) ([a] @member | @group | <el> | lo de | mi)`,
-  question: `que (hay | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene | pasa* | queda* | falta* | grupo* | solicitud*) | [a | de | para | con | hasta] (quien !(me (cubre | cambia) | puede) | quienes | cuando | cuanto* | cuanta* | cual | cuales | donde)
-    | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena* | no se si | (comprueba | me pregunto) si | saber | si (esta | ha)`,
+  thatGroup: `(el | ese) <groupNoun>`,
+  bareRemoval: `(saca | quita) a <people>`,
+  another: `[crea | anade] (otra | otro) [mas] &(para | de | que | llamad* | <verb> | @when)`,
+  question: `que (hay !(que) | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene | pasa* | queda* | falta* | grupo* | solicitud*) | [a | de | para | con | hasta] (quien !(me (cubre | cambia) | puede) | quienes | cuando | cuanto* | cuanta* | cual | cuales | donde) | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena* | no se si | (comprueba | me pregunto) si | saber | si (esta | ha)`,
   politeQuestion: `puede* | podria* | podemos | puedo | te importa* | alguien | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si`,
   prohibition: `(no | nunca) [(hace falta | quiero | es necesario | hay) [que]] [<clitic>]+ (crees | anadas | agregues | hagas | pongas | apuntes | abras | metas | recuerdes | digas | pidas | marques | des | cierres | elimines | borres | canceles | anules | quites | aplaces | pospongas | retrases | muevas | pases | adelantes | alargues | asignes | cambies | renombres | saques | rechaces | toques
     | crear | anadir | <delete> | aplazar | posponer | asignar | marcar | rechazar | cambiar &(… turno))`,
+  offTopic: `luces | musica | cancion* | radio | podcast | volumen | altavoz | noticias | trafico | receta* | pelicula* | chiste | (ver | decir | saber | reconocer) que`,
+  musing: `(iba | ibamos) a | espero que | ojala | (estoy | estaba | estamos) pensando | a lo mejor | quiza*`,
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
   negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido | hace falta | quiero | hay | que | voy a | va a | todavia | aun | puedo | puede | podido | de el todo | estar]+`,
   correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno | que diga)+`,
@@ -48,10 +54,12 @@ export const cues = {
   nameLink: `<el> | un | una | de | the | of | todos | todas`,
   article: `<the> | lo de`,
   definite: `<el>`,
+  ofThe: `de [<the>]`,
+  indefinite: `<un>`,
   possessive: `'s`,
   object: `<the> | como | a @member`,
 
-  person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | dame~ | asigname~ | pasame~ | creame`,
+  person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo`,
   people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
   who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo | [(alguien | los | las | la gente) de] [<el>] [<groupNoun> [de]] @group`,
   beforeName: `a | para | de | con | que | y`,

@@ -1,7 +1,7 @@
 export const terms = {
   thing: `[<el> | lo de | mi] [<workLabel>] [<el>] (@task | @request)`,
   setAs: `[y] [(ponla | marcala | hazla | ponle) [como] | [que] (es | sea) | como | con | de | en | a]`,
-  needs: `requier* | necesit* | pid* | pedir | exig* | exij* | con | lleve | lleva | anade~ | <put> | activa~ | hace falta | (<must> | que) [<clitic>] (mand* | envi* | sub* | hacer | haga* | saque* | sacar | adjunt* | llevar)`,
+  needs: `requier* | quiero | ver | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve | lleva | anade~ | <put> | activa~ | hace falta | (<must> | que) [<clitic>] (mand* | envi* | sub* | hacer | haga* | saque* | sacar | adjunt* | llevar)`,
   proof: `(prueba | comprobacion | verificacion) (fotografica | (con | de | por) <photoNoun>) | <photoNoun> [(de | como) (prueba | comprobacion | comprobante | verificacion)]`,
   takesOn: `se (encarg* | ocup* | qued*) | [<clitic>] (hace | haga* | hara | lleva | lleve | va a hacer) | [<clitic>] (va a | puede) (hacer~ | encargar~ | ocupar~)`,
 };
@@ -20,19 +20,25 @@ export const cues = {
   listing: `<create>`,
   severalTasks: `(2 | 3 | estas) tareas`,
   nextTitle: `y <verb>`,
-  reminder: `(recuerdame | recordarme | recordame | me (recuerdas | recuerdes) | acuerdame | avisame &(de | para | que)) !(quien | cual | donde | como) | que no se me olvide | no me dejes olvidar
-    | (<create> | nuevo) [un] recordatorio | ^ recordatorio | (a | en) mi lista [de (tareas | pendientes)] | apuntame &(<verb> | que)`,
+  reminder: `(recuerdame | recordarme | recordame | me (recuerdas | recuerdes) | acuerdame | avisame &(de | para | que)) !(quien | cual | donde | como) | que no se me olvide | no me dejes olvidar | (<create> | nuevo) [un] recordatorio | ^ recordatorio | (a | en) mi lista de (tareas | pendientes) | (apuntame | anotame | agendame) &(<verb> | que)`,
   recipient: `(a | para) <who> | ponme | asigname | apuntame`,
   leadingAssignee: `[y] (para | a | asignada a) <who> | [que] <who> <must> | @member &(<verb>)`,
   statedAssignee: `[y] ((asigna~ | asignada | dasela | daselo | encargasel* | se la (das | asignas)) a <who> | que [<clitic>] (haga* | encargue* | ocupe*) <who> | responsable <who> | (lo | la) (hace | hara) <who> | se encarga <who> | es para <who> | asignamela)`,
   trailingAssignee: `para <who> | @member`,
   delegation: `(di~ | decir~ | dices | digas | pide~ | pedir~ | pidas | encarga~ | recuerda~ | recordar~ | manda~ | avisa~) a <who> ([de] que [<must>] | &(<verb>))
-    | @member [[y] @member]+ ((tiene | tienen | tendra) que | debe | deben) | a <who> (le | les) toca &(<verb>)`,
-  duty: `[<who> | alguien] [tambien] <must> | (necesito | necesitamos | hace falta | toca) | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a) | ^ [<preamble>]+ (@member | apunta | anota)`,
-  beforeFiniteVerb: `<who> [de] que | que (<who> | alguien) | ^ @member`,
+    | @member [[y] @member]+ ((tiene | tienen | tendra) que | debe | deben) | a <who> (le | les) toca &(<verb>) | (asigna~ | dale | ponle) a <who> la tarea de &(<verb>) | pon a <who> a &(<verb>)`,
+  duty: `[<who> | alguien] [tambien] <must> | (necesito | necesitamos | hace falta | toca) | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a) | ^ [<preamble>]+ (@member | apunta | anota) | <who> que`,
+  beforeFiniteVerb: `<who> [de] que | que (<who> | alguien) | ^ @member | <wants> que [<clitic>]`,
   notWork: `trabaj* | venir | venga | estar | ser | quedarse | se quede | (entrar | entre | salir | salga | empezar | empiece | terminar | termine | acabar | acabe | librar) ($ | @duration | @when | en | y | antes | mas | de [el] [grupo] @group)
-    | (cambi* | cubr* | hacer | haga | rechaz*) … turno* | me cubra`,
+    | (cambi* | cubr* | hacer | haga | rechaz*) … turno* | me cubra | saber | escuchar | oir | hacer (la <dayPart> | @when) | pasar a | formar parte | dejar (de | [el] [<groupNoun>] [de] @group) | hacerlo | hacerla`,
   handling: `hacer | haga* | encargarse | se encargue* | ocuparse | se ocupe* | termin* | acab* | empezar | empiece*`,
+  assigning: `asigna~ | encarga~`,
+  modal: `(puede | podria) @member`,
+  complaint: `<el> (!(<statement>) _)+ &(<statement>)`,
+  needing: `<is> (sin | por) | hay que`,
+  needsDoing: `<el> (!(<statement>) _)+ (<is> (sin | por) | hay que) <verb>`,
+  beforeWork: `<taskNoun> [de | es] | (para | a) <who> [a] | <must> | <assigning>`,
+  doing: `<who> (tiene | coge) &(<thing>)`,
   instead: `en (vez | lugar) de | en su lugar`,
 
   highPriority: `(<change> | <put> | sube~) la prioridad [(de | a) <thing>] (a | en) (alta | urgente | maxima) | (sube~ | aumenta~) la prioridad | prioriza~
@@ -55,13 +61,13 @@ export const cues = {
   renaming: `renombra~ | titulo | nombre | descripcion`,
   newTitle: `(renombra~ | titulo | nombre) … @task … (a | por | como | (y | que) (ponle | pon | sea | diga) | ponle) | @task … ((se llame | se llama | llamarse | llamala) [ahora] | (renombra~ | titulo | nombre) (a | por | como)) | <change> <thing> por`,
   handover: `(asign* | reasign* | da~ | pasa~ | pase~ | encarga~ | deja~ | <change> | <put> | mueve~ | transfiere~ | delega~) … (a | para | en) <who> | asigname~ | pasame~ &(!(… @when)) | dame~
-    | <who> <takesOn> | <takesOn> [mejor] <who> | me (encargo | ocupo | quedo) | <clitic> hago yo | (es | son | pasa | pasan) [ahora] (para | a | de) <who> | le toca* a <who> | responsable … <who>`,
+    | <who> <takesOn> | <takesOn> [mejor] <who> | me (encargo | ocupo | quedo) | <clitic> hago yo | (es | son | pasa | pasan) [ahora] (para | a | de) <who> | le toca* a <who> | responsable … <who> | <clitic> _ yo`,
   unassign: `desasigna~ | sin (asignar | responsable) | quita~ … a @member`,
 
-  cancelled: `(<delete> | olvida~ [de]) <thing> | cancel* | anul* | eliminala | borrala | quitala | descartala | no (hace falta | hay que | es necesari* | necesitamos) [hacer] <thing> | ya no [<clitic>] (hace* falta | quiere* | necesita* | es necesari*) | se (ha echado | echa) atras`,
+  cancelled: `(<delete> | olvida~ [de]) <thing> | cancel* | anul* | eliminala | borrala | quitala | descartala | no (hace falta | hay que | es necesari* | necesitamos) [hacer] <thing> | ya no [<clitic>] (hace* falta | quiere* | necesita* | es necesari*) | se (ha echado | echa) atras | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)`,
   done: `hecho | hecha | hechos | hechas | terminad* | acabad* | completad* | finalizad* | listo | listos | listas | (esta | como | @task | @request) lista | termine | acabe | termino | acabo !(de empezar) | terminaron | terminamos | acaba* de (terminar | hacer)
     | (completa~ | termina | finaliza~ | cierra~ | cerrar | tacha~) &(<thing>) | cerrad* | entregad* | resuelt* | hice | hizo | ya (esta | estan) &($ | <thing> $)`,
-  started: `en (curso | marcha | proceso | progreso | ello) | empez* | empiez* | empece | comenz* | comienz* | comence | inicia* | arranc* | <is> [ya | ahora] (con | haciendo | trabajando | liad*) | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)`,
+  started: `en (curso | marcha | proceso | progreso | ello) | voy a (empezar | ponerme con) | empez* | empiez* | empece | comenz* | comienz* | comence | inicia* | arranc* | <is> [ya | ahora] (con | haciendo | trabajando | liad*) | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)`,
   unrealised: `(<must> | necesito | quiero | va a | voy a | cuando | si | casi | hasta que | antes de | que este* | estara* | medio | a medio) [!(marca~ | y | pero | como | por) _]+`,
   pastForm: `*ado | *ada | *ados | *adas | *ido | *ida | *idos | *idas | *aron | *ieron | ya (*e | *o | *i | *amos) | acab* de _ | (esta | estan) [ya] (*o | *a | *os | *as)`,
   ongoingForm: `*ando | *iendo`,

@@ -20,7 +20,10 @@ export const stem = (word: string): string =>
     .replace(
       /(?<=...)(?:acion|ionar|ion|amiento|eza|ura|ando|iendo|aron|ieron|amo|[ai]d[oa]|[aei]r|[aeo])$/,
       '',
-    );
+    )
+    .replace(/gu$/, 'g')
+    .replace(/qu$/, 'c')
+    .replace('ie', 'e');
 
 const irregular = new Map(
   Object.entries({
@@ -45,7 +48,7 @@ const byRoot = new Map(workVerbs.map((verb) => [fold(verb).slice(0, -2), verb]))
 
 /** "Barra", "frieguen" and "saque" give "barrer", "fregar" and "sacar". */
 export function infinitive(word: string): string | undefined {
-  const root = /^(.{2,})[ae]n?$/.exec(word)?.[1];
+  const root = /^(.{2,})[ae](?:n|mos)?$/.exec(word)?.[1];
   if (!root) return irregular.get(word);
   const plain = root.replace(/qu$/, 'c').replace(/gu$/, 'g');
   const spellings = [

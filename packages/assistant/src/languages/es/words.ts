@@ -25,6 +25,9 @@ export const numbers = {
 export const ordinals = {
   ...countingFrom(1, 1, 'primero segundo tercero'),
   ...countingFrom(1, 1, 'primera segunda tercera'),
+  ...countingFrom(5, 1, 'quinto sexto septimo octavo noveno decimo'),
+  vigesimo: 20,
+  trigesimo: 30,
   primer: 1,
   tercer: 3,
 };

@@ -7,12 +7,12 @@ import {
   plusTime,
   timeBetween,
 } from '@crewlark/core';
-import { inDayPart, readingNearest, readingsOf } from '../dates/clock';
-import { type Duration, moved } from '../dates/duration';
-import { endAfter, startOn } from '../dates/shiftHours';
-import { type Clock, instantOn, minutesOf, type Now, type When } from '../dates/when';
-import type { KnownShift } from '../proposals/candidates';
-import type { Phrase } from '../text/phrase';
+import { inDayPart, readingNearest, readingsOf } from '../../dates/clock';
+import { type Duration, moved } from '../../dates/duration';
+import { endAfter, startOn } from '../../dates/shiftHours';
+import { type Clock, instantOn, minutesOf, type Now, type When } from '../../dates/when';
+import type { KnownShift } from '../../proposals/candidates';
+import type { Phrase } from '../../text/phrase';
 
 type Edge = 'startAt' | 'endAt';
 type Times = Partial<Record<Edge, Instant>>;

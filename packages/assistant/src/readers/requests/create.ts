@@ -1,21 +1,22 @@
 import { limits, type VoiceAction } from '@crewlark/core';
-import { newDeadline } from '../dates/deadlines';
-import { hasFreeWord } from '../names/people';
-import { propose } from '../proposals/propose';
-import type { Scene } from '../proposals/scene';
-import type { Phrase } from '../text/phrase';
-import { isCapitalised } from '../text/token';
+import { newDeadline } from '../../dates/deadlines';
+import { propose } from '../../proposals/propose';
+import type { Scene } from '../../proposals/scene';
+import type { Phrase } from '../../text/phrase';
+import { isCapitalised } from '../../text/token';
 import { clientNameIn } from './clientName';
-import { takeDueDate } from './dueDate';
-import { asName, asSentence, ownWords } from './freeText';
+import { takeDueDate } from '../dueDate';
+import { asName, asSentence, inInfinitive, ownWords } from '../freeText';
 
 /** What the client wants: the first words that say anything, once the rest is taken out. */
 function descriptionIn(rest: Phrase): string | undefined {
   const starts = rest.tokens.flatMap(({ pause }, at) => (pause ? at + 1 : [])).slice(0, 8);
-  const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) =>
-    ownWords(rest.slice(from).trimStart('descriptionLead')),
-  );
-  return asSentence(texts.find(hasFreeWord)?.raw ?? '', limits.requestDescription);
+  const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) => {
+    const text = rest.slice(from).trimStart('descriptionLead');
+    const lead = rest.slice(0, rest.length - text.length);
+    return lead.endsWith('beforeFiniteVerb') ? inInfinitive(ownWords(text)) : ownWords(text);
+  });
+  return asSentence(texts.find((text) => text.hasFreeWord)?.raw ?? '', limits.requestDescription);
 }
 
 function readRequest(
@@ -51,6 +52,6 @@ export function readReportedRequest(clause: Phrase, scene: Scene): VoiceAction[]
     if (!name || name.find('who', 'whole')) return false;
     const looksLikeName =
       name.length > 1 && (name.tokens.every(isCapitalised) || clause.first('when'));
-    return isSure || looksLikeName || name.has('nameTitle');
+    return isSure || ((looksLikeName || name.has('nameTitle')) && !clause.has('offTopic'));
   });
 }

@@ -1,14 +1,14 @@
 import { limits, type VoiceAction } from '@crewlark/core';
-import type { Mention } from '../names/mentions';
-import { clientsIn, workIn } from '../names/work';
-import { anyRequest } from '../proposals/candidates';
-import { type Draft, propose, saysAnything } from '../proposals/propose';
-import type { Scene } from '../proposals/scene';
-import type { Phrase } from '../text/phrase';
-import { asName, asSentence, ownWords } from './freeText';
-import { progressIn } from './progress';
-import { rescheduleIn } from './reschedule';
-import { subjectsAmong } from './subjects';
+import type { Mention } from '../../names/mentions';
+import { clientsIn, workIn } from '../../names/work';
+import { anyRequest } from '../../proposals/candidates';
+import { type Draft, propose, saysAnything } from '../../proposals/propose';
+import type { Scene } from '../../proposals/scene';
+import type { Phrase } from '../../text/phrase';
+import { asName, asSentence, ownWords } from '../freeText';
+import { progressIn } from '../progress';
+import { rescheduleIn } from '../reschedule';
+import { subjectsAmong } from '../subjects';
 
 const bestScore = (mentions: Mention[]): number =>
   Math.max(0, ...mentions.map(({ score }) => score));

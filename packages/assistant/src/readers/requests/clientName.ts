@@ -1,6 +1,6 @@
-import type { Phrase } from '../text/phrase';
-import { Span } from '../text/span';
-import { isCapitalised } from '../text/token';
+import type { Phrase } from '../../text/phrase';
+import { Span } from '../../text/span';
+import { isCapitalised } from '../../text/token';
 
 const LONGEST_NAME = 5;
 
@@ -12,7 +12,8 @@ function possibleLength(phrase: Phrase): number {
     const joinsName =
       at > 0 &&
       rest.startsWith('nameParticle') &&
-      isCapitalised(rest.trimStart('nameParticle').tokens[0]);
+      (isCapitalised(rest.trimStart('nameParticle').tokens[0]) ||
+        (phrase.slice(0, at).endsWith('nameTitle') && rest.slice(1).startsWith('nameTitle')));
     if (!joinsName && rest.startsWith('notName')) return at;
   }
   return LONGEST_NAME;
@@ -53,16 +54,26 @@ function nameAfter({ phrase, from, to }: Span): ClientName[] {
     : [];
 }
 
-/** The subject of "… called" or "… wants". */
+/** The subject of "… called" or "… wants", without the firm in "Paul Green from Acme". */
 function nameBefore({ phrase, from, before }: Span): ClientName[] {
-  const subject = before
-    .split(({ pause }) => pause)
-    .at(-1)
-    ?.trimStart('preamble')
-    .trimStart('definite');
-  const isName = subject?.length && possibleLength(subject) === subject.length;
-  return isName ? [{ name: subject, span: new Span(phrase, from - subject.length, from) }] : [];
+  const opening = before.split(({ pause }) => pause).at(-1) ?? before;
+  const subject = opening.trimStart('preamble').trimStart('beforeClient');
+  const name = subject.slice(0, possibleLength(subject));
+  const isWhole =
+    name.length === subject.length || subject.slice(name.length).startsWith('clientLead');
+  return name.length > 0 && isWhole
+    ? [{ name, span: new Span(phrase, from - subject.length, from) }]
+    : [];
 }
+
+/** Two capitalised words in a row, wherever they stand. */
+const writtenNames = (phrase: Phrase): ClientName[] =>
+  phrase.tokens
+    .flatMap((token, at) =>
+      at > 0 && isCapitalised(token) && isCapitalised(phrase.tokens[at + 1]) ? [at] : [],
+    )
+    .slice(0, 2)
+    .flatMap((at) => nameAfter(new Span(phrase, at, at)));
 
 /** Looks for a new client's name in each place where one may stand, the surest first. */
 export function clientNameIn(phrase: Phrase, frame: Span | undefined): ClientName | undefined {
@@ -76,6 +87,7 @@ export function clientNameIn(phrase: Phrase, frame: Span | undefined): ClientNam
     ...phrase.findAll('wants').flatMap(nameBefore),
     ...(frame ? nameAfter(new Span(phrase, frame.to, frame.to)) : []),
     ...(frame ? (elsewhere ?? []).reverse().flatMap(nameAfter) : []),
+    ...writtenNames(phrase),
   ];
   return (
     names.find(({ name }) => isCapitalised(name.tokens.at(-1)) || isCapitalised(name.tokens[1])) ??

@@ -1,12 +1,12 @@
 import type { VoiceAction } from '@crewlark/core';
-import type { When } from '../dates/when';
-import { anyMember, anyShift } from '../proposals/candidates';
-import { propose, saysAnything } from '../proposals/propose';
-import type { Scene } from '../proposals/scene';
-import { shiftsOf } from '../proposals/shiftsOf';
-import type { Phrase } from '../text/phrase';
-import { peopleIn } from './assignees';
-import { newTimes } from './shiftTimes';
+import type { When } from '../../dates/when';
+import { anyMember, anyShift } from '../../proposals/candidates';
+import { propose, saysAnything } from '../../proposals/propose';
+import type { Scene } from '../../proposals/scene';
+import { shiftsOf } from '../../proposals/shiftsOf';
+import type { Phrase } from '../../text/phrase';
+import { peopleIn } from '../assignees';
+import { newTimes } from './times';
 
 /** Which of a clause's dates tell the shift, and which is the day that it moves to. */
 function datesIn(clause: Phrase, moves: boolean): { current: When[]; newDay: When } {
@@ -52,8 +52,10 @@ function kindOf(
   if (clause.affirms('declineShift')) return 'shift.decline';
   if (clause.affirms('swapShift')) return 'shift.swap';
   const changes = clause.affirms('changeShift');
-  const namesTime = clause.first('duration') ?? clause.has('handover');
-  if (clause.affirms('deleteShift') && !(changes && namesTime)) return 'shift.delete';
+  // "Take an hour off it" and "take it off Tom and give it to Anna" delete nothing.
+  const keepsShift =
+    clause.first('duration') ?? (clause.has('handover') && clause.all('member').length > 1);
+  if (clause.affirms('deleteShift') && !(changes && keepsShift)) return 'shift.delete';
   if (changes) return 'shift.update';
   return clause.has('cannotWork') ? 'shift.decline' : undefined;
 }

@@ -1,9 +1,8 @@
 import { limits, type TaskSettings } from '@crewlark/core';
-import type { Repeat } from '../dates/repeats';
-import type { Cue } from '../languages/lexicon';
-import { hasFreeWord } from '../names/people';
-import type { Phrase } from '../text/phrase';
-import type { Span } from '../text/span';
+import type { Repeat } from '../../dates/repeats';
+import type { Cue } from '../../languages/lexicon';
+import type { Phrase } from '../../text/phrase';
+import type { Span } from '../../text/span';
 
 type Settings = Partial<Omit<TaskSettings, 'title' | 'description'>>;
 
@@ -37,7 +36,8 @@ function belongsToTitle({ inside, leadIn, followOn }: Span): boolean {
   if (inside.has('photoNoun'))
     return (
       followOn.startsWith('photoSubject') &&
-      hasFreeWord(followOn.slice(0, 3)) &&
+      followOn.slice(0, 3).hasFreeWord &&
+      !followOn.first('task') &&
       !inside.has('proofWord')
     );
   if (
@@ -46,9 +46,9 @@ function belongsToTitle({ inside, leadIn, followOn }: Span): boolean {
   )
     return false;
   if (inside.lexicon.words.adjectivesFollow)
-    return !!inside.first('repeat') && hasFreeWord(leadIn.slice(-1)) && !leadIn.endsWith('who');
+    return !!inside.first('repeat') && leadIn.slice(-1).hasFreeWord && !leadIn.endsWith('who');
   return (
-    hasFreeWord(followOn.slice(0, 1)) &&
+    followOn.slice(0, 1).hasFreeWord &&
     !followOn.slice(0, 2).has('workNoun') &&
     (leadIn.endsWith('article') || leadIn.endsWith('verb'))
   );
@@ -67,7 +67,8 @@ export function takeSettings(phrase: Phrase): {
     const spans = rest.findAll(cue).filter((span) => !belongsToTitle(span));
     const said = spans.at(-1)?.inside;
     if (!said) continue;
-    Object.assign(settings, read(said));
+    // "It isn't urgent, make it normal": the plainer cue is looked for first, and stands.
+    Object.assign(settings, { ...read(said), ...settings });
     repeat ??= said.first('repeat');
     rest = rest.cut(...spans);
   }

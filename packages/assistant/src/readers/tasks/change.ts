@@ -1,16 +1,15 @@
 import { dayOf, fold, limits, type TaskStatus, type VoiceAction } from '@crewlark/core';
-import { workIn } from '../names/work';
-import { anyTask, type KnownTask, withIds } from '../proposals/candidates';
-import { type Draft, propose, saysAnything } from '../proposals/propose';
-import type { Scene } from '../proposals/scene';
-import type { Phrase } from '../text/phrase';
-import { plainTokens } from '../text/token';
-import { assigneesIn, peopleIn } from './assignees';
-import { asSentence, ownWords } from './freeText';
-import { progressIn } from './progress';
-import { rescheduleIn } from './reschedule';
-import { subjectsAmong } from './subjects';
-import { takeSettings } from './taskSettings';
+import { workIn } from '../../names/work';
+import { anyTask, type KnownTask, withIds } from '../../proposals/candidates';
+import { type Draft, propose, saysAnything } from '../../proposals/propose';
+import type { Scene } from '../../proposals/scene';
+import type { Phrase } from '../../text/phrase';
+import { type Assignee, assigneesIn, peopleIn } from '../assignees';
+import { asSentence, ownWords } from '../freeText';
+import { progressIn } from '../progress';
+import { rescheduleIn } from '../reschedule';
+import { subjectsAmong } from '../subjects';
+import { takeSettings } from './settings';
 
 /** Of tasks with like titles, "Tom's", "my" and "tomorrow's" pick some. */
 function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[] {
@@ -27,13 +26,13 @@ function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[]
 function statusByTense(phrase: Phrase, { title }: KnownTask): TaskStatus | undefined {
   const { stem } = phrase.lexicon.words;
   const verb = fold(title).split(' ')[0] ?? '';
-  const plain = phrase.with(plainTokens(phrase.tokens));
+  const plain = phrase.untagged;
   const usesVerb = (cue: 'pastForm' | 'ongoingForm'): boolean =>
     plain
       .findAll(cue)
       .some(
         ({ inside, leadIn }) =>
-          inside.tokens.some(({ word }) => word !== verb && stem(word) === stem(verb)) &&
+          inside.tokens.some(({ word }) => stem(word) === stem(verb)) &&
           !leadIn.endsWith('negation') &&
           !leadIn.endsWith('unrealised'),
       );
@@ -41,15 +40,30 @@ function statusByTense(phrase: Phrase, { title }: KnownTask): TaskStatus | undef
   return usesVerb('pastForm') ? 'done' : undefined;
 }
 
-function editsIn(phrase: Phrase, scene: Scene): { edits: Draft<'task.update'>; rest: Phrase } {
+/** "Tom is doing the towels" hands them over, unless they are his already. */
+function handoverIn(phrase: Phrase, task: KnownTask, scene: Scene): Assignee | undefined {
+  const stated = phrase.affirms('handover');
+  const said = (stated ?? phrase.affirms('doing'))?.inside;
+  if (!said) return undefined;
+  const isTheirs = peopleIn(said, scene)
+    .at(-1)
+    ?.includes(task.assigneeId ?? '');
+  const saysMore = phrase.first('when') ?? phrase.first('duration');
+  return isTheirs && (!stated || saysMore) ? undefined : assigneesIn(said, scene).at(-1);
+}
+
+function editsIn(
+  phrase: Phrase,
+  task: KnownTask,
+  scene: Scene,
+): { edits: Draft<'task.update'>; rest: Phrase } {
   const naming = phrase.affirms('newTitle');
   if (naming) {
     const title = asSentence(ownWords(naming.after).raw, limits.taskTitle);
     return { edits: { title }, rest: phrase.slice(0, 0) };
   }
   const { settings, rest } = takeSettings(phrase);
-  const handover = phrase.affirms('handover');
-  const [assignee] = handover ? assigneesIn(handover.inside, scene) : [];
+  const assignee = handoverIn(phrase, task, scene);
   const unassigned = !assignee && phrase.affirms('unassign') && { assigneeId: null };
   return { edits: { ...settings, ...assignee, ...unassigned }, rest };
 }
@@ -58,7 +72,7 @@ function changesTo(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceActio
   const [task] = tasks;
   if (!task) return [];
   const ids = tasks.map(({ id }) => id);
-  const { edits, rest } = editsIn(phrase, scene);
+  const { edits, rest } = editsIn(phrase, task, scene);
   const { kind, to } = rescheduleIn(rest, scene.now) ?? {};
   const dated = anyTask(ids, scene, to && (({ deadline }) => ({ deadline: to(deadline) })));
 
@@ -66,9 +80,12 @@ function changesTo(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceActio
   const isLater = !to || (task.deadline ? to(task.deadline) > task.deadline : kind === 'delay');
   const postpones = (kind === 'delay' || kind === 'move') && isLater;
   const isReport = !kind && !saysAnything(edits);
-  const status = to
-    ? undefined
-    : (progressIn(rest) ?? (isReport ? statusByTense(rest, task) : undefined));
+  const progress = progressIn(rest) ?? (isReport ? statusByTense(rest, task) : undefined);
+  // Nobody edits a task and closes it in one breath: "drop it to low" cancels nothing.
+  const status =
+    to || (saysAnything(edits) && (progress !== 'in_progress' || !rest.has('conjunction')))
+      ? undefined
+      : progress;
   // "It isn't urgent" beside another change is its reason.
   if ((postpones || status) && !phrase.has('setPriority')) delete edits.priority;
 
@@ -82,7 +99,7 @@ function changesTo(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceActio
       ? propose('task.postpone', { taskId: dated })
       : [];
   const opening = phrase.find('conjunction')?.before ?? phrase;
-  return saysAnything(editsIn(opening, scene).edits)
+  return saysAnything(editsIn(opening, task, scene).edits)
     ? [...updates, ...others]
     : [...others, ...updates];
 }

@@ -1,0 +1,28 @@
+import type { VoiceAction } from '@crewlark/core';
+import { clientsIn, workIn } from '../../names/work';
+import type { Scene } from '../../proposals/scene';
+import type { Phrase } from '../../text/phrase';
+import { beforeAside } from '../freeText';
+import { readShiftChange } from './change';
+import { readNewShift } from './create';
+
+/** People and hours make a shift, unless the clause is about a task or a client instead. */
+export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
+  const changes = clause.has('newShift') ? [] : readShiftChange(clause, scene);
+  const isAboutExisting = changes.length > 0 || clause.has('existingShift');
+  const actions = isAboutExisting ? changes : readNewShift(clause, scene);
+  if (actions.length === 0) return [];
+
+  const clients = clientsIn(clause, scene.directory('clients'));
+  const others = [
+    ...workIn(clause, scene.directory('tasks')),
+    ...clients.filter(({ span }) => !span.inside.first('member')),
+  ];
+  const saysShift = clause.cut(...others.map(({ span }) => span)).has('shiftNoun');
+  if (saysShift) return actions;
+  // Without the word, it takes a date with little else beside it: "play the news from 9 to 10".
+  const dated = clause.split(({ pause }) => pause).filter((piece) => piece.first('when'));
+  const allowed = (clause.first('member') ?? clause.has('coverWanted')) ? 2 : 0;
+  const isPlain = dated.some((piece) => beforeAside(piece).freeWords.length <= allowed);
+  return isPlain && others.length === 0 && !clause.has('surelyTask') ? actions : [];
+}

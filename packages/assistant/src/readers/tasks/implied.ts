@@ -1,0 +1,31 @@
+import type { VoiceAction } from '@crewlark/core';
+import { saysAnything } from '../../proposals/propose';
+import type { Scene } from '../../proposals/scene';
+import type { Phrase } from '../../text/phrase';
+import { assigneesIn } from '../assignees';
+import { ownWords } from '../freeText';
+import { proposeTasks, takeAssignees, takeDetails } from './draft';
+import { workNamedIn } from './titles';
+
+/** "Mop the hall, Tom, by five": work that no set phrase asks for needs two other signs of a task. */
+export function readImpliedTask(clause: Phrase, scene: Scene): VoiceAction[] {
+  const { details, rest } = takeDetails(clause, scene);
+  const opening = rest.trimStart('preamble');
+  const label = opening.find('taskNoun', 'start');
+  const { assignees, rest: body } = takeAssignees(label?.after ?? opening, scene);
+  const title = workNamedIn(body) ?? (label && !body.has('statement') ? ownWords(body) : undefined);
+  const namesWork = title && title.slice(1).cut(...title.spansOf('member')).hasFreeWord;
+  if (!title || !namesWork || title.startsWith('notWork') || body.has('negation')) return [];
+
+  const others = body.with(
+    body.tokens.filter((token) => token.meaning?.member && !title.tokens.includes(token)),
+  );
+  const doers = assignees.length > 0 ? assignees : assigneesIn(others.slice(-1), scene);
+  const { deadline, ...settings } = details;
+  const isForOthers = doers.length > 0 && (rest.first('member') ?? rest.first('group'));
+  const isLikely =
+    rest.has('taskNoun') || (deadline && (body.has('needsDoing') || saysAnything(settings)));
+  return isForOthers || (isLikely && !body.has('offTopic'))
+    ? proposeTasks(title, details, doers)
+    : [];
+}
