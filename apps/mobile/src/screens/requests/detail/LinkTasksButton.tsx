@@ -68,7 +68,7 @@ function LinkTasksSheet({
         editRow('task', value, { requestId: ticked.includes(value) ? requestId : null }),
       );
     onClose();
-    if (steps.length > 0) commit(steps, { done: t('requests.link.saved') });
+    if (steps.length > 0) commit(steps, { done: t('requests.link.saved'), undoable: true });
   }
 
   return (

@@ -2,7 +2,7 @@ import { limits } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { Button, DeadlineField, FormTextField, Screen } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { useNow, useTranslation } from '@/i18n';
 import { ClientNameField } from './ClientNameField';
 import { MoveTasksSheet } from './MoveTasksSheet';
 import { type RequestSource, useRequestForm } from './useRequestForm';
@@ -11,6 +11,7 @@ export function RequestForm({ request, draft }: RequestSource): ReactNode {
   const { t } = useTranslation();
   const { form, submit, question } = useRequestForm({ request, draft });
   const { control } = form;
+  const now = useNow();
 
   return (
     <Screen
@@ -56,6 +57,7 @@ export function RequestForm({ request, draft }: RequestSource): ReactNode {
           <DeadlineField
             label={t('requests.form.dueAt')}
             value={field.value ?? null}
+            hint={field.value && field.value < now ? t('taskForm.past') : undefined}
             error={fieldState.error?.message}
             onChange={field.onChange}
           />
