@@ -1,6 +1,6 @@
 import type { Tone } from '@crewlark/theme';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { type ReactNode, use, useCallback, useMemo } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { type ReactNode, use, useCallback, useEffect, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SectionHeader } from '../content/SectionHeader';
 import { ContentInsetsContext } from './frame';
@@ -23,6 +23,8 @@ interface Props<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   onEndReached?: () => void;
+  /** Names what is listed, such as a search. When it changes, the list returns to its top. */
+  subject?: string;
 }
 
 type Entry<Item> = { key: string } & (
@@ -50,6 +52,7 @@ export function SectionedList<Item extends { id: string }>({
   header,
   footer,
   onEndReached,
+  subject,
 }: Props<Item> & { sections: readonly Section<Item>[] }): ReactNode {
   const { column, bottom } = use(ContentInsetsContext);
   const entries = useMemo(() => sections.flatMap(entriesOf), [sections]);
@@ -66,8 +69,14 @@ export function SectionedList<Item extends { id: string }>({
     [column, renderItem],
   );
 
+  const list = useRef<FlashListRef<Entry<Item>>>(null);
+  useEffect(() => {
+    if (subject !== undefined) list.current?.scrollToTop({ animated: false });
+  }, [subject]);
+
   return (
     <FlashList
+      ref={list}
       data={entries}
       renderItem={renderEntry}
       keyExtractor={keyOf}
