@@ -64,6 +64,7 @@ export function RequestsScreen({ params, setParams }: ScreenProps<'Requests'>): 
       }
     >
       <SectionedList
+        subject={`${status} ${typed}`}
         sections={sections}
         renderItem={renderItem}
         empty={

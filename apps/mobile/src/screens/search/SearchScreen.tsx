@@ -71,6 +71,7 @@ const Results = memo(function Results({ typed, kind }: { typed: string; kind: Ki
 
   return (
     <SectionedList
+      subject={`${kind} ${typed}`}
       sections={sections}
       renderItem={renderItem}
       empty={

@@ -9,7 +9,7 @@ import {
   searchText,
   type Task,
 } from '@crewlark/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { Section } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { Routes } from '@/navigation';
@@ -38,6 +38,8 @@ export function useResults(typed: string, kind: Kind): Results {
     () => [...allRequests, ...allTasks].sort(byUrgency),
     [allRequests, allTasks],
   );
+  // Folds every row while the keyboard opens, so that the first key does not wait for that.
+  useEffect(() => held.forEach(searchText), [held]);
   const search = useMemo(() => parseSearch(typed), [typed]);
 
   const sections = useMemo(() => {
