@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Icon, makeStyles, nativeDriver, Stack, Text, useReducedMotion } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { haptics } from '@/platform/haptics';
+import { claimLinkGestures } from '@/platform/linkGestures';
 
 /** How far a card has to be pulled before letting go postpones it. */
 const REACH = 88;
@@ -51,7 +52,7 @@ export function SwipeToPostpone({ enabled, onPostpone, children }: Props): React
   );
 
   return (
-    <View style={swiping && styles.track}>
+    <View ref={claimLinkGestures} style={swiping && styles.track}>
       {swiping && (
         <Stack aria-hidden align="end" justify="center" style={StyleSheet.absoluteFill}>
           <Stack gap={2} align="center" style={styles.promise}>

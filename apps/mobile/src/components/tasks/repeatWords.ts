@@ -11,8 +11,12 @@ export function repeatWords(repeat: Repeat, t: TFunction, format: Format): strin
     return t(`tasks.repeat.${repeatRule}`, { count });
 
   const placeInWeek = (weekday: number): number => (weekday + 7 - format.weekStartsOn) % 7;
-  const days = repeatDays
+  const places = repeatDays.map(placeInWeek);
+  const isRun =
+    places.length > 3 && Math.max(...places) - Math.min(...places) === places.length - 1;
+  const names = repeatDays
     .toSorted((a, b) => placeInWeek(a) - placeInWeek(b))
     .map((weekday) => format.weekday(weekday));
-  return t('tasks.repeat.weekdays', { count, days: days.join(', ') });
+  const days = isRun ? `${names[0]} – ${names.at(-1)}` : names.join(', ');
+  return t('tasks.repeat.weekdays', { count, days });
 }

@@ -96,6 +96,7 @@ export const tasks = {
   detail: {
     title: 'Task',
     subtask: 'Subtask',
+    reviewStage: 'Review',
     moveTo: 'Move to {{status}}',
     points_one: '{{points}} point',
     points_other: '{{points}} points',
@@ -111,7 +112,7 @@ export const tasks = {
     opens: 'Opens: {{when}}',
     opensHint: 'You can start this round once the last one’s deadline has passed.',
   },
-  checklist: { title: 'Edit checklist', edit: 'Edit items', add: 'Add items' },
+  checklist: { title: 'Edit checklist', edit: 'Edit items', add: 'Add checklist' },
   action: {
     take: 'Take it',
     start: 'Start',

@@ -98,6 +98,7 @@ export const tasks: Translation<'tasks'> = {
   detail: {
     title: 'Tarea',
     subtask: 'Subtarea',
+    reviewStage: 'Revisión',
     moveTo: 'Pasar a {{status}}',
     points_one: '{{points}} punto',
     points_other: '{{points}} puntos',
@@ -113,7 +114,7 @@ export const tasks: Translation<'tasks'> = {
     opens: 'Se abre: {{when}}',
     opensHint: 'Podrás empezarla cuando pase la fecha límite de la anterior.',
   },
-  checklist: { title: 'Editar la lista', edit: 'Editar pasos', add: 'Añadir pasos' },
+  checklist: { title: 'Editar la lista', edit: 'Editar pasos', add: 'Añadir lista' },
   action: {
     take: 'La tomo',
     start: 'Empezar',

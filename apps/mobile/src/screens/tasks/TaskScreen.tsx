@@ -9,15 +9,14 @@ import type { ScreenProps } from '@/navigation';
 import { useMe, useRecord, useRows } from '@/store';
 import { ActivitySection } from './activity/ActivitySection';
 import { useTaskChanges } from './changing/useTaskChanges';
-import { ChecklistSection } from './detail/ChecklistSection';
 import { StageBar } from './detail/StageBar';
-import { SubtaskSection } from './detail/SubtaskSection';
 import { TaskAlerts } from './detail/TaskAlerts';
 import { TaskFactsCard } from './detail/TaskFactsCard';
 import { TaskFooter } from './detail/TaskFooter';
 import { TaskHeading } from './detail/TaskHeading';
 import { TaskMenu } from './detail/TaskMenu';
 import { TaskOutcome } from './detail/TaskOutcome';
+import { TaskParts } from './detail/TaskParts';
 import { useMoves } from './detail/useMoves';
 import { useSpotlight } from './detail/useSpotlight';
 
@@ -60,13 +59,7 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       <TaskOutcome task={task} />
       <TaskFactsCard task={task} />
       {!!task.description && <Text selectable>{task.description}</Text>}
-      <ChecklistSection
-        taskId={task.id}
-        mayTick={choices.tick && !handedIn}
-        mayEdit={choices.editChecklist && !handedIn}
-        spotlight={spotlight}
-      />
-      <SubtaskSection taskId={task.id} mayAdd={choices.addSubtask && !handedIn} />
+      <TaskParts taskId={task.id} choices={handedIn ? {} : choices} spotlight={spotlight} />
       <ProofSection taskId={task.id} />
       <ActivitySection taskId={task.id} maySayStuck={choices.sayStuck && !handedIn} />
       {changes.sheets}

@@ -46,7 +46,7 @@ export function TasksScreen({ params, setParams }: ScreenProps<'Tasks'>): ReactN
           <>
             {sections.length > 0 && (
               <IconButton
-                icon="checkmark-done-outline"
+                icon="checkmark-circle-outline"
                 label={t('tasks.several.pick')}
                 onPress={begin}
               />

@@ -1,5 +1,7 @@
 import {
   type Instant,
+  laterOf,
+  moveToDay,
   type PostponeBy,
   postponedDeadline,
   type Postponement,
@@ -29,7 +31,8 @@ export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
   const clock = { now: useNow(), zone: format.timezone };
   const [date, setDate] = useState<Instant>();
   const deadline = task?.deadline ?? null;
-  const stillAhead = deadline && deadline > clock.now ? deadline : null;
+  // A deadline that has passed keeps its time, and starts again from today.
+  const latest = deadline && laterOf(deadline, moveToDay(deadline, format.today, clock.zone));
   const tooEarly = !!date && date <= (deadline ?? clock.now);
 
   function choose(postponement: Postponement): void {
@@ -77,7 +80,7 @@ export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
           <ListRow
             icon="calendar"
             title={t('forms.pickDay')}
-            onPress={() => setDate(postponedDeadline({ deadline: stillAhead }, 'day', clock))}
+            onPress={() => setDate(postponedDeadline({ deadline: latest }, 'day', clock))}
           />
         </Stack>
       )}

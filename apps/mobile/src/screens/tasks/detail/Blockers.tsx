@@ -1,11 +1,13 @@
 import { blockersOf } from '@crewlark/core';
 import { measures, radii } from '@crewlark/theme';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner, Icon, Tappable, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRows } from '@/store';
+
+const SHORT_WINDOW = 700;
 
 interface Props {
   taskId: string;
@@ -17,6 +19,8 @@ export function Blockers({ taskId, onShowItem }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const blockers = useRows((rows) => blockersOf(rows, taskId));
+  // Half a line shows that the list scrolls.
+  const lines = useWindowDimensions().height < SHORT_WINDOW ? 1.6 : 3.6;
   return (
     <View role="alert">
       <Banner
@@ -24,7 +28,7 @@ export function Blockers({ taskId, onShowItem }: Props): ReactNode {
         icon="lock-closed"
         title={t('tasks.detail.finishFirst', { count: blockers.length })}
       >
-        <ScrollView style={styles.list}>
+        <ScrollView style={{ maxHeight: measures.target * lines }}>
           {blockers.map(({ entity, id, text }) => (
             <Tappable
               key={id}
@@ -51,8 +55,6 @@ export function Blockers({ taskId, onShowItem }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Half of a third line shows that the list scrolls.
-  list: { maxHeight: measures.target * 2.6, marginBottom: -10 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,7 +25,7 @@ export function StageBar({ task, onMove }: Props): ReactNode {
   const tone = task.status === 'done' || task.status === 'rejected' ? tones[task.status] : 'blue';
 
   function renderStage({ status, reached, move }: Stage): ReactNode {
-    const name = t(`tasks.status.${status}`);
+    const name = t(status === 'review' ? 'tasks.detail.reviewStage' : `tasks.status.${status}`);
     const current = status === task.status;
     const press = move &&
       onMove && { label: t('tasks.detail.moveTo', { status: name }), onPress: () => onMove(move) };
@@ -64,7 +64,8 @@ export function StageBar({ task, onMove }: Props): ReactNode {
 const useStyles = makeStyles((colors) => ({
   bar: { marginVertical: -6 },
   stage: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     gap: 4,
     minHeight: measures.target,
     paddingVertical: 8,

@@ -9,8 +9,8 @@ import {
   type Task,
   type TaskMove,
 } from '@crewlark/core';
-import { useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
 import { useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
@@ -33,6 +33,13 @@ export function useMoves(task: Task): Moves {
   const main = useRows((rows) => mainAction(rows, me, task, now));
   const blocked = useRows((rows) => blockersOf(rows, task.id).length > 0);
   const [tried, setTried] = useState(false);
+  if (tried && !blocked) setTried(false);
+
+  // The list of what is in the way would leave no room between a comment and the keyboard.
+  useEffect(() => {
+    const typing = Keyboard.addListener('keyboardDidShow', () => setTried(false));
+    return () => typing.remove();
+  }, []);
 
   function holdUp(): void {
     setTried(true);
@@ -56,5 +63,5 @@ export function useMoves(task: Task): Moves {
     submitProof: blocked ? holdUp : () => nav.open('Proof', { taskId: task.id }),
     review: () => nav.open('Review'),
   };
-  return { main, make: (move) => moves[move](), heldUp: tried && blocked };
+  return { main, make: (move) => moves[move](), heldUp: tried };
 }

@@ -36,7 +36,8 @@ export function TaskFilters({ filter, onChange }: FilterProps): ReactNode {
         value={filter.scope}
         onChange={(scope) => onChange({ scope })}
       />
-      <ChipRow scroll label={t('tasks.list.filters')}>
+      {/* The last chip may be out of sight, but never while it filters. */}
+      <ChipRow scroll={!filter.groupId} label={t('tasks.list.filters')}>
         <FilterChip
           label={t('tasks.fields.status')}
           anyLabel={t('tasks.list.anyStatus')}
