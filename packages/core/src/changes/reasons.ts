@@ -126,6 +126,11 @@ export const reasons = {
     en: `A shift lasts at most ${limits.shiftHours} hours.`,
     es: `Un turno dura como máximo ${limits.shiftHours} horas.`,
   },
+  shift_moved: {
+    code: 'invalid_transition',
+    en: 'The times of this shift have changed. Look at it again.',
+    es: 'El horario de este turno ha cambiado. Vuelve a mirarlo.',
+  },
   too_many_days_off: {
     code: 'invalid',
     en: 'Ask for at most a year at a time.',

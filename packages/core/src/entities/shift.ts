@@ -26,6 +26,8 @@ export const shiftIntents = z.object({
   status: z.enum(shiftStatuses),
   /** False withdraws the actor's offer. */
   offerCover: z.boolean(),
+  /** The times that an answer was given to. It is refused if the shift has moved since. */
+  seenTimes: z.object({ startAt: instant, endAt: instant }),
 });
 
 export const shiftRow = baseRow.extend({

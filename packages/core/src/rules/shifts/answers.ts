@@ -1,5 +1,6 @@
 import { demand } from '../../access/roles';
 import { refuse } from '../../changes/refusal';
+import { editRow, type Step } from '../../changes/steps';
 import type { Transaction } from '../../changes/transaction';
 import type { Shift, ShiftStatus } from '../../entities/shift';
 import { managerIds, tell } from '../notices/tell';
@@ -18,6 +19,10 @@ const moves: Record<ShiftStatus, ShiftStatus[]> = {
 };
 
 export const noCover = { coverById: null, coverOfferIds: [] };
+
+/** Names the times, so that a confirmation made offline never stands for other ones. */
+export const confirmShift = ({ id, startAt, endAt }: Shift): Step =>
+  editRow('shift', id, { status: 'confirmed', seenTimes: { startAt, endAt } });
 
 export function answerShift(tx: Transaction, shift: Shift, status: ShiftStatus): void {
   if (status === shift.status) return;

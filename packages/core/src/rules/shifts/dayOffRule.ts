@@ -1,9 +1,11 @@
 import { demand, may } from '../../access/roles';
+import type { Reason } from '../../changes/reasons';
 import { refuse } from '../../changes/refusal';
 import type { Transaction } from '../../changes/transaction';
 import type { DayOff } from '../../entities/dayOff';
 import { limits } from '../../limits';
 import { daysBetween } from '../../time/days';
+import { dayOf } from '../../time/zoned';
 import { managerIds, tell } from '../notices/tell';
 import { checkMember } from '../references';
 import type { Rule } from '../rule';
@@ -12,9 +14,17 @@ function demandSees(tx: Transaction, dayOff: DayOff): void {
   if (dayOff.memberId !== tx.actor.id && !may(tx.actor, 'shift.manage')) refuse('gone');
 }
 
-function checkDays({ startDay, endDay }: DayOff): void {
-  if (endDay < startDay) refuse('ends_before_start');
-  if (daysBetween(startDay, endDay) >= limits.daysOff) refuse('too_many_days_off');
+export function daysOffFault({
+  startDay,
+  endDay,
+}: Pick<DayOff, 'startDay' | 'endDay'>): Reason | undefined {
+  if (endDay < startDay) return 'ends_before_start';
+  return daysBetween(startDay, endDay) >= limits.daysOff ? 'too_many_days_off' : undefined;
+}
+
+function checkDays(dayOff: DayOff): void {
+  const fault = daysOffFault(dayOff);
+  if (fault) refuse(fault);
 }
 
 function ask(tx: Transaction, { id, startDay, endDay }: DayOff): void {
@@ -22,13 +32,17 @@ function ask(tx: Transaction, { id, startDay, endDay }: DayOff): void {
   tell(tx, managerIds(tx), { kind: 'days_off_asked', details: { startDay, endDay } });
 }
 
+function tellMember(tx: Transaction, dayOff: DayOff, answered: 'approved' | 'declined'): void {
+  const { memberId, startDay, endDay } = dayOff;
+  tell(tx, [memberId], { kind: `days_off_${answered}`, details: { startDay, endDay } });
+}
+
 function answer(tx: Transaction, dayOff: DayOff, status: DayOff['status']): void {
-  const { id, memberId, startDay, endDay } = dayOff;
   if (status === dayOff.status) return;
   demand(tx, 'shift.manage');
   if (status === 'requested') refuse('skipped_state', { from: dayOff.status, to: status });
-  tx.update('dayOff', id, { status, answeredBy: tx.actorId });
-  tell(tx, [memberId], { kind: `days_off_${status}`, details: { startDay, endDay } });
+  tx.update('dayOff', dayOff.id, { status, answeredBy: tx.actorId });
+  tellMember(tx, dayOff, status);
 }
 
 export const dayOffRule: Rule<'dayOff'> = {
@@ -49,11 +63,14 @@ export const dayOffRule: Rule<'dayOff'> = {
     checkDays(dayOff);
     const moved = dayOff.startDay !== before.startDay || dayOff.endDay !== before.endDay;
     if (moved && !may(tx.actor, 'shift.manage')) ask(tx, dayOff);
+    else if (moved && dayOff.status === 'approved') tellMember(tx, dayOff, 'approved');
     if (step.set.status) answer(tx, tx.find('dayOff', dayOff.id), step.set.status);
   },
 
   remove(tx, dayOff) {
     demandSees(tx, dayOff);
     tx.remove('dayOff', dayOff.id);
+    const isAhead = dayOff.endDay >= dayOf(tx.now, tx.workspace.timezone);
+    if (isAhead && dayOff.status !== 'declined') tellMember(tx, dayOff, 'declined');
   },
 };

@@ -10,13 +10,13 @@ import type { Rule } from '../rule';
 import { answerShift, noCover, offerCover, withdrawCover } from './answers';
 import { isImminent, shiftNews, tellOfNewShift } from './news';
 import { isWorked, needsCover } from './state';
-import { checkFree, checkSpan } from './times';
+import { checkFree, checkSpan, isSameSpan } from './times';
 
 function demandOnShift(tx: Transaction, shift: Shift, { set }: TimedStep<'shift'>): void {
   if (may(tx.actor, 'shift.manage')) return;
   const isOwn = shift.memberId === tx.actor.id;
   if (!isOwn && !needsCover(shift) && !tx.workspace.shareRota) refuse('gone');
-  const allowed = isOwn ? ['status', 'coverById', 'offerCover'] : ['offerCover'];
+  const allowed = isOwn ? ['status', 'seenTimes', 'coverById', 'offerCover'] : ['offerCover'];
   if (Object.keys(set).some((field) => !allowed.includes(field))) refuse('role');
 }
 
@@ -59,11 +59,15 @@ export const shiftRule: Rule<'shift'> = {
 
   update(tx, before, step) {
     demandOnShift(tx, before, step);
+    if (step.set.seenTimes && !isSameSpan(before, step.set.seenTimes)) refuse('shift_moved');
     const merged = tx.merge(step);
     const changed = changedFields(before, merged);
     checkShift(tx, merged, changed);
     if (changed.memberId) afterReassignment(tx, before);
     else if (changed.startAt || changed.endAt) afterRetiming(tx, before);
+    else if (changed.coverById && before.status === 'swap_requested') {
+      tell(tx, [changed.coverById], shiftNews(tx, 'swap_asked', merged));
+    }
 
     const current = (): Shift => tx.find('shift', before.id);
     if (step.set.status) answerShift(tx, current(), step.set.status);

@@ -28,18 +28,29 @@ export const shiftSpan = (day: Day, { start, end }: ShiftTimes, zone: string): S
   endAt: instantAt(end < start ? plusDays(day, 1) : day, end, zone),
 });
 
-export function checkSpan({ startAt, endAt }: Span): void {
-  if (endAt <= startAt) refuse('ends_before_start');
-  if (timeBetween(startAt, endAt) > LONGEST) refuse('shift_too_long');
+export function spanFault(span: Span): 'ends_before_start' | 'shift_too_long' | undefined {
+  if (span.endAt <= span.startAt) return 'ends_before_start';
+  return shiftLength(span) > LONGEST ? 'shift_too_long' : undefined;
 }
 
-/** The worked shifts that share time with `span`, earliest first. Touching is not sharing. */
-export function shiftsDuring(rows: Rows, { startAt, endAt }: Span): Shift[] {
-  const firstMidnight = `${plusTime(startAt, -LONGEST).slice(0, 10)}T00:00:00.000Z`;
-  const length = Math.ceil(timeBetween(firstMidnight, endAt) / DAY);
+export function checkSpan(span: Span): void {
+  const fault = spanFault(span);
+  if (fault) refuse(fault);
+}
+
+export const isSameSpan = (a: Span, b: Span): boolean =>
+  a.startAt === b.startAt && a.endAt === b.endAt;
+
+/** Touching is not sharing. */
+export const sharesTime = (a: Span, b: Span): boolean => a.startAt < b.endAt && b.startAt < a.endAt;
+
+/** The worked shifts that share time with a span, earliest first. */
+export function shiftsDuring(rows: Rows, span: Span): Shift[] {
+  const firstMidnight = `${plusTime(span.startAt, -LONGEST).slice(0, 10)}T00:00:00.000Z`;
+  const length = Math.ceil(timeBetween(firstMidnight, span.endAt) / DAY);
   return Array.from({ length }, (_, days) => plusTime(firstMidnight, days * DAY).slice(0, 10))
     .flatMap((utcDay) => rows.list('shiftsByUtcDay', utcDay))
-    .filter((shift) => isWorked(shift) && shift.startAt < endAt && startAt < shift.endAt)
+    .filter((shift) => isWorked(shift) && sharesTime(shift, span))
     .sort(byStart);
 }
 
