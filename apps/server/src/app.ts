@@ -6,6 +6,7 @@ import { neverCache, securityHeaders } from './middleware/headers';
 import { accountRoutes } from './routes/accounts';
 import { recordRoutes } from './routes/records';
 import { proofRoutes } from './routes/proof';
+import { rotaRoutes } from './routes/rota';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
 import { webAppRoutes } from './routes/webApp';
@@ -25,6 +26,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(accountRoutes(runtime));
   app.use(workspaceRoutes(runtime));
   app.use(proofRoutes(runtime));
+  app.use(rotaRoutes(runtime));
   app.use(statusRoutes(runtime));
 
   app.use(webAppRoutes());
