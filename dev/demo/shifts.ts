@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
   createRow,
-  DAY,
   daysBetween,
   editRow,
   type Input,
-  plusTime,
   shiftSpan,
   type Span,
   weekStartOf,
@@ -82,7 +80,7 @@ export async function shifts(cafe: Cafe): Promise<void> {
   );
   for (const [person] of usualWeeks) {
     const confirmations = planned
-      .filter((shift) => shift.person === person && shift.endAt < plusTime(cafe.now, DAY))
+      .filter((shift) => shift.person === person && shift.offset <= 1)
       .map(({ id }) => editRow('shift', id, { status: 'confirmed' }));
     await cafe.act(person, cafe.on(-15, '18:00'), confirmations);
   }

@@ -50,9 +50,9 @@ export interface Routes {
   Templates: None;
   TemplateForm: { id?: string };
 
-  Shifts: { week?: Day };
+  Shifts: { week?: Day; groupId?: string; view?: 'mine' | 'team' };
   Shift: OneRow;
-  ShiftForm: Form<ShiftFields> & { memberId?: string; day?: Day };
+  ShiftForm: Form<ShiftFields> & { memberId?: string; day?: Day; week?: Day };
   Cover: None;
   DaysOff: None;
 

@@ -23,3 +23,19 @@ export function useCoverReason(): (shift: Shift) => string {
     return t(`shifts.cover.why.${stays ? why : 'left'}`, { name: names.short(memberId) });
   };
 }
+
+/** Says who might take a shift: "Anna offers to cover". */
+export function useOffersWords({ coverOfferIds, coverById }: Shift): string {
+  const { t } = useTranslation();
+  const me = useMe();
+  const names = useMemberNames();
+  if (coverOfferIds.includes(me.id)) return t('shifts.cover.youOffered');
+  if (coverById === me.id) return t('shifts.cover.youAreSuggested');
+  if (coverOfferIds.length > 0) {
+    const count = coverOfferIds.length;
+    return t('shifts.cover.offers', { count, names: coverOfferIds.map(names.short).join(', ') });
+  }
+  return coverById
+    ? t('shifts.cover.suggested', { name: names.short(coverById) })
+    : t('shifts.cover.noOffers');
+}
