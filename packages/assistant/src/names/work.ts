@@ -12,7 +12,9 @@ function namesWork({ span, score, isWhole }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
   const { lexicon } = inside;
   const isLabelled = followOn.startsWith('workNoun') || leadIn.endsWith('workLabel');
-  const isOwnWords = inside.with(inside.tokens.filter(({ meaning }) => !meaning || meaning.quote)).hasFreeWord;
+  const isOwnWords = inside.with(
+    inside.tokens.filter(({ meaning }) => !meaning || meaning.quote),
+  ).hasFreeWord;
   if (score > likeness.same) return isOwnWords || isLabelled || (isWhole && inside.length > 1);
   if (!isOwnWords)
     return isLabelled
@@ -20,10 +22,7 @@ function namesWork({ span, score, isWhole }: Mention): boolean {
       : isWhole && leadIn.endsWith('article');
 
   const isForeign = (token?: Token): boolean =>
-    !!token &&
-    
-    lexicon.isFreeWord(token.word) &&
-    !lexicon.isWorkWord(token.word);
+    !!token && lexicon.isFreeWord(token.word) && !lexicon.isWorkWord(token.word);
   if (isForeign(leadIn.tokens.at(-1)) || isForeign(followOn.tokens[0])) return false;
   if (isWhole || isLabelled) return true;
   if (leadIn.endsWith('indefinite') || isForeign(followOn.find('ofThe', 'start')?.after.tokens[0]))
@@ -47,14 +46,17 @@ export function workIn(phrase: Phrase, catalogue: Catalogue): Mention[] {
 }
 
 /** "Helen" is the client Helen Carter, but "Helen Brooks" is someone new. */
-function namesClient({ span, score, isWhole }: Mention): boolean {
+function isClientMention({ span, score, isWhole }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
   if (!inside.hasFreeWord) return isWhole && inside.length > 1;
   if (isWhole || score > likeness.same) return true;
   const neighbours = inside.with([...leadIn.tokens.slice(-1), ...followOn.tokens.slice(0, 1)]);
-  const written = isCapitalised(inside.tokens[0]);
-  return !written ? neighbours.with(neighbours.tokens.filter(isCapitalised)) : neighbours.hasFreeWord;
+  // In a transcript with capitals, only a capitalised neighbour can be part of the name.
+  const nameParts = isCapitalised(inside.tokens[0])
+    ? neighbours.with(neighbours.tokens.filter(isCapitalised))
+    : neighbours;
+  return !nameParts.hasFreeWord;
 }
 
 export const clientsIn = (phrase: Phrase, catalogue: Catalogue): Mention[] =>
-  mentionsIn(phrase.slice(0, SEARCHED_WORDS), catalogue, namesClient);
+  mentionsIn(phrase.slice(0, SEARCHED_WORDS), catalogue, isClientMention);

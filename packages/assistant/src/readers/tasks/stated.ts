@@ -14,12 +14,7 @@ function titlesOf(frame: Span, body: Phrase): Phrase[] {
 
   const said = titleAround(frame.before, body);
   // "Set a meeting reminder" has its title within.
-  const title =
-    said.length > 0
-      ? said
-      : body.with(
-          frame.inside.freeWords,
-        );
+  const title = said.length > 0 ? said : frame.inside.freeWords;
   if (title.length === 0 || !frame.inside.has('severalTasks')) return [title];
   const startsNext = (at: number): boolean =>
     title.slice(at).startsWith(title.tokens[at - 1]?.pause ? 'verb' : 'nextTitle') ||
