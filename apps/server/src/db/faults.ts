@@ -1,8 +1,8 @@
 import pg from 'pg';
 
-/** The database refused the data itself (a bad value or a constraint), so a retry cannot help. */
+/** SQLSTATE classes 22 (bad value), 23 (constraint) and 54 (size limit): a retry cannot help. */
 export const isBadData = (error: unknown): boolean =>
-  error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? '');
+  error instanceof pg.DatabaseError && /^(22|23|54)/.test(error.code ?? '');
 
 /** The database is down, restarting or out of connections. */
 export function isOutage(error: unknown): boolean {

@@ -7,26 +7,36 @@ import { taskFields } from '../entities/task';
 import type { Rows } from '../rows/rows';
 import { rules } from '../rules/registry';
 import { groupByRow, readStep, type RowEdits, type TimedStep } from './readSteps';
-import { parseOrRefuse, Refusal, refuse } from './refusal';
+import { parseOrRefuse, Refusal, refusalError, refuse } from './refusal';
 import { type Context, type Outcome, transact, type Transaction } from './transaction';
 
 // Version 5 ids belong to rules, so nobody can take one ahead of them.
 const randomId = z.uuidv4();
 
-/** The centre of Crewlark: what one user action writes, or why it is refused. */
+/**
+ * Returns the writes of one user action, or its refusal. It never throws: a rule is deterministic,
+ * so an exception would recur on every retry and block all later changes in the outbox.
+ */
 export function applyChange(rows: Rows, context: Context, change: Change<unknown>): Outcome {
-  return transact(rows, { ...context, causeId: change.changeId }, (tx) => {
-    for (const rowEdits of groupByRow(change.edits)) {
-      try {
-        const { needs } = rules[rowEdits.entity];
-        if (needs) demand(tx, needs);
-        applyStep(tx, readStep(rowEdits, tx.now));
-      } catch (error) {
-        if (error instanceof Refusal) error.details.title ??= titleOf(tx, rowEdits);
-        throw error;
-      }
+  const cause = { ...context, causeId: change.changeId };
+  try {
+    return transact(rows, cause, (tx) => applyEdits(tx, change.edits));
+  } catch (exception) {
+    return { status: 'refused', error: refusalError({ reason: 'internal_error' }), exception };
+  }
+}
+
+function applyEdits(tx: Transaction, edits: readonly unknown[]): void {
+  for (const rowEdits of groupByRow(edits)) {
+    try {
+      const { needs } = rules[rowEdits.entity];
+      if (needs) demand(tx, needs);
+      applyStep(tx, readStep(rowEdits, tx.now));
+    } catch (error) {
+      if (error instanceof Refusal) error.details.title ??= titleOf(tx, rowEdits);
+      throw error;
     }
-  });
+  }
 }
 
 function applyStep<E extends Entity>(tx: Transaction, step: TimedStep<E>): void {

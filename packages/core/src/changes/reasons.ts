@@ -45,6 +45,11 @@ export const reasons = {
     en: 'That is too much for one step. Do it in smaller parts.',
     es: 'Es demasiado para un solo paso. Hazlo por partes.',
   },
+  internal_error: {
+    code: 'invalid',
+    en: 'Crewlark ran into a problem and could not save this.',
+    es: 'Crewlark ha tenido un problema y no ha podido guardarlo.',
+  },
   exists: { code: 'invalid', en: 'It already exists.', es: 'Ya existe.' },
   no_such_member: {
     code: 'invalid',

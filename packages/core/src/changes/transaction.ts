@@ -21,7 +21,9 @@ export interface Cause extends Context {
 }
 
 export type Outcome<T = void> =
-  { status: 'applied'; writes: Write[]; value: T } | { status: 'refused'; error: RefusalError };
+  | { status: 'applied'; writes: Write[]; value: T }
+  /** `exception` is what the rule threw, where the reason is `internal_error`. */
+  | { status: 'refused'; error: RefusalError; exception?: unknown };
 
 /** What a rule works with. It reads its own writes, and a refusal drops them all. */
 export class Transaction extends Overlay {

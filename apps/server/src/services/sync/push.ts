@@ -35,16 +35,18 @@ function applyInOrder(
   rows: Rows,
   context: Context,
   changes: Sent[],
-): { receipts: Receipt[]; writes: Write[] } {
+): { receipts: Receipt[]; writes: Write[]; exceptions: unknown[] } {
   if (!rows.get('member', context.actorId)?.active) throw noAccess();
   const overlay = new Overlay(rows);
+  const exceptions: unknown[] = [];
   const receipts = changes.map((change): Receipt => {
     const outcome = applyChange(overlay, context, change);
+    if ('exception' in outcome) exceptions.push(outcome.exception);
     if (outcome.status === 'refused') return { changeId: change.changeId, error: outcome.error };
     outcome.writes.forEach((write) => overlay.write(write));
     return { changeId: change.changeId, error: null };
   });
-  return { receipts, writes: overlay.writes() };
+  return { receipts, writes: overlay.writes(), exceptions };
 }
 
 /** Applies the changes that have no receipt yet, in one transaction. */
@@ -63,7 +65,10 @@ const applyTogether = (runtime: Runtime, actor: Actor, changes: Sent[]): Promise
       if (data) loaded.get(data.entity, data.id);
     }
     const context = contextOf(runtime, actor);
-    const { receipts, writes } = await loaded.settle((rows) => applyInOrder(rows, context, fresh));
+    const { receipts, writes, exceptions } = await loaded.settle((rows) =>
+      applyInOrder(rows, context, fresh),
+    );
+    exceptions.forEach((exception) => runtime.log.error(exception));
     await writer.save(lock, writes, receipts);
     return [...earlier, ...receipts];
   });
