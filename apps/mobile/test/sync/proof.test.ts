@@ -4,6 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createTeam } from '../../../server/test/support/people';
 import { newJpeg } from '../../../server/test/support/proof';
 import { useServer } from '../../../server/test/support/server';
+import { waitUntil } from '../../../server/test/support/waitUntil';
 import { phoneOf } from './support/phone';
 
 const pass = { verdict: 'pass', confidence: 0.9, reason: 'It is clean.', model: 'test' };
@@ -16,7 +17,6 @@ beforeEach(async () => {
   phone = await phoneOf(ana);
 });
 
-const eventually = (read) => expect.poll(read, { timeout: 15_000 });
 const isUpload = (call) => call.endsWith('/photos');
 const uploads = () => phone.network.calls.filter(isUpload).length;
 const drafts = () => phone.replica.proofs.drafts;
@@ -34,8 +34,8 @@ async function submit() {
 }
 
 async function expectOneCheckedProof() {
-  await eventually(() => phone.state.rows.all('verification')).toMatchObject([pass]);
-  await eventually(() => phone.disk.files.size).toBe(0);
+  await waitUntil(() => phone.state.rows.all('verification')).toMatchObject([pass]);
+  await waitUntil(() => phone.disk.files.size).toBe(0);
   expect(phone.state).toMatchObject({ outbox: [], refused: [] });
   expect(await manager.all('proofPhoto')).toHaveLength(1);
 }
@@ -60,7 +60,7 @@ describe('queued photos', () => {
     phone.network.fate = (call) =>
       isUpload(call) && new Promise((resolve) => (letThrough = resolve));
     await submit();
-    await eventually(() => letThrough).toBeDefined();
+    await waitUntil(() => letThrough).toBeDefined();
     phone.commit(comment(taskId));
     phone.commit(comment(otherId));
     await phone.sync();
@@ -72,7 +72,7 @@ describe('queued photos', () => {
       seen.add(`${rows.get('task', taskId).status} ${outbox[0]?.proof ? 'queued' : 'sent'}`);
     });
     letThrough();
-    await eventually(() => phone.state.outbox).toEqual([]);
+    await waitUntil(() => phone.state.outbox).toEqual([]);
     expect([...seen].filter((state) => state !== 'in_progress queued')).toEqual(['review sent']);
   });
 
@@ -97,7 +97,7 @@ describe('queued photos', () => {
       void phone.sync();
     };
     await submit();
-    await eventually(() => phone.state.outbox).toEqual([]);
+    await waitUntil(() => phone.state.outbox).toEqual([]);
     await manager.refresh();
     await expectOneCheckedProof();
     expect(phone.network.calls.filter((call) => call.endsWith('/refresh'))).toHaveLength(1);
@@ -108,7 +108,7 @@ describe('a refused upload', () => {
   beforeEach(async () => {
     phone.network.fate = (call) => isUpload(call) && { status: 413, body: '<h1>Too large</h1>' };
     await submit();
-    await eventually(() => phone.state.refused).toMatchObject([{ refusal: { code: 'too_large' } }]);
+    await waitUntil(() => phone.state.refused).toMatchObject([{ refusal: { code: 'too_large' } }]);
     await phone.putAway();
   });
 
@@ -128,7 +128,7 @@ describe('a refused upload', () => {
 
   it('loses its photo when it is dismissed', async () => {
     phone.replica.dismissRefusal(phone.state.refused[0].changeId);
-    await eventually(() => phone.disk.files.size).toBe(0);
+    await waitUntil(() => phone.disk.files.size).toBe(0);
   });
 });
 
@@ -145,7 +145,7 @@ it('keeps a draft through a restart, but no retaken photo, and none for a cancel
 
   await manager.edit('task', taskId, { status: 'cancelled' });
   await phone.restart();
-  await eventually(() => phone.disk.files.size).toBe(0);
+  await waitUntil(() => phone.disk.files.size).toBe(0);
 });
 
 it('downloads a photo once, with a renewed token, and clears every photo on signing out', async () => {

@@ -17,6 +17,7 @@ export function useServer({ settings = {}, ports = {} } = {}) {
   let database, running, photoDir;
   const server = {
     mail: [],
+    loggedErrors: [],
     now: () => new Date(Date.now() + skew).toISOString(),
     travelTo: (instant) => void (skew = Date.parse(instant) - Date.now()),
     travelBy: (milliseconds) => void (skew += milliseconds),
@@ -37,11 +38,13 @@ export function useServer({ settings = {}, ports = {} } = {}) {
       RATE_LIMIT_SCALE: '1000',
       ...settings,
     });
+    const transport = new winston.transports.Console();
+    transport.on('logged', ({ message }) => server.loggedErrors.push(message));
     running = await listen(allSettings, {
       log: winston.createLogger({
         level: 'error',
         format: winston.format.printf(({ message, stack }) => stack ?? message),
-        transports: new winston.transports.Console(),
+        transports: transport,
       }),
       clock: server.now,
       mailer: { send: async (mail) => void server.mail.push(mail) },

@@ -36,19 +36,21 @@ export async function createNetwork(serverUrl) {
     response.writeHead(reply.status, { 'content-type': reply.type }).end(reply.body);
   }
 
-  const underWay = new Set();
+  const pendingRequests = new Set();
   const proxy = createServer((request, response) => {
     const carried = carry(request, response).catch(() => response.destroy());
-    underWay.add(carried);
-    void carried.then(() => underWay.delete(carried));
+    pendingRequests.add(carried);
+    void carried.then(() => pendingRequests.delete(carried));
   });
   proxy.on('upgrade', (_, socket) => socket.destroy());
   await once(proxy.listen(0, '127.0.0.1'), 'listening');
   return Object.assign(network, {
     url: `http://127.0.0.1:${proxy.address().port}`,
+    /** Resolves once the server has answered every forwarded request. */
+    waitUntilIdle: () => Promise.all(pendingRequests),
     async close() {
       proxy.close().closeAllConnections();
-      await Promise.all(underWay);
+      await Promise.all(pendingRequests);
     },
   });
 }

@@ -9,134 +9,170 @@ import {
   plusTime,
   startSteps,
 } from '@crewlark/core';
-import fc from 'fast-check';
 
-export function createDice(seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat(999_999)), { seed, numRuns: 50_021 });
-  let turn = 0;
-  const below = (limit) => rolls[turn++ % rolls.length] % limit;
-  return {
-    below,
-    percent: (share) => below(100) < share,
-    pick: (list) => list[below(list.length || 1)],
-  };
-}
-
-/** Something that this device's user might do with what they see. The rules may well refuse it. */
-export function randomSteps(dice, { rows, now, memberId }) {
-  const any = (entity) => dice.pick(rows.all(entity))?.id ?? randomUUID();
-  const maybe = (entity) => (dice.percent(50) && dice.pick(rows.all(entity))?.id) || null;
-  const hours = (most) => plusTime(now, (dice.below(most) - 4) * HOUR);
-  const open = rows.all('task').filter(isOpen);
-  const task = dice.pick(open) ?? { id: randomUUID() };
-  const onTask = (fields) => editRow('task', task.id, fields);
-  const span = (startAt = hours(200)) => ({
+/** Generates one user action on the device's `rows`. The rules may refuse it. */
+export function generateSteps(random, { rows, now, memberId }) {
+  const pickId = (entity) => random.pick(rows.all(entity))?.id ?? randomUUID();
+  const pickIdOrNull = (entity) =>
+    (random.hasChance(50) && random.pick(rows.all(entity))?.id) || null;
+  const pickInstant = (rangeHours) => plusTime(now, (random.getInteger(rangeHours) - 4) * HOUR);
+  const openTasks = rows.all('task').filter(isOpen);
+  const task = random.pick(openTasks) ?? { id: randomUUID() };
+  const editTask = (fields) => editRow('task', task.id, fields);
+  const pickSpan = (startAt = pickInstant(200)) => ({
     startAt,
-    endAt: plusTime(startAt, (1 + dice.below(10)) * HOUR),
+    endAt: plusTime(startAt, (1 + random.getInteger(10)) * HOUR),
   });
-  const create = (entity, fields) => createRow(entity, randomUUID(), fields);
+  const createEntity = (entity, fields) => createRow(entity, randomUUID(), fields);
 
-  function newTask() {
-    const step = create('task', {
-      title: `Task ${dice.below(1000)} 🧹`,
-      assigneeId: maybe('member'),
-      groupId: maybe('group'),
-      requestId: maybe('clientRequest'),
-      deadline: hours(48),
-      bonusPoints: dice.below(3) * 5,
-      repeatRule: dice.pick(['none', 'none', 'daily']),
+  function createTask() {
+    const step = createEntity('task', {
+      title: `Task ${random.getInteger(1000)} 🧹`,
+      assigneeId: pickIdOrNull('member'),
+      groupId: pickIdOrNull('group'),
+      requestId: pickIdOrNull('clientRequest'),
+      deadline: pickInstant(48),
+      bonusPoints: random.getInteger(3) * 5,
+      photoRequired: random.hasChance(20),
+      repeatRule: random.pick(['none', 'none', 'daily']),
     });
     return [
       step,
-      ...Array.from({ length: dice.below(3) }, () =>
-        create('checklistItem', { taskId: step.id, text: 'Step' }),
+      ...Array.from({ length: random.getInteger(3) }, () =>
+        createEntity('checklistItem', { taskId: step.id, text: 'Step' }),
       ),
     ];
   }
 
-  const tickAll = () =>
+  const tickChecklist = () =>
     rows.list('checklist', task.id).map(({ id }) => editRow('checklistItem', id, { done: true }));
 
-  const weighted = [
-    [open.length < 30 ? 14 : 3, newTask],
-    [2, () => create('task', { title: 'Personal' })],
+  function reviewProof() {
+    const submitted = random.pick(openTasks.filter(({ status }) => status === 'review'));
+    if (!submitted) return [];
+    return editRow('task', submitted.id, {
+      status: random.pick(['done', 'done', 'rejected']),
+      submissionId: submitted.submissionId,
+      reviewComment: 'Reviewed',
+    });
+  }
+
+  function requestDayOff() {
+    const day = pickInstant(200).slice(0, 10);
+    return createEntity('dayOff', { startDay: day, endDay: day });
+  }
+
+  const weightedActions = [
+    [openTasks.length < 30 ? 14 : 3, createTask],
+    [2, () => createEntity('task', { title: 'Personal' })],
     [
       4,
       () =>
-        create('task', { title: 'Subtask', parentTaskId: task.id, assigneeId: maybe('member') }),
+        createEntity('task', {
+          title: 'Subtask',
+          parentTaskId: task.id,
+          assigneeId: pickIdOrNull('member'),
+        }),
     ],
-    [6, () => onTask({ title: `Renamed ${dice.below(1000)}` })],
-    [7, () => onTask({ assigneeId: maybe('member') })],
-    [3, () => onTask({ groupId: maybe('group') })],
-    [3, () => onTask({ requestId: maybe('clientRequest') })],
-    [2, () => onTask({ parentTaskId: dice.percent(50) ? null : dice.pick(open)?.id })],
-    [3, () => onTask({ take: true })],
+    [6, () => editTask({ title: `Renamed ${random.getInteger(1000)}` })],
+    [7, () => editTask({ assigneeId: pickIdOrNull('member') })],
+    [3, () => editTask({ groupId: pickIdOrNull('group') })],
+    [3, () => editTask({ requestId: pickIdOrNull('clientRequest') })],
+    [2, () => editTask({ parentTaskId: random.hasChance(50) ? null : random.pick(openTasks)?.id })],
+    [3, () => editTask({ take: true })],
     [3, () => startSteps(task)],
-    [9, () => [...tickAll(), ...completeSteps(task)]],
-    [3, () => onTask({ postponedTo: hours(100) })],
-    [5, () => onTask({ skip: true })],
-    [2, () => onTask({ status: 'cancelled' })],
-    [3, () => deleteRow('task', any('task'))],
-    [3, () => editRow('checklistItem', any('checklistItem'), { done: dice.percent(70) })],
-    [3, () => create('activity', { taskId: task.id, text: 'A comment' })],
-    [2, () => create('clientRequest', { clientName: 'Client' })],
+    [9, () => [...tickChecklist(), ...completeSteps(task)]],
+    [3, () => editTask({ postponedTo: pickInstant(100) })],
+    [5, () => editTask({ skip: true })],
+    [2, () => editTask({ status: 'cancelled' })],
+    [3, () => deleteRow('task', pickId('task'))],
+    [3, () => editRow('checklistItem', pickId('checklistItem'), { done: random.hasChance(70) })],
+    [3, () => createEntity('activity', { taskId: task.id, text: 'A comment' })],
+    [2, () => createEntity('clientRequest', { clientName: 'Client' })],
     [
       2,
       () =>
-        editRow('clientRequest', any('clientRequest'), {
-          status: dice.pick(['done', 'cancelled', 'in_progress']),
+        editRow('clientRequest', pickId('clientRequest'), {
+          status: random.pick(['done', 'cancelled', 'in_progress']),
         }),
     ],
     [
       1,
       () =>
-        deleteRow('clientRequest', any('clientRequest'), {
-          linkedTasks: dice.pick(['cancel', 'unlink']),
+        deleteRow('clientRequest', pickId('clientRequest'), {
+          linkedTasks: random.pick(['cancel', 'unlink']),
         }),
     ],
     [
       rows.all('group').length < 3 ? 3 : 0,
-      () => create('group', { name: 'Group', memberIds: [any('member')] }),
+      () => createEntity('group', { name: 'Group', memberIds: [pickId('member')] }),
     ],
     [
       3,
       () =>
-        editRow('group', any('group'), {
-          [dice.pick(['addMember', 'removeMember'])]: any('member'),
+        editRow('group', pickId('group'), {
+          [random.pick(['addMember', 'removeMember'])]: pickId('member'),
         }),
     ],
-    [1, () => deleteRow('group', any('group'))],
-    [5, () => create('shift', { memberId: any('member'), groupId: maybe('group'), ...span() })],
+    [1, () => deleteRow('group', pickId('group'))],
     [
-      4,
-      () => editRow('shift', any('shift'), dice.percent(50) ? span() : { memberId: any('member') }),
+      5,
+      () =>
+        createEntity('shift', {
+          memberId: pickId('member'),
+          groupId: pickIdOrNull('group'),
+          ...pickSpan(),
+        }),
     ],
     [
       4,
       () =>
-        editRow('shift', any('shift'), {
-          status: dice.pick(['confirmed', 'swap_requested', 'declined', 'planned']),
+        editRow(
+          'shift',
+          pickId('shift'),
+          random.hasChance(50) ? pickSpan() : { memberId: pickId('member') },
+        ),
+    ],
+    [
+      4,
+      () =>
+        editRow('shift', pickId('shift'), {
+          status: random.pick(['confirmed', 'swap_requested', 'declined', 'planned']),
         }),
     ],
-    [1, () => editRow('shift', any('shift'), { offerCover: true })],
-    [2, () => deleteRow('shift', any('shift'))],
+    [1, () => editRow('shift', pickId('shift'), { offerCover: true })],
+    [2, () => deleteRow('shift', pickId('shift'))],
     [
       2,
       () =>
-        create('pointsEntry', {
-          memberId: any('member'),
-          amount: dice.pick([-20, 5]),
+        createEntity('pointsEntry', {
+          memberId: pickId('member'),
+          amount: random.pick([-20, 5]),
           reason: 'Award',
         }),
     ],
     [
       2,
       () =>
-        editRow('member', any('member'), { role: dice.pick(['manager', 'employee', 'employee']) }),
+        editRow('member', pickId('member'), {
+          role: random.pick(['manager', 'employee', 'employee']),
+        }),
     ],
     [1, () => editRow('member', memberId, { pushToken: randomUUID() })],
-    [1, () => editRow('workspace', any('workspace'), { shareRota: dice.percent(50) })],
-    [1, () => editRow('notice', any('notice'), { read: true })],
+    [1, () => editRow('workspace', pickId('workspace'), { shareRota: random.hasChance(50) })],
+    [1, () => editRow('notice', pickId('notice'), { read: true })],
+    [6, reviewProof],
+    [1, requestDayOff],
+    [
+      1,
+      () => editRow('dayOff', pickId('dayOff'), { status: random.pick(['approved', 'declined']) }),
+    ],
+    [1, () => deleteRow('dayOff', pickId('dayOff'))],
+    [1, () => createEntity('template', { title: 'Template', checklist: ['Step'] })],
+    [1, () => deleteRow('template', pickId('template'))],
+    [1, () => editRow('workspace', pickId('workspace'), { ownerId: pickId('member') })],
   ];
-  return [dice.pick(weighted.flatMap(([weight, make]) => Array(weight).fill(make)))()].flat();
+  return [
+    random.pick(weightedActions.flatMap(([weight, action]) => Array(weight).fill(action)))(),
+  ].flat();
 }
