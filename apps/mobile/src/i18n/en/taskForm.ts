@@ -69,6 +69,7 @@ export const taskForm = {
     onShift: 'On shift',
     dayOff: 'Day off',
     hasDayOff: '{{name}} has that day off',
+    hasLeft: '{{name}} is no longer on the team',
     anyoneIn: 'Anyone in {{group}} can take it',
   },
   personal: 'A to-do of your own. Managers can see it, and it earns no points.',

@@ -30,8 +30,6 @@ export const templates = {
     items_other: '{{count}} items',
     subtasks_one: '{{count}} subtask',
     subtasks_other: '{{count}} subtasks',
-    points_one: '{{count}} point',
-    points_other: '{{count}} points',
     photo: 'Photo',
   },
   starters: {

@@ -75,6 +75,7 @@ export const taskForm: Translation<'taskForm'> = {
     onShift: 'De turno',
     dayOff: 'Día libre',
     hasDayOff: '{{name}} tiene libre ese día',
+    hasLeft: '{{name}} ya no está en el equipo',
     anyoneIn: 'Cualquiera de {{group}} puede tomarla',
   },
   personal: 'Una tarea solo tuya. Los responsables pueden verla y no da puntos.',

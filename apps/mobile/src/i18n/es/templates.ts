@@ -32,8 +32,6 @@ export const templates: Translation<'templates'> = {
     items_other: '{{count}} pasos',
     subtasks_one: '{{count}} subtarea',
     subtasks_other: '{{count}} subtareas',
-    points_one: '{{count}} punto',
-    points_other: '{{count}} puntos',
     photo: 'Foto',
   },
   starters: {

@@ -9,9 +9,9 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useRow } from '@/store';
 import { useDraftField } from './draftHooks';
 
-const CHIPS = 5;
+const MAX_CHIP_COUNT = 5;
 
-/** The likeliest people a tap away, and everyone else behind them. */
+/** Shows the top-ranked candidates as chips, and the whole team in a picker. */
 export function AssigneeField({ isNew }: { isNew: boolean }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -21,15 +21,15 @@ export function AssigneeField({ isNew }: { isNew: boolean }): ReactNode {
   const [deadline, groupId] = useWatch({ control, name: ['deadline', 'groupId'] });
   const group = useRow('group', groupId)?.name;
   const candidates = useCandidates({ deadline, groupId });
-  const [picking, setPicking] = useState(false);
+  const [isPickerOpen, setPickerOpen] = useState(false);
 
   const chosen = candidates.find(({ member }) => member.id === value);
-  const likely = candidates.filter(({ dayOff }) => !dayOff).slice(0, CHIPS);
+  const likely = candidates.filter(({ dayOff }) => !dayOff).slice(0, MAX_CHIP_COUNT);
   const shown = chosen && !likely.includes(chosen) ? [...likely, chosen] : likely;
   const nobody = group ? t('taskForm.people.anyoneIn', { group }) : t('taskForm.people.nobodyYet');
 
-  /** A new task's subtasks go with it, unless they were given to someone else. */
-  function assign(assigneeId: string | null): void {
+  /** On a new task, also reassigns the subtasks that had the previous assignee. */
+  function setAssignee(assigneeId: string | null): void {
     if (isNew) {
       const subtasks = getValues('subtasks').map((subtask) =>
         subtask.assigneeId === value ? { ...subtask, assigneeId } : subtask,
@@ -43,7 +43,7 @@ export function AssigneeField({ isNew }: { isNew: boolean }): ReactNode {
     <Stack gap={4}>
       <Field
         label={t('taskForm.assignee')}
-        hint={chosen ? workloadWords(chosen, t, format) : nobody}
+        hint={value ? chosen && workloadWords(chosen, t, format) : nobody}
         note={
           shown.some(({ onShift }) => onShift) && (
             <Meta icon="time-outline" text={t('taskForm.people.onShift')} />
@@ -61,30 +61,32 @@ export function AssigneeField({ isNew }: { isNew: boolean }): ReactNode {
               leading={<Avatar name={displayName} size="small" />}
               trailingIcon={onShift ? 'time-outline' : undefined}
               selected={id === value}
-              onPress={() => assign(id === value ? null : id)}
+              onPress={() => setAssignee(id === value ? null : id)}
             />
           ))}
           <Chip
             label={t('taskForm.people.seeTeam')}
             trailingIcon="chevron-down"
-            onPress={() => setPicking(true)}
+            onPress={() => setPickerOpen(true)}
           />
         </ChipRow>
       </Field>
-      {chosen?.dayOff && (
+      {value && (!chosen || chosen.dayOff) && (
         <Meta
           icon="warning"
           color="amber"
-          text={t('taskForm.people.hasDayOff', { name: names.short(value) })}
+          text={t(`taskForm.people.${chosen ? 'hasDayOff' : 'hasLeft'}`, {
+            name: names.short(value),
+          })}
         />
       )}
       <AssigneePicker
-        open={picking}
-        onClose={() => setPicking(false)}
+        open={isPickerOpen}
+        onClose={() => setPickerOpen(false)}
         deadline={deadline}
         groupId={groupId}
         value={value}
-        onChange={assign}
+        onChange={setAssignee}
       />
     </Stack>
   );

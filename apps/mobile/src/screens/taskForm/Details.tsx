@@ -1,59 +1,59 @@
 import { blankDraft, changedFields, type TaskDraft } from '@crewlark/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Chip, ChipRow, Field } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { type LayoutChangeEvent, type ScrollView, View } from 'react-native';
+import { useReducedMotion } from '@/components/ui';
 import { type DetailName, details } from './detailList';
 import type { DetailProps } from './detailProps';
+import { DetailTiles } from './DetailTiles';
 
 interface Props extends Pick<DetailProps, 'of'> {
   offered: readonly DetailName[];
+  scrollRef: RefObject<ScrollView | null>;
 }
 
 const blank = blankDraft('');
 
-/** The details in use, then a chip for each of the rest, which opens it where the chips stood. */
-export function Details({ of, offered }: Props): ReactNode {
-  const { t } = useTranslation();
+/** Renders an editor for each `offered` field that is in use, and a tile that adds each other one. */
+export function Details({ of, offered, scrollRef }: Props): ReactNode {
   const { control, setValue } = useFormContext<TaskDraft>();
   const filled = useWatch({
     control,
     compute: (draft) => Object.keys(changedFields(blank, draft)),
   });
   const [shown, setShown] = useState<DetailName[]>([]);
-  const [asked, setAsked] = useState<DetailName>();
+  const [lastAdded, setLastAdded] = useState<DetailName>();
+  const animated = !useReducedMotion();
+  const isScrollPending = useRef(false);
 
-  // A detail stays once it has been shown, also when its text is deleted.
+  // An editor stays mounted once shown, even if its value is cleared.
   const hidden = offered.filter((name) => !shown.includes(name));
-  const arrived = hidden.filter((name) => name === asked || filled.includes(name));
-  if (arrived.length > 0) setShown([...shown, ...arrived]);
+  const newlyShown = hidden.filter((name) => name === lastAdded || filled.includes(name));
+  if (newlyShown.length > 0) setShown([...shown, ...newlyShown]);
 
-  function ask(name: DetailName): void {
+  function addDetail(name: DetailName): void {
     const detail = details[name];
     if ('usual' in detail) setValue(name, detail.usual, { shouldDirty: true });
-    setAsked(name);
+    setLastAdded(name);
+    isScrollPending.current = true;
+  }
+
+  function scrollToAddedDetail({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isScrollPending.current) scrollRef.current?.scrollTo({ y: layout.y, animated });
+    isScrollPending.current = false;
   }
 
   return (
     <>
       {shown.map((name) => {
         const { Editor } = details[name];
-        return <Editor key={name} of={of} autoFocus={name === asked} />;
+        return (
+          <View key={name} onLayout={scrollToAddedDetail}>
+            <Editor of={of} autoFocus={name === lastAdded} />
+          </View>
+        );
       })}
-      {hidden.length > 0 && (
-        <Field label={t('taskForm.more')}>
-          <ChipRow label={t('taskForm.more')}>
-            {hidden.map((name) => (
-              <Chip
-                key={name}
-                icon={details[name].icon}
-                label={t(details[name].label)}
-                onPress={() => ask(name)}
-              />
-            ))}
-          </ChipRow>
-        </Field>
-      )}
+      {hidden.length > 0 && <DetailTiles names={hidden} onSelect={addDetail} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import type { DetailProps } from './detailProps';
 import { useDraftContext } from './draftHooks';
 
-const kinds = ['none', 'daily', 'weekdays', 'weekly', 'monthly'] as const;
+const kinds = ['none', 'daily', 'weekly', 'monthly', 'weekdays'] as const;
 
 const startOf = (kind: (typeof kinds)[number]): RepeatSettings =>
   kind === 'weekdays'

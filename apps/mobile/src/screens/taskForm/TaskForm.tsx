@@ -1,6 +1,7 @@
 import { draftSteps, type OpenedDraft, taskDraft, type TaskDraft } from '@crewlark/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { useMemberNames } from '@/components/people/members';
 import { Banner, Button, Row, Screen, Text } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
@@ -25,6 +26,7 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
   const manages = useMay('task.manage');
   const parent = useRow('task', draft.parentTaskId);
   const inReview = useRow('task', draft.id)?.status === 'review';
+  const scrollRef = useRef<ScrollView>(null);
   const form = useSchemaForm(taskDraft, draft);
   const save = useSave(form, (valid) => ({
     steps: draftSteps(replica.rows, valid, before),
@@ -44,6 +46,7 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
         title={t(`taskForm.heading.${isNew ? newKind : 'edit'}`)}
         eyebrow={parent?.title}
         gap={16}
+        scrollRef={scrollRef}
         actions={isNew && manages && !isSubtask && <TemplateChoice />}
         footer={
           <Row>
@@ -64,6 +67,7 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
         <TaskDeadlineField />
         {manages && <AssigneeField isNew={isNew} />}
         <Details
+          scrollRef={scrollRef}
           of={isNew ? 'newTask' : 'task'}
           offered={offeredDetails({ manages, isSubtask, inReview })}
         />

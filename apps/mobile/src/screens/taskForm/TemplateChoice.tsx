@@ -4,7 +4,7 @@ import { useFormContext } from 'react-hook-form';
 import { Chip, OptionSheet } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useAll } from '@/store';
-import { templateFacts } from '../templates/templateFacts';
+import { getTemplateFacts } from '../templates/templateFacts';
 import { useDraftContext } from './draftHooks';
 
 export function TemplateChoice(): ReactNode {
@@ -17,7 +17,7 @@ export function TemplateChoice(): ReactNode {
   const [used, setUsed] = useState<{ id: string; draft: TaskDraft }>();
   if (templates.length === 0) return null;
 
-  function pick(id: string): void {
+  function applyTemplate(id: string): void {
     const template = templates.find((candidate) => candidate.id === id);
     if (!template) return;
     const draft = draftFromTemplate(template, context);
@@ -41,12 +41,12 @@ export function TemplateChoice(): ReactNode {
           options={[...templates].sort(byTitle).map((template) => ({
             value: template.id,
             label: template.title,
-            hint: templateFacts(template, t, format)
+            hint: getTemplateFacts(template, t, format)
               .map((fact) => fact.text)
               .join(' · '),
           }))}
           value={used?.id}
-          onChange={pick}
+          onChange={applyTemplate}
         />
       )}
     </>

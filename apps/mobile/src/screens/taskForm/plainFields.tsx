@@ -1,8 +1,17 @@
 import { limits, priorities, type TaskDraft } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { ChecklistEditor } from '@/components/checklist/ChecklistEditor';
-import { ChoiceChips, Field, FormTextField, ListCard, Stepper, SwitchRow } from '@/components/ui';
+import {
+  ChoiceChips,
+  Field,
+  FormTextField,
+  ListCard,
+  Stepper,
+  SwitchRow,
+  TextField,
+} from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { DetailProps } from './detailProps';
 import { useDraftField } from './draftHooks';
@@ -11,10 +20,22 @@ const POINTS_STEP = 5;
 
 export function TitleField({ autoFocus }: Pick<DetailProps, 'autoFocus'>): ReactNode {
   const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController<TaskDraft, 'title'>({ name: 'title' });
   return (
-    <FormTextField
-      control={useFormContext<TaskDraft>().control}
-      name="title"
+    <TextField
+      ref={ref}
+      value={value}
+      error={fieldState.error?.message}
+      // `multiline` only makes a long title wrap: Enter submits, and pasted newlines become spaces.
+      multiline
+      variant="message"
+      onChangeText={(text) => onChange(text.replace(/[\r\n]+/g, ' '))}
+      blurOnSubmit
+      onSubmitEditing={() => Keyboard.dismiss()}
+      enterKeyHint="done"
       label={t('taskForm.title')}
       placeholder={t('taskForm.titlePlaceholder')}
       limit={limits.taskTitle}

@@ -64,14 +64,15 @@ export function StarterPreview({ trade, offers, onClose }: Props): ReactNode {
             >
               <TemplateMeta template={{ ...template, checklist: [] }} />
             </ListRow>
-            {checklist.map((item) => (
-              <Row key={item} align="baseline">
-                <Icon name="checkmark" size={14} color="quiet" />
-                <Text variant="caption" grow>
-                  {item}
-                </Text>
-              </Row>
-            ))}
+            {!added &&
+              checklist.map((item) => (
+                <Row key={item} align="baseline">
+                  <Icon name="checkmark" size={14} color="quiet" />
+                  <Text variant="caption" grow>
+                    {item}
+                  </Text>
+                </Row>
+              ))}
           </Card>
         );
       })}

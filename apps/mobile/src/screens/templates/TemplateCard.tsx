@@ -7,6 +7,8 @@ import { useNav } from '@/navigation';
 import { useRow } from '@/store';
 import { TemplateMeta } from './TemplateMeta';
 
+const SUMMARY_ITEM_COUNT = 4;
+
 export const TemplateCard = memo(function TemplateCard(props: { templateId: string }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
@@ -15,9 +17,9 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
   const template = useRow('template', props.templateId);
   if (!template) return null;
   const { id, title, description, checklist } = template;
-  const gist = description ?? checklist[0];
+  const summary = description || checklist.slice(0, SUMMARY_ITEM_COUNT).join(' · ');
 
-  async function remove(): Promise<void> {
+  async function deleteTemplate(): Promise<void> {
     const confirmed = await confirm({
       title: t('templates.remove.title', { title }),
       message: t('templates.remove.message'),
@@ -32,9 +34,9 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
       <Row gap={4} align="start">
         <Stack gap={0} grow>
           <Text variant="cardTitle">{title}</Text>
-          {!!gist && (
+          {!!summary && (
             <Text variant="caption" color="quiet" lines={1}>
-              {gist}
+              {summary}
             </Text>
           )}
         </Stack>
@@ -48,7 +50,7 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
               icon: 'create',
               onPress: () => nav.open('TemplateForm', { id }),
             },
-            { label: t('common.delete'), icon: 'trash', danger: true, onPress: remove },
+            { label: t('common.delete'), icon: 'trash', danger: true, onPress: deleteTemplate },
           ]}
         />
         <Button

@@ -8,8 +8,9 @@ import {
   type TemplateDraft,
   templateOfDraft,
 } from '@crewlark/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
@@ -54,6 +55,7 @@ function TemplateForm({ id, draft }: { id?: string; draft: TemplateDraft }): Rea
   const { t } = useTranslation();
   const nav = useNav();
   const newId = useNewId();
+  const scrollRef = useRef<ScrollView>(null);
   const form = useSchemaForm(templateDraft, draft);
   const save = useSave(form, (valid) => {
     const fields = templateOfDraft(valid);
@@ -68,11 +70,12 @@ function TemplateForm({ id, draft }: { id?: string; draft: TemplateDraft }): Rea
       <Screen
         title={t(id ? 'templates.edit' : 'templates.new')}
         gap={16}
+        scrollRef={scrollRef}
         footer={<Button label={t('common.save')} onPress={() => save(nav.back)} />}
       >
         <TitleField autoFocus={!id} />
         <DueTimeField />
-        <Details of="template" offered={offered} />
+        <Details scrollRef={scrollRef} of="template" offered={offered} />
       </Screen>
     </FormProvider>
   );

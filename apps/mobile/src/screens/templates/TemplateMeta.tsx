@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Meta, Row } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
-import { templateFacts } from './templateFacts';
+import { getTemplateFacts } from './templateFacts';
 
 export function TemplateMeta({ template }: { template: TemplateFields }): ReactNode {
   const { t } = useTranslation();
-  const facts = templateFacts(template, t, useFormat());
+  const facts = getTemplateFacts(template, t, useFormat());
   if (facts.length === 0) return null;
   return (
     <Row wrap style={styles.facts}>

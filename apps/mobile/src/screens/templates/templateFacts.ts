@@ -8,18 +8,18 @@ interface Fact {
   text: string;
 }
 
-/** What a template holds, in a few words each: "6 items", "Daily", "08:00". */
-export function templateFacts(template: TemplateFields, t: TFunction, format: Format): Fact[] {
+/** Returns the icons and labels that summarise `template`, such as "6 items", "Daily", "08:00". */
+export function getTemplateFacts(template: TemplateFields, t: TFunction, format: Format): Fact[] {
   const { checklist, subtasks, dueTime, photoRequired, bonusPoints } = template;
-  const counted = (what: 'items' | 'subtasks' | 'points', count: number): string | false =>
-    count > 0 && t(`templates.facts.${what}`, { count });
+  const formatCount = (unit: 'items' | 'subtasks', count: number): string | false =>
+    count > 0 && t(`templates.facts.${unit}`, { count });
   const facts: [IconName, string | false | null | undefined][] = [
-    ['checkbox-outline', counted('items', checklist.length)],
-    ['git-branch-outline', counted('subtasks', subtasks.length)],
+    ['checkbox-outline', formatCount('items', checklist.length)],
+    ['git-branch-outline', formatCount('subtasks', subtasks.length)],
     ['repeat', repeatWords(template, t, format)],
     ['time-outline', dueTime && dueTime !== END_OF_DAY && format.wallTime(dueTime)],
     ['camera-outline', photoRequired && t('templates.facts.photo')],
-    ['star-outline', counted('points', bonusPoints)],
+    ['star-outline', bonusPoints > 0 && format.signed(bonusPoints)],
   ];
   return facts.flatMap(([icon, text]) => (text ? { icon, text } : []));
 }
