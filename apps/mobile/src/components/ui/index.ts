@@ -21,6 +21,7 @@ export { Fab } from './controls/Fab';
 export { FilterChip } from './controls/FilterChip';
 export { IconButton } from './controls/IconButton';
 export { type Option, toggled } from './controls/option';
+export { OptionRow } from './controls/OptionRow';
 export { Segmented } from './controls/Segmented';
 export { type Action, type Press, Tappable } from './controls/Tappable';
 export { TextButton } from './controls/TextButton';

@@ -2,8 +2,6 @@ import { fold } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '@/i18n';
-import { Icon } from '../content/Icon';
-import { ListRow } from '../content/ListRow';
 import { Text } from '../content/Text';
 import { Button } from '../controls/Button';
 import {
@@ -13,17 +11,13 @@ import {
   type OptionValue,
   toggled,
 } from '../controls/option';
+import { OptionRow } from '../controls/OptionRow';
 import { NoMatchState } from '../feedback/states';
 import { SearchField } from '../fields/SearchField';
 import { type Openable, Sheet } from './Sheet';
 
 const SEARCH_FROM = 9;
 const MOST_SHOWN = 60;
-
-const marks = {
-  radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
-  checkbox: { on: 'checkbox', off: 'square-outline' },
-} as const;
 
 /** Picks one option and closes. Long lists get a search field. */
 export function OptionSheet<Value extends OptionValue>({
@@ -63,7 +57,7 @@ export function MultiOptionSheet<Value extends OptionValue>({
 
 interface Props<Value extends OptionValue> {
   label: string;
-  role: keyof typeof marks;
+  role: 'radio' | 'checkbox';
   options: readonly Option<Value>[];
   values: readonly (Value | undefined)[];
   onPick: (value: Value) => void;
@@ -80,9 +74,9 @@ function Options<Value extends OptionValue>({
 }: Props<Value>): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const sought = fold(query);
+  const foldedQuery = fold(query);
   const matches = options.filter((option) =>
-    fold(`${option.label} ${option.hint ?? ''}`).includes(sought),
+    fold(`${option.label} ${option.hint ?? ''}`).includes(foldedQuery),
   );
   return (
     <Sheet
@@ -97,30 +91,17 @@ function Options<Value extends OptionValue>({
       footer={role === 'checkbox' && <Button label={t('common.done')} onPress={() => onClose()} />}
     >
       <View role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={label}>
-        {matches.slice(0, MOST_SHOWN).map(({ value, label: title, hint, trailing, ...row }) => {
-          const active = values.includes(value);
-          return (
-            <ListRow
-              key={String(value)}
-              {...row}
-              role={role}
-              active={active}
-              title={title}
-              subtitle={hint}
-              onPress={() => onPick(value)}
-              trailing={
-                <>
-                  {trailing}
-                  <Icon
-                    name={marks[role][active ? 'on' : 'off']}
-                    size={24}
-                    color={active ? 'blue' : 'quiet'}
-                  />
-                </>
-              }
-            />
-          );
-        })}
+        {matches.slice(0, MOST_SHOWN).map(({ value, label: title, hint, ...row }) => (
+          <OptionRow
+            key={String(value)}
+            {...row}
+            role={role}
+            active={values.includes(value)}
+            title={title}
+            subtitle={hint}
+            onPress={() => onPick(value)}
+          />
+        ))}
       </View>
       {matches.length === 0 && <NoMatchState />}
       {matches.length > MOST_SHOWN && (
