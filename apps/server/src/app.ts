@@ -9,6 +9,7 @@ import { proofRoutes } from './routes/proof';
 import { rotaRoutes } from './routes/rota';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
+import { createTimeZoneRoutes } from './routes/timeZones';
 import { webAppRoutes } from './routes/webApp';
 import { workspaceRoutes } from './routes/workspaces';
 import type { Runtime } from './runtime';
@@ -25,6 +26,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(recordRoutes(runtime));
   app.use(accountRoutes(runtime));
   app.use(workspaceRoutes(runtime));
+  app.use(createTimeZoneRoutes(runtime));
   app.use(proofRoutes(runtime));
   app.use(rotaRoutes(runtime));
   app.use(statusRoutes(runtime));

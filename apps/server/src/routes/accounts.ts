@@ -13,6 +13,7 @@ export const accountRoutes = (runtime: Runtime): Router =>
       response.sendStatus(204);
     })
     .post('/auth/verify-code', async (request, response) => {
+      await runtime.rateLimits.spend('triesByIp', request.ip);
       const address = await spendCode(runtime, {
         ...verifyCodeBody.parse(request.body),
         ip: request.ip,

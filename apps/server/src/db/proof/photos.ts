@@ -41,3 +41,6 @@ export const unmarkLoose = (db: Db, photos: readonly PhotoRef[]): Promise<PhotoR
 
 export const findLoose = (db: Db, before: Instant): Promise<PhotoRef[]> =>
   query(db, sql`SELECT ${refFields} FROM loose_photo WHERE since < ${before}`);
+
+export const findWorkspacePhotos = (db: Db, workspaceId: string): Promise<PhotoRef[]> =>
+  query(db, sql`SELECT ${refFields} FROM proof_photo WHERE workspace_id = ${workspaceId}`);

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import {
   DAY,
   demand,
+  getInviteStatus,
   type Invite,
   INVITE_DAYS,
   type Joined,
@@ -40,9 +41,9 @@ export async function createInvite(
   });
 }
 
-function faultOf(tx: Transaction, invite: Invite, userId: string): Fault | undefined {
-  if (invite.usedBy) return 'invite_used';
-  if (invite.expiresAt <= tx.now) return 'invite_expired';
+function findJoinFault(tx: Transaction, invite: Invite, userId: string): Fault | undefined {
+  const status = getInviteStatus(invite, tx.now);
+  if (status !== 'open') return `invite_${status}`;
   const member = tx.list('members', tx.workspaceId).find((each) => each.userId === userId);
   return member && (member.active ? 'already_member' : 'member_deactivated');
 }
@@ -60,7 +61,7 @@ export async function joinWorkspace(
   const accept = (tx: Transaction): Joined | Fault => {
     const invite = tx.get('invite', found?.id);
     if (!invite) return 'invite_unknown';
-    const fault = faultOf(tx, invite, userId);
+    const fault = findJoinFault(tx, invite, userId);
     if (fault) return fault;
     tx.update('invite', invite.id, { usedBy: id });
     const member = tx.insert('member', { ...profile, id, userId, role: invite.role });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type CreateWorkspaceBody, demand, foundWorkspace, type Joined } from '@crewlark/core';
+import { findWorkspacePhotos, markLoose, unmarkLoose } from '../../db/proof/photos';
 import { createClock, deleteClock } from '../../db/sync/clock';
 import type { Runtime } from '../../runtime';
 import { writing } from '../sync/writing';
@@ -19,11 +20,24 @@ export async function createWorkspace(
   });
 }
 
+/**
+ * Deletes the caller's workspace. Its photos are marked in the same transaction, so the
+ * `sweepPhotos` job removes their files if the process stops or the file removal fails.
+ */
 export async function deleteWorkspace(runtime: Runtime, caller: Caller): Promise<void> {
-  await writing(runtime, async (writer) => {
+  const { workspaceId } = caller;
+  const photos = await writing(runtime, async (writer) => {
     await writer.run(caller, (tx) => demand(tx, 'workspace.manage'));
-    await deleteClock(writer.db, caller.workspaceId);
+    const storedPhotos = await findWorkspacePhotos(writer.db, workspaceId);
+    await markLoose(writer.db, storedPhotos, runtime.clock());
+    await deleteClock(writer.db, workspaceId);
+    return storedPhotos;
   });
-  runtime.events.emit('written', caller.workspaceId, []);
-  await runtime.photos.removeWorkspace(caller.workspaceId);
+  runtime.events.emit('written', workspaceId, []);
+  try {
+    await runtime.photos.removeWorkspace(workspaceId);
+    await unmarkLoose(runtime.pool, photos);
+  } catch (error) {
+    runtime.log.error(error);
+  }
 }

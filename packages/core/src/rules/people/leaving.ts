@@ -3,6 +3,7 @@ import type { Transaction } from '../../changes/transaction';
 import { scopes } from '../../rows/scopes';
 import { withdrawCover } from '../shifts/answers';
 import { record } from '../tasks/history';
+import { findCommandsMentioning } from './mentions';
 
 /** Hands back all that a member held, so that none of it waits on someone who is gone. */
 export function releaseMember(tx: Transaction, memberId: string): void {
@@ -20,14 +21,17 @@ export function releaseMember(tx: Transaction, memberId: string): void {
   }
 }
 
-const privateRows = ['memberNotices', 'memberVoiceCommands', 'memberDaysOff'] as const;
+const privateScopes = ['memberNotices', 'memberVoiceCommands', 'memberDaysOff'] as const;
 
-/** What deleting an account does in each of its workspaces. */
+/** Removes a deleted account's personal data. The member row stays, anonymised, for references. */
 export function eraseMember(tx: Transaction, memberId: string): void {
   if (tx.workspace.ownerId === memberId) refuse('one_owner');
   releaseMember(tx, memberId);
-  for (const scope of privateRows) {
+  for (const scope of privateScopes) {
     for (const row of tx.list(scope, memberId)) tx.remove(scopes[scope].entity, row.id);
+  }
+  for (const command of findCommandsMentioning(tx, tx.find('member', memberId))) {
+    tx.remove('voiceCommand', command.id);
   }
   tx.update('member', memberId, {
     userId: null,
