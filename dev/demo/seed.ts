@@ -4,6 +4,7 @@ import { pastWork } from './pastWork';
 import { proof } from './proof';
 import { requests } from './requests';
 import { shifts } from './shifts';
+import { seedStaffing } from './staffing';
 import { tasks } from './tasks';
 import { teamwork } from './teamwork';
 import { templates } from './templates';
@@ -12,6 +13,7 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
   templates,
   pastWork,
+  seedStaffing,
   requests,
   teamwork,
   tasks,

@@ -8,6 +8,7 @@ import cors from 'cors';
 import { databaseUrl, ensureDatabase } from '../database';
 import { seedDemoOnce } from '../demo/seed';
 import { createInbox } from './inbox';
+import { createInviteRedirect } from './inviteRedirect';
 import { fixedTranscriber, fixedVerifier } from './standIns';
 
 /** The real server with stand-ins handed in, on a database that holds the demo café. */
@@ -39,7 +40,11 @@ export async function startDevServer(
     photoVerifier: assistant.photoVerifier ?? fixedVerifier,
     transcriber: assistant.transcriber ?? fixedTranscriber,
     // Expo serves the app from another port. The inbox comes first, so other sites cannot read it.
-    middleware: [routes, cors({ maxAge: 600, exposedHeaders: 'Content-Disposition' })],
+    middleware: [
+      routes,
+      createInviteRedirect(settings.PUBLIC_URL),
+      cors({ maxAge: 600, exposedHeaders: 'Content-Disposition' }),
+    ],
   });
   await seedDemoOnce(
     server.runtime,

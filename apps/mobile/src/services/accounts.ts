@@ -3,9 +3,11 @@ import type {
   Capabilities,
   Contact,
   CreateWorkspaceBody,
+  Invite,
   Joined,
   JoinWorkspaceBody,
   Language,
+  TimeZoneInfo,
   Tokens,
 } from '@crewlark/core';
 import type { Http } from './http';
@@ -40,3 +42,10 @@ export const joinWorkspace = async (http: Http, body: JoinWorkspaceBody): Promis
 
 export const deleteWorkspace = (http: Http, id: string): Promise<void> =>
   http.delete(`/workspaces/${id}`);
+
+export const createInvite = (http: Http, role: Invite['role']): Promise<void> =>
+  http.post('/invites', { role });
+
+export const fetchTimeZones = async (http: Http, language: Language): Promise<TimeZoneInfo[]> =>
+  (await http.get<{ timeZones: TimeZoneInfo[] }>('/time-zones', { params: { language } })).data
+    .timeZones;

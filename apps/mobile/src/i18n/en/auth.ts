@@ -45,11 +45,6 @@ export const auth = {
   yourNameHint: 'As your team will see it',
   signedInAs: 'Signed in as {{address}}',
   signOut: 'Sign out',
-  deleteAccount: {
-    action: 'Delete account',
-    title: 'Delete your account?',
-    message: 'Your address and name are erased. This cannot be undone.',
-  },
   lost: {
     title: 'You no longer have access to {{name}}',
     hint: 'It was deleted, or you were deactivated. Its data has been removed from this device.',

@@ -3,6 +3,7 @@ export const failures = {
   server_error: 'Something went wrong on the server. Try again in a moment.',
   unavailable: 'The server is not available right now. Try again in a moment.',
   rate_limited: 'Too many tries. Wait a while, then try again.',
+  retryAfter: 'Too many tries. Try again in {{minutes}} min.',
   invalid: 'The server did not accept that. Check what you entered.',
   unauthorized: 'You were signed out. Sign in again.',
   forbidden: 'Not allowed for your role.',

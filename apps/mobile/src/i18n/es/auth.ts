@@ -48,11 +48,6 @@ export const auth: Translation<'auth'> = {
   yourNameHint: 'Tal como lo verá tu equipo',
   signedInAs: 'Has entrado como {{address}}',
   signOut: 'Cerrar sesión',
-  deleteAccount: {
-    action: 'Eliminar cuenta',
-    title: '¿Eliminar tu cuenta?',
-    message: 'Se borran tu dirección y tu nombre. No se puede deshacer.',
-  },
   lost: {
     title: 'Ya no tienes acceso a {{name}}',
     hint: 'Se ha eliminado o te han desactivado. Sus datos se han borrado de este dispositivo.',

@@ -5,6 +5,7 @@ export const failures: Translation<'failures'> = {
   server_error: 'Algo ha fallado en el servidor. Vuelve a intentarlo en un momento.',
   unavailable: 'El servidor no está disponible. Vuelve a intentarlo en un momento.',
   rate_limited: 'Demasiados intentos. Espera un rato y vuelve a intentarlo.',
+  retryAfter: 'Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.',
   invalid: 'El servidor no lo ha aceptado. Revisa lo que has escrito.',
   unauthorized: 'Se cerró tu sesión. Vuelve a entrar.',
   forbidden: 'No está permitido para tu rol.',

@@ -3,6 +3,7 @@ import {
   type Day,
   dayOf as zonedDayOf,
   END_OF_DAY,
+  getZoneCity,
   HOUR,
   type Instant,
   type Language,
@@ -54,7 +55,7 @@ interface Settings extends Calendar, Pick<Format, 'language' | 'uses24Hours' | '
 
 export function createFormat(t: TFunction, { abroad, ...settings }: Settings): Format {
   const { language, timezone, today, uses24Hours } = settings;
-  const city = timezone.replace(/.*\//, '').replaceAll('_', ' ');
+  const city = getZoneCity(timezone);
   const days = dayWords(t, language, today);
   const amounts = amountWords(t, language);
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
 import { FormatProvider } from '@/i18n';
 import { ResumeCapture } from '@/screens/proof/ResumeCapture';
+import { MembershipSync } from '@/screens/settings/MembershipSync';
 import { RefusalToasts } from '@/screens/sync/RefusalToasts';
 import { useWorkspace } from '@/store';
 import { SideBar } from './SideBar';
@@ -25,6 +26,7 @@ export function AppFrame({ state, children }: Props): ReactNode {
       </Row>
       <RefusalToasts />
       <ResumeCapture />
+      <MembershipSync />
     </FormatProvider>
   );
 }

@@ -1,28 +1,18 @@
-import type { ReactNode } from 'react';
-import { useServerCall } from '@/components/changes/useServerCall';
-import { Banner, Row, Stack, Text, TextButton, useConfirm } from '@/components/ui';
+import { type ReactNode, useState } from 'react';
+import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
+import { useSignOut } from '@/components/account/useSignOut';
+import { Banner, Row, Stack, Text, TextButton } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useClient, useSession } from '@/store';
+import { useSession } from '@/store';
 import { addressOf } from './contact';
 
-/** The ways out for someone who cannot reach Settings. */
+/** Sign-out and account deletion, for the screens from which Settings is unreachable. */
 export function AccountFooter(): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const client = useClient();
   const { account } = useSession();
-  const { run, busy, error } = useServerCall();
+  const { signOut, busy, error } = useSignOut();
+  const [isDeleteOpen, setDeleteOpen] = useState(false);
   if (!account) return null;
-
-  async function deleteAccount(): Promise<void> {
-    const sure = await confirm({
-      title: t('auth.deleteAccount.title'),
-      message: t('auth.deleteAccount.message'),
-      confirmLabel: t('auth.deleteAccount.action'),
-      danger: true,
-    });
-    if (sure) await run(() => client.deleteAccount());
-  }
 
   return (
     <Stack gap={0}>
@@ -30,21 +20,18 @@ export function AccountFooter(): ReactNode {
         {t('auth.signedInAs', { address: addressOf(account.user) })}
       </Text>
       <Row justify="center" gap={24}>
-        <TextButton
-          label={t('auth.signOut')}
-          disabled={busy}
-          onPress={() => run(() => client.signOut())}
-        />
+        <TextButton label={t('auth.signOut')} disabled={busy} onPress={() => signOut('here')} />
         {account.memberships.length === 0 && (
           <TextButton
-            label={t('auth.deleteAccount.action')}
+            label={t('settings.deleteAccount.action')}
             color="quiet"
             disabled={busy}
-            onPress={deleteAccount}
+            onPress={() => setDeleteOpen(true)}
           />
         )}
       </Row>
       {error && <Banner tone="red" title={error} />}
+      {isDeleteOpen && <DeleteAccountSheet onClose={() => setDeleteOpen(false)} />}
     </Stack>
   );
 }

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
+import { WorkspaceList } from '@/components/account/WorkspaceList';
 import { ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useMembership, useReplica, useSyncStatus } from '@/store';
+import { useMembership, useReplica, useSession, useSyncStatus } from '@/store';
 import { AccountFooter } from './AccountFooter';
 
-/** Stands in for the app until the device has its first copy of the workspace. */
+/** Shown until the replica's first pull has completed. */
 export function FirstLoadScreen(): ReactNode {
   const { t } = useTranslation();
   const replica = useReplica();
   const membership = useMembership();
-  const { connection, waiting } = useSyncStatus();
+  const hasOtherWorkspaces = (useSession().account?.memberships.length ?? 0) > 1;
+  const { connection } = useSyncStatus();
   const failed = connection === 'offline' || connection === 'trouble';
   return (
     <Screen title={membership?.workspaceName ?? 'Crewlark'} eyebrow={t('sync.opening')}>
@@ -21,7 +23,8 @@ export function FirstLoadScreen(): ReactNode {
       ) : (
         <LoadingState cards={4} />
       )}
-      {failed && waiting === 0 && <AccountFooter />}
+      {failed && hasOtherWorkspaces && <WorkspaceList />}
+      {failed && <AccountFooter />}
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useAccountRefresh } from '@/components/account/useAccountRefresh';
 import { ListCard, ListRow } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
@@ -7,12 +8,13 @@ import { AccountFooter } from './AccountFooter';
 import { AuthLayout } from './AuthLayout';
 import { CreateWorkspaceStep } from './CreateWorkspaceStep';
 
-/** A newcomer chooses between creating and joining. A member comes here only to create another. */
+/** Offers to create or join a workspace. A user with a membership gets the creation form. */
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const membership = useMembership();
   const [creating, setCreating] = useState(false);
+  useAccountRefresh();
 
   if (membership) return <CreateWorkspaceStep onBack={nav.back} />;
   if (creating) return <CreateWorkspaceStep onBack={() => setCreating(false)} />;

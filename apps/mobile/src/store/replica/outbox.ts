@@ -39,7 +39,7 @@ export const isProof = <Entry extends OutboxEntry>(entry: Entry): entry is Entry
   entry.proof !== undefined;
 
 export interface Rejection extends Failure {
-  details?: Partial<RefusalDetails>;
+  details?: Partial<RefusalDetails & { retryAfter: number }>;
 }
 
 /** It keeps its edits and photos until it is dismissed, so nothing typed or shot is lost. */

@@ -1,4 +1,11 @@
-import type { Contact, CreateWorkspaceBody, JoinWorkspaceBody, Language } from '@crewlark/core';
+import type {
+  Contact,
+  CreateWorkspaceBody,
+  Invite,
+  JoinWorkspaceBody,
+  Language,
+  Membership,
+} from '@crewlark/core';
 import * as accounts from '@/services/accounts';
 import type { Device } from '@/services/device';
 import { SignedOut } from '@/services/failure';
@@ -87,6 +94,18 @@ export class Client {
     this.store.dispatch(
       actions.workspaceJoined(await accounts.joinWorkspace(this.signedIn.http, body)),
     );
+  }
+
+  /** Creates an invite to the open workspace, and pulls it into the replica. */
+  async createInvite(role: Invite['role']): Promise<void> {
+    const { replica } = this;
+    if (!replica) throw new SignedOut();
+    await accounts.createInvite(replica.http, role);
+    await replica.sync();
+  }
+
+  updateMembership(membership: Membership): void {
+    this.store.dispatch(actions.membershipUpdated(membership));
   }
 
   switchWorkspace(workspaceId: string): void {

@@ -46,6 +46,12 @@ export const sessionSlice = createSlice({
       session.workspaceId = workspaceId;
       session.lostWorkspace = null;
     },
+    membershipUpdated(session, { payload }: PayloadAction<Membership>) {
+      const stored = session.account?.memberships.find(
+        ({ memberId }) => memberId === payload.memberId,
+      );
+      if (stored) Object.assign(stored, payload);
+    },
     workspaceChosen(session, { payload }: PayloadAction<string>) {
       session.workspaceId = payload;
     },

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useClient, useSession } from '@/store';
+import { DeletionSheet } from './DeletionSheet';
+import { useAccountRefresh } from './useAccountRefresh';
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const memberships = useSession().account?.memberships ?? [];
+  const ownedWorkspaces = memberships.filter(({ role }) => role === 'owner');
+  useAccountRefresh();
+
+  return (
+    <DeletionSheet
+      title={t('settings.deleteAccount.title')}
+      consequences={[
+        { icon: 'person-remove', text: t('settings.deleteAccount.erased') },
+        { icon: 'checkbox', text: t('settings.deleteAccount.openWork') },
+        { icon: 'time', text: t('settings.deleteAccount.history') },
+      ]}
+      confirmLabel={t('settings.deleteAccount.action')}
+      disabled={ownedWorkspaces.length > 0}
+      onDelete={() => client.deleteAccount()}
+      onClose={onClose}
+    >
+      {ownedWorkspaces.map(({ workspaceId, workspaceName }) => (
+        <Banner
+          key={workspaceId}
+          tone="amber"
+          title={t('settings.deleteAccount.owned', { name: workspaceName })}
+          message={t('settings.deleteAccount.ownedHint')}
+        />
+      ))}
+    </DeletionSheet>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useServerCall } from '@/components/changes/useServerCall';
+import { Banner, Button, IconBadge, type IconName, Row, Sheet, Text } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+
+interface Props {
+  title: string;
+  consequences: { icon: IconName; text: string }[];
+  confirmLabel: string;
+  disabled?: boolean;
+  onDelete: () => Promise<void>;
+  onClose: () => void;
+  /** Rendered below `consequences`. */
+  children?: ReactNode;
+}
+
+/** Confirms an irreversible deletion on the server, and shows the error if `onDelete` fails. */
+export function DeletionSheet(props: Props): ReactNode {
+  const { title, consequences, confirmLabel, disabled, onDelete, onClose, children } = props;
+  const { t } = useTranslation();
+  const { run, busy, error } = useServerCall();
+  return (
+    <Sheet
+      open
+      title={title}
+      subtitle={t('settings.irreversible')}
+      onClose={onClose}
+      footer={
+        <>
+          {error && <Banner tone="red" title={error} />}
+          <Button
+            variant="destructive"
+            icon="trash"
+            label={confirmLabel}
+            disabled={disabled}
+            busy={busy}
+            onPress={() => run(onDelete)}
+          />
+        </>
+      }
+    >
+      {consequences.map(({ icon, text }) => (
+        <Row key={text} gap={12}>
+          <IconBadge icon={icon} tone="neutral" size="small" />
+          <Text grow>{text}</Text>
+        </Row>
+      ))}
+      {children}
+    </Sheet>
+  );
+}

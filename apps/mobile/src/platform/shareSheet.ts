@@ -1,0 +1,2 @@
+/** Whether React Native's `Share` can open the system's share sheet. */
+export const hasShareSheet = (): boolean => true;

@@ -1,0 +1,35 @@
+import { fold } from '@crewlark/core';
+import { type ReactNode, useState } from 'react';
+import { DeletionSheet } from '@/components/account/DeletionSheet';
+import { TextField } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { useClient, useWorkspace } from '@/store';
+
+export function DeleteWorkspaceSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const client = useClient();
+  const { id, name } = useWorkspace();
+  const [typedName, setTypedName] = useState('');
+  return (
+    <DeletionSheet
+      title={t('settings.deleteWorkspace.title', { name })}
+      consequences={[
+        { icon: 'file-tray-full', text: t('settings.deleteWorkspace.data') },
+        { icon: 'people', text: t('settings.deleteWorkspace.access') },
+      ]}
+      confirmLabel={t('settings.deleteWorkspace.action')}
+      disabled={fold(typedName) !== fold(name)}
+      onDelete={() => client.deleteWorkspace(id)}
+      onClose={onClose}
+    >
+      <TextField
+        label={t('settings.deleteWorkspace.typeName')}
+        placeholder={name}
+        value={typedName}
+        onChangeText={setTypedName}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </DeletionSheet>
+  );
+}
