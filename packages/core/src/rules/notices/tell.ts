@@ -41,14 +41,3 @@ export function tellOne(tx: Transaction, memberId: string, news: News & { id?: s
 export function tell(tx: Transaction, memberIds: readonly (string | null)[], news: News): void {
   for (const memberId of new Set(memberIds)) if (memberId) tellOne(tx, memberId, news);
 }
-
-const callsToAct: readonly NoticeKind[] = ['task_due_soon', 'task_overdue', 'proof_waiting'];
-
-/** Marks as read the notices that asked for what has now happened, so none is mailed late. */
-export function settleReminders(tx: Transaction, taskId: string): void {
-  for (const notice of tx.list('taskNotices', taskId)) {
-    if (!notice.read && callsToAct.includes(notice.kind)) {
-      tx.update('notice', notice.id, { read: true });
-    }
-  }
-}

@@ -5,7 +5,8 @@ import type { Member } from '../../entities/member';
 import type { Task, TaskStatus } from '../../entities/task';
 import type { Rows } from '../../rows/rows';
 import { laterOf } from '../../time/instants';
-import { settleReminders, taskNews, tell } from '../notices/tell';
+import { markRemindersRead } from '../notices/obsolete';
+import { taskNews, tell } from '../notices/tell';
 import { payoutId } from '../points/payout';
 import { closeAsDone } from '../tasks/closing';
 import { record } from '../tasks/history';
@@ -61,7 +62,7 @@ function rejectProof(tx: Transaction, task: Task, comment: string): void {
     finishedBy: null,
     onTime: null,
   });
-  settleReminders(tx, task.id);
+  markRemindersRead(tx, task.id);
   tell(tx, [task.assigneeId], taskNews('proof_rejected', task, { text: comment }));
 }
 

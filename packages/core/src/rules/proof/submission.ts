@@ -4,7 +4,8 @@ import type { Transaction } from '../../changes/transaction';
 import type { ProofPhoto, Verification } from '../../entities/proof';
 import type { Task } from '../../entities/task';
 import type { Instant } from '../../time/instants';
-import { managerIds, settleReminders, taskNews, tell } from '../notices/tell';
+import { markRemindersRead } from '../notices/obsolete';
+import { managerIds, taskNews, tell } from '../notices/tell';
 import { finishWork } from '../tasks/finishing';
 import { recordWork } from '../tasks/history';
 
@@ -55,7 +56,7 @@ export function submitProof(tx: Transaction, submission: Submission): Verificati
     tx.insert('proofPhoto', { ...photo, order, taskId, submissionId, uploadedBy: tx.actor.id });
   });
   recordWork(tx, task, 'submitted');
-  settleReminders(tx, taskId);
+  markRemindersRead(tx, taskId);
   tell(tx, managerIds(tx), taskNews('proof_waiting', task));
   return verification;
 }

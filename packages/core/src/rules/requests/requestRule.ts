@@ -1,6 +1,7 @@
 import type { TimedStep } from '../../changes/readSteps';
 import { refuse } from '../../changes/refusal';
 import type { Transaction } from '../../changes/transaction';
+import { markRequestNoticesRead } from '../notices/obsolete';
 import type { Rule } from '../rule';
 import { cancelTask } from '../tasks/closing';
 import { record } from '../tasks/history';
@@ -30,6 +31,7 @@ function applyStatus(tx: Transaction, step: RequestStep): void {
   }
   if (status === 'cancelled') releaseOpenTasks(tx, step);
   tx.update('clientRequest', step.id, { status, closedAt: isOpen({ status }) ? null : tx.at });
+  if (!isOpen({ status })) markRequestNoticesRead(tx, step.id);
 }
 
 export const requestRule: Rule<'clientRequest'> = {

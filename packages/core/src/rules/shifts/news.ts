@@ -19,18 +19,21 @@ export const shiftNews = (tx: Transaction, kind: NoticeKind, shift: Shift): News
   urgent: isImminent(tx, shift),
 });
 
-/** A week's new shifts add up in one notice, for as long as it is unread. */
-export function tellOfNewShift(tx: Transaction, shift: Shift): void {
+/**
+ * Aggregates a week's new shifts into one notice while it is unread. An urgent shift gets its own
+ * notice, because an urgent aggregate would be mailed again for each shift added to it.
+ */
+export function notifyNewShift(tx: Transaction, shift: Shift): void {
+  const notice = shiftNews(tx, 'shift_added', shift);
+  if (notice.urgent) {
+    tellOne(tx, shift.memberId, notice);
+    return;
+  }
   const { timezone, weekStartsOn } = tx.workspace;
   const startDay = weekStartOf(dayOf(shift.startAt, timezone), weekStartsOn);
   const id = derivedId(shift.memberId, 'shift_added', startDay);
-  const earlier = tx.get('notice', id);
-  const unread = earlier?.read ? undefined : earlier;
-  const news = shiftNews(tx, 'shift_added', shift);
-  tellOne(tx, shift.memberId, {
-    ...news,
-    id,
-    details: { ...news.details, startDay, count: (unread?.details.count ?? 0) + 1 },
-    urgent: news.urgent || unread?.urgent,
-  });
+  const previous = tx.get('notice', id);
+  const previousCount = previous?.read ? 0 : (previous?.details.count ?? 0);
+  const details = { ...notice.details, startDay, count: previousCount + 1 };
+  tellOne(tx, shift.memberId, { ...notice, id, details });
 }

@@ -8,7 +8,7 @@ import { tell } from '../notices/tell';
 import { checkGroup, checkMember } from '../references';
 import type { Rule } from '../rule';
 import { answerShift, noCover, offerCover, withdrawCover } from './answers';
-import { isImminent, shiftNews, tellOfNewShift } from './news';
+import { isImminent, notifyNewShift, shiftNews } from './news';
 import { isWorked, needsCover } from './state';
 import { checkFree, checkSpan, isSameSpan } from './times';
 
@@ -37,7 +37,7 @@ function afterReassignment(tx: Transaction, before: Shift): void {
   const shift = tx.update('shift', before.id, { status: 'planned', ...noCover });
   const kind = before.status === 'swap_requested' ? 'swap_approved' : 'shift_removed';
   if (isWorked(before)) tell(tx, [before.memberId], shiftNews(tx, kind, before));
-  tellOfNewShift(tx, shift);
+  notifyNewShift(tx, shift);
 }
 
 function afterRetiming(tx: Transaction, before: Shift): void {
@@ -53,7 +53,7 @@ export const shiftRule: Rule<'shift'> = {
     demand(tx, 'shift.manage');
     const shift = tx.create(step);
     checkShift(tx, shift, shift);
-    tellOfNewShift(tx, shift);
+    notifyNewShift(tx, shift);
     if (step.set.status) answerShift(tx, shift, step.set.status);
   },
 

@@ -2,15 +2,15 @@ import type { Transaction } from '../../changes/transaction';
 import type { Task } from '../../entities/task';
 import { scopes } from '../../rows/scopes';
 import { laterOf } from '../../time/instants';
-import { settleReminders } from '../notices/tell';
+import { markAssignmentNoticesRead } from '../notices/obsolete';
 import { payForTask } from '../points/payout';
 import { requestLostTask } from '../requests/progress';
 import { record } from './history';
 import { isOpen } from './state';
 import { createSuccessor } from './successor';
 
-function close(tx: Transaction, task: Task, status: 'done' | 'cancelled'): Task {
-  settleReminders(tx, task.id);
+function closeTask(tx: Transaction, task: Task, status: 'done' | 'cancelled'): Task {
+  markAssignmentNoticesRead(tx, task.id);
   requestLostTask(tx, task.requestId);
   const closedAt = laterOf(tx.at, task.finishedAt ?? task.createdAt);
   return tx.update('task', task.id, { status, closedAt, stuckAt: null });
@@ -18,13 +18,13 @@ function close(tx: Transaction, task: Task, status: 'done' | 'cancelled'): Task 
 
 /** Done is final, so this pays once and makes one successor. */
 export function closeAsDone(tx: Transaction, finished: Task): void {
-  const task = close(tx, finished, 'done');
+  const task = closeTask(tx, finished, 'done');
   payForTask(tx, task);
   createSuccessor(tx, task);
 }
 
 export function cancelTask(tx: Transaction, task: Task): void {
-  close(tx, task, 'cancelled');
+  closeTask(tx, task, 'cancelled');
   record(tx, task, { kind: 'cancelled' });
   for (const subtask of tx.list('subtasks', task.id).filter(isOpen)) cancelTask(tx, subtask);
 }

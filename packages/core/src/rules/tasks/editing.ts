@@ -1,5 +1,6 @@
 import type { Transaction } from '../../changes/transaction';
 import type { Task, TaskFields } from '../../entities/task';
+import { markAssignmentNoticesRead, markRemindersRead } from '../notices/obsolete';
 import { taskNews, tell } from '../notices/tell';
 import { requestGainedTask, requestLostTask } from '../requests/progress';
 import { record } from './history';
@@ -21,13 +22,14 @@ function adoptParent(tx: Transaction, task: Task): void {
   if (parent?.personal) tx.update('task', parent.id, { personal: false });
 }
 
-function afterReassignment(tx: Transaction, task: Task): void {
+function handleReassignment(tx: Transaction, task: Task): void {
   tx.update('task', task.id, { taken: false, stuckAt: null });
   record(tx, task, { kind: 'assigned', assigneeId: task.assigneeId });
+  markAssignmentNoticesRead(tx, task.id);
   tellAssignee(tx, task);
 }
 
-function afterRescheduling(tx: Transaction, before: Task, task: Task): void {
+function handleRescheduling(tx: Transaction, before: Task, task: Task): void {
   const { deadline, opensAt } = task;
   tx.update('task', task.id, {
     opensAt: deadline && opensAt && opensAt < deadline ? opensAt : null,
@@ -35,6 +37,7 @@ function afterRescheduling(tx: Transaction, before: Task, task: Task): void {
     stuckAt: null,
   });
   record(tx, task, { kind: 'rescheduled', from: before.deadline, to: deadline });
+  markRemindersRead(tx, task.id);
 }
 
 export function afterCreation(tx: Transaction, task: Task): void {
@@ -51,8 +54,8 @@ export function afterEdit(tx: Transaction, before: Task, changed: Partial<TaskFi
   const { assigneeId, deadline, ...others } = changed;
   const fields = Object.keys(others) as (keyof TaskFields)[];
 
-  if (assigneeId !== undefined) afterReassignment(tx, task);
-  if (deadline !== undefined) afterRescheduling(tx, before, task);
+  if (assigneeId !== undefined) handleReassignment(tx, task);
+  if (deadline !== undefined) handleRescheduling(tx, before, task);
   if (deadline !== undefined || changed.repeatRule || changed.repeatEvery) anchorSeries(tx, task);
   if (changed.parentTaskId) adoptParent(tx, task);
   if (changed.requestId !== undefined) {

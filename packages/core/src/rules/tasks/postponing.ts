@@ -5,7 +5,8 @@ import type { Transaction } from '../../changes/transaction';
 import type { Task } from '../../entities/task';
 import { HOUR, type Instant, plusTime } from '../../time/instants';
 import { dayDeadline, dayOf, moveByDays } from '../../time/zoned';
-import { managerIds, settleReminders, taskNews, tell } from '../notices/tell';
+import { markRemindersRead } from '../notices/obsolete';
+import { managerIds, taskNews, tell } from '../notices/tell';
 import { record } from './history';
 import { followSlot, missedDays, skipSlot } from './series';
 import { awaitsWork, demandAwaitsWork, isOverdue } from './state';
@@ -37,7 +38,7 @@ function putOff(tx: Transaction, task: Task, deadline: Instant): void {
   // A subtask remembers where it stood, so that one delay does not move its later rounds.
   const slotAt = task.slotAt ?? (task.parentTaskId ? task.deadline : null);
   tx.update('task', task.id, { deadline, slotAt, postponeCount: count });
-  settleReminders(tx, task.id);
+  markRemindersRead(tx, task.id);
   if (worriesManagers(tx, task, deadline)) {
     tell(tx, managerIds(tx), taskNews('task_postponed', task, { count, deadline }));
   }

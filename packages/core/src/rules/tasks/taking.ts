@@ -2,6 +2,7 @@ import { demandOnTask } from '../../access/taskAccess';
 import { refuse } from '../../changes/refusal';
 import type { Transaction } from '../../changes/transaction';
 import type { Task } from '../../entities/task';
+import { markRemindersRead } from '../notices/obsolete';
 import { record } from './history';
 import { demandAwaitsWork } from './state';
 
@@ -12,6 +13,7 @@ export function takeTask(tx: Transaction, task: Task): Task {
   if (task.assigneeId) refuse('taken', { assigneeId: task.assigneeId });
   demandAwaitsWork(task);
   record(tx, task, { kind: 'taken' });
+  markRemindersRead(tx, task.id);
   return tx.update('task', task.id, { assigneeId: tx.actor.id, taken: true, stuckAt: null });
 }
 

@@ -5,6 +5,7 @@ import type { Transaction } from '../../changes/transaction';
 import type { Member } from '../../entities/member';
 import type { Task, TaskStatus } from '../../entities/task';
 import type { Instant } from '../../time/instants';
+import { markTaskNoticesRead } from '../notices/obsolete';
 import { type Decision, decideOnProof } from '../proof/review';
 import { cancelTask, closeAsDone } from './closing';
 import { finishWork } from './finishing';
@@ -33,6 +34,9 @@ function startTask(tx: Transaction, task: Task): void {
   if (opensAt) refuse('not_yet', { opensAt });
   tx.update('task', task.id, { status: 'in_progress', startedAt: tx.at, stuckAt: null });
   recordWork(tx, task, 'started');
+  if (tx.actorId === task.assigneeId) {
+    markTaskNoticesRead(tx, task.id, ['task_assigned', 'proof_rejected']);
+  }
 }
 
 function completeTask(tx: Transaction, task: Task): void {
