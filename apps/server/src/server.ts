@@ -3,6 +3,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { openDatabase } from './db/open';
+import { startUrgentMailer } from './jobs/mailNotices';
 import { startJobs } from './jobs/runner';
 import type { Ports } from './ports';
 import { createRuntime, type Runtime } from './runtime';
@@ -36,9 +37,16 @@ export async function listen(settings: Settings, ports: Ports): Promise<RunningS
   };
 }
 
-/** The whole server: `listen`, and the jobs. */
+/** Calls `listen`, then starts the urgent mailer and the scheduled jobs. */
 export async function startServer(settings: Settings, ports: Ports): Promise<RunningServer> {
   const server = await listen(settings, ports);
+  const urgentMailer = startUrgentMailer(server.runtime);
   const jobs = await startJobs(server.runtime);
-  return { ...server, close: () => jobs.stop().then(server.close) };
+  return {
+    ...server,
+    async close() {
+      await Promise.all([jobs.stop(), urgentMailer.stop()]);
+      await server.close();
+    },
+  };
 }
