@@ -69,7 +69,7 @@ export async function openAccount(site: Site, email: string) {
   const row = async <E extends Entity>(entity: E, id: string): Promise<Row<E> | undefined> =>
     (await rows(entity)).find((candidate) => candidate.id === id);
 
-  return { email, request, push, create, edit, pull, rows, row };
+  return { email, token, request, push, create, edit, pull, rows, row };
 }
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
