@@ -4,5 +4,5 @@ export type { Format } from './format/createFormat';
 export { FormatProvider, useFormat } from './format/FormatProvider';
 export { deviceCalendar } from './format/device';
 export { deviceLanguage, i18n, languageNames } from './i18n';
-export { useNow } from './useNow';
+export { ClockOffsetContext, useNow } from './useNow';
 export { useSchemaForm } from './useSchemaForm';

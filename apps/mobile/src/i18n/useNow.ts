@@ -1,5 +1,5 @@
 import { type Instant, MINUTE, toInstant } from '@crewlark/core';
-import { useSyncExternalStore } from 'react';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 const CHECK_EVERY = 5000;
 
@@ -17,7 +17,12 @@ function subscribe(listener: () => void): () => void {
   };
 }
 
-const thisMinute = (): number => Math.floor(Date.now() / MINUTE) * MINUTE;
+/** Milliseconds by which the server's clock is ahead of the device's. */
+export const ClockOffsetContext = createContext(0);
 
-/** The current minute. The component renders again when it turns. */
-export const useNow = (): Instant => toInstant(useSyncExternalStore(subscribe, thisMinute));
+/** Returns the current minute by the server's clock, and re-renders when it changes. */
+export function useNow(): Instant {
+  const clockOffset = use(ClockOffsetContext);
+  const getMinute = (): number => Math.floor((Date.now() + clockOffset) / MINUTE) * MINUTE;
+  return toInstant(useSyncExternalStore(subscribe, getMinute));
+}

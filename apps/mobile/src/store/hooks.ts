@@ -65,6 +65,10 @@ export const useSyncStatus = (): Status & { waiting: number } =>
     shallowEqual,
   );
 
+/** The server clock's lead in milliseconds, rounded to seconds so that jitter causes no render. */
+export const useClockOffset = (): number =>
+  useWorkspaceState(({ replica }) => Math.round(replica.copy.clockOffset / 1000) * 1000);
+
 export const useOutbox = (): readonly OutboxEntry[] =>
   useWorkspaceState(({ replica }) => replica.outbox);
 

@@ -1,11 +1,11 @@
 import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
-import { FormatProvider } from '@/i18n';
+import { ClockOffsetContext, FormatProvider } from '@/i18n';
 import { ResumeCapture } from '@/screens/proof/ResumeCapture';
 import { MembershipSync } from '@/screens/settings/MembershipSync';
 import { RefusalToasts } from '@/screens/sync/RefusalToasts';
-import { useWorkspace } from '@/store';
+import { useClockOffset, useWorkspace } from '@/store';
 import { SideBar } from './SideBar';
 
 interface Props {
@@ -17,16 +17,18 @@ interface Props {
 export function AppFrame({ state, children }: Props): ReactNode {
   const wide = useWide();
   return (
-    <FormatProvider calendar={useWorkspace()}>
-      <Row gap={0} align="stretch" grow>
-        {wide && <SideBar state={state} />}
-        <Stack role="main" gap={0} grow>
-          {children}
-        </Stack>
-      </Row>
-      <RefusalToasts />
-      <ResumeCapture />
-      <MembershipSync />
-    </FormatProvider>
+    <ClockOffsetContext value={useClockOffset()}>
+      <FormatProvider calendar={useWorkspace()}>
+        <Row gap={0} align="stretch" grow>
+          {wide && <SideBar state={state} />}
+          <Stack role="main" gap={0} grow>
+            {children}
+          </Stack>
+        </Row>
+        <RefusalToasts />
+        <ResumeCapture />
+        <MembershipSync />
+      </FormatProvider>
+    </ClockOffsetContext>
   );
 }
