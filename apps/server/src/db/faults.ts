@@ -9,5 +9,8 @@ export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
   // pg gives its own connection errors no code.
-  return /^(08|53|57P|ECONN|ETIMEDOUT|EPIPE)/.test(code) || /connect/i.test(error.message);
+  return (
+    /^(08|53|57P|25P03|ECONN|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|EPIPE)/.test(code) ||
+    /connect/i.test(error.message)
+  );
 }

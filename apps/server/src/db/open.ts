@@ -10,6 +10,10 @@ function createPool(connectionString: string, log: Logger): pg.Pool {
     max: 20,
     idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 10_000,
+    // A process that freezes or loses its network mid-write must not keep its workspace locked.
+    idle_in_transaction_session_timeout: 30_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // Compiling a statement takes longer than any of ours takes to run.
     options: '-c jit=off',
   });
