@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE } from '@crewlark/core';
+import { HOUR, MINUTE } from '@crewlark/core';
 import supertest from 'supertest';
 import { describe, expect, it } from 'vitest';
 import { lastCode, signIn } from './support/people';
@@ -64,6 +64,35 @@ describe('sign-in codes', () => {
 
     await newCode(sent.email);
     await post('/auth/verify-code', sent).expect(200);
+  });
+
+  it.each([
+    ['one IPv6 prefix', (index) => `2001:db8:0:${index}::${index}`],
+    ['one IPv4 address in both notations', (index) => `${index % 2 ? '::ffff:' : ''}203.0.113.9`],
+  ])('count %s as one client', async (_, getIp) => {
+    const email = `${randomUUID()}@example.test`;
+    for (let index = 1; index <= 5; index++) await newCode(email, getIp(index));
+    await post('/auth/request-code', { email }, getIp(6)).expect(429);
+    await post('/auth/request-code', { email }, '2001:db8:0:100::1').expect(204);
+  });
+
+  it('are limited to ten a day for one address and client', async () => {
+    const email = `${randomUUID()}@example.test`;
+    for (let hour = 0; hour < 10; hour++) {
+      await newCode(email);
+      await server.runtime.pool.query('UPDATE rate_limit SET expire = expire - $1', [HOUR]);
+    }
+    await post('/auth/request-code', { email }).expect(429);
+  });
+
+  it('are limited to 500 attempts an hour from one client, across all addresses', async () => {
+    const ip = '203.0.113.50';
+    const { secrets, pool } = server.runtime;
+    await refusal({ email: 'first@example.test', code: '000000' }, ip);
+    await pool.query('UPDATE rate_limit SET points = 500 WHERE key = $1', [
+      `rlflx:${secrets.hash('triesByIp', ip)}`,
+    ]);
+    await post('/auth/verify-code', { email: 'last@example.test', code: '000000' }, ip).expect(429);
   });
 
   it.each([{}, { email: 'nobody' }, { email: 7 }, { phone: '+34600123456' }])(

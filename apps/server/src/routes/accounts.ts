@@ -1,6 +1,7 @@
 import { refreshBody, requestCodeBody, signOutBody, verifyCodeBody } from '@crewlark/core';
 import { Router } from 'express';
 import { userOf } from '../middleware/caller';
+import { getClientNetwork } from '../middleware/clientNetwork';
 import type { Runtime } from '../runtime';
 import { deleteAccount, describeAccount } from '../services/accounts/account';
 import { sendCode, spendCode } from '../services/accounts/codes';
@@ -9,14 +10,17 @@ import { refreshSignIn, signIn, signOut } from '../services/accounts/signIns';
 export const accountRoutes = (runtime: Runtime): Router =>
   Router()
     .post('/auth/request-code', async (request, response) => {
-      await sendCode(runtime, { ...requestCodeBody.parse(request.body), ip: request.ip });
+      await sendCode(runtime, {
+        ...requestCodeBody.parse(request.body),
+        ip: getClientNetwork(request),
+      });
       response.sendStatus(204);
     })
     .post('/auth/verify-code', async (request, response) => {
       await runtime.rateLimits.spend('triesByIp', request.ip);
       const address = await spendCode(runtime, {
         ...verifyCodeBody.parse(request.body),
-        ip: request.ip,
+        ip: getClientNetwork(request),
       });
       response.json(await signIn(runtime, address));
     })

@@ -1,6 +1,7 @@
 import { createInviteBody, createWorkspaceBody, joinWorkspaceBody } from '@crewlark/core';
 import { Router } from 'express';
 import { callerOf, userOf } from '../middleware/caller';
+import { getClientNetwork } from '../middleware/clientNetwork';
 import type { Runtime } from '../runtime';
 import { asMember } from '../services/accounts/identify';
 import { createInvite, joinWorkspace } from '../services/accounts/invites';
@@ -17,7 +18,7 @@ export const workspaceRoutes = (runtime: Runtime): Router =>
     .post('/workspaces/join', async (request, response) => {
       const { userId } = await userOf(runtime, request);
       const body = joinWorkspaceBody.parse(request.body);
-      response.json(await joinWorkspace(runtime, { userId, ip: request.ip }, body));
+      response.json(await joinWorkspace(runtime, { userId, ip: getClientNetwork(request) }, body));
     })
     .delete('/workspaces/:id', async (request, response) => {
       await deleteWorkspace(runtime, asMember(await userOf(runtime, request), request.params.id));

@@ -17,11 +17,22 @@ const hourly = {
   modelCallsByMember: 240,
 };
 
+/** Calls allowed in a day. They bound the odds of an attacker who guesses codes around the clock. */
+const daily = {
+  dailyCodesByAddressAndIp: 10,
+  dailyCodesByAddress: 30,
+};
+
+const maxCalls = { ...hourly, ...daily };
+type RateLimitName = keyof typeof maxCalls;
+
+const getWindowSeconds = (limit: RateLimitName): number => (limit in daily ? 86_400 : 3600);
+
 export interface RateLimits {
   /** Counts one call against the limit for `key`, and throws 429 once it is spent. */
-  spend(limit: keyof typeof hourly, ...key: (string | undefined)[]): Promise<void>;
+  spend(limit: RateLimitName, ...key: (string | undefined)[]): Promise<void>;
   /** Takes back a call that failed through no fault of the caller's. */
-  refund(limit: keyof typeof hourly, ...key: (string | undefined)[]): Promise<void>;
+  refund(limit: RateLimitName, ...key: (string | undefined)[]): Promise<void>;
 }
 
 export function createRateLimits(
@@ -38,8 +49,12 @@ export function createRateLimits(
   });
   return {
     async spend(limit, ...key) {
-      const { consumedPoints, msBeforeNext } = await counter.penalty(secrets.hash(limit, ...key));
-      if (consumedPoints > Math.ceil(hourly[limit] * scale)) {
+      const { consumedPoints, msBeforeNext } = await counter.penalty(
+        secrets.hash(limit, ...key),
+        1,
+        { customDuration: getWindowSeconds(limit) },
+      );
+      if (consumedPoints > Math.ceil(maxCalls[limit] * scale)) {
         throw new RateLimitError(Math.ceil(msBeforeNext / 1000));
       }
     },

@@ -18,6 +18,7 @@ import { inTransaction } from '../../db/query';
 import { ApiError } from '../../errors';
 import { signInMail, signInText } from '../../mail/signInMail';
 import type { Runtime } from '../../runtime';
+import type { RateLimits } from '../rateLimits';
 
 // The higher cap means that one stranger's guesses cannot spoil the owner's code.
 const TRIES_FROM_ONE_IP = 5;
@@ -45,8 +46,14 @@ export async function sendCode(
     throw new ApiError('invalid', 'This server sends codes by e-mail only.', { field: 'phone' });
   }
   await rateLimits.spend('codesByIp', asker.ip);
-  await rateLimits.spend('codesByAddressAndIp', to, asker.ip);
-  await rateLimits.spend('codesByAddress', to);
+  // Per-IP limits come first, so that one client cannot exhaust the limits of the address.
+  const addressLimits: Parameters<RateLimits['spend']>[] = [
+    ['codesByAddressAndIp', to, asker.ip],
+    ['dailyCodesByAddressAndIp', to, asker.ip],
+    ['codesByAddress', to],
+    ['dailyCodesByAddress', to],
+  ];
+  for (const limit of addressLimits) await rateLimits.spend(...limit);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
@@ -58,8 +65,7 @@ export async function sendCode(
     runtime.log.error(
       `A sign-in code could not be sent (${(error as NodeJS.ErrnoException).code})`,
     );
-    await rateLimits.refund('codesByAddressAndIp', to, asker.ip);
-    await rateLimits.refund('codesByAddress', to);
+    for (const limit of addressLimits) await rateLimits.refund(...limit);
     throw new ApiError(
       'delivery_failed',
       'The code could not be sent. Check the address and try again.',
@@ -88,7 +94,8 @@ export async function spendCode(
   runtime: Runtime,
   asker: Asker & { code: string },
 ): Promise<string> {
-  const { secrets } = runtime;
+  const { secrets, rateLimits } = runtime;
+  await rateLimits.spend('triesByIp', asker.ip);
   const address = addressOf(asker);
   const from = secrets.hash(asker.ip);
   const now = runtime.clock();
