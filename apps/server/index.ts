@@ -1,5 +1,5 @@
 import dotenv from 'dotenv';
-import { assistantPorts } from './src/assistantPorts';
+import { createAssistantPorts } from './src/assistantPorts';
 import { createSmtpMailer } from './src/mail/smtpMailer';
 import { createFolderPhotoStore } from './src/photos/folderPhotoStore';
 import { runProcess } from './src/process';
@@ -15,6 +15,6 @@ await runProcess((log) => {
     clock: () => new Date().toISOString(),
     mailer: createSmtpMailer(settings),
     photos: createFolderPhotoStore(settings.PHOTO_DIR),
-    ...assistantPorts(settings),
+    ...createAssistantPorts(settings),
   });
 });

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { assistantPorts } from '@crewlark/server/assistantPorts';
+import { createAssistantPorts } from '@crewlark/server/assistantPorts';
 import { createFolderPhotoStore } from '@crewlark/server/photos/folderPhotoStore';
 import type { Ports } from '@crewlark/server/ports';
 import { type RunningServer, startServer } from '@crewlark/server/server';
@@ -9,7 +9,7 @@ import { databaseUrl, ensureDatabase } from '../database';
 import { seedDemoOnce } from '../demo/seed';
 import { createInbox } from './inbox';
 import { createInviteRedirect } from './inviteRedirect';
-import { fixedTranscriber, fixedVerifier } from './standIns';
+import { fixedParser, fixedTranscriber, fixedVerifier } from './standIns';
 
 /** The real server with stand-ins handed in, on a database that holds the demo café. */
 export async function startDevServer(
@@ -29,7 +29,7 @@ export async function startDevServer(
   await ensureDatabase(settings.DATABASE_URL);
 
   const { mailer, sms, routes } = createInbox((line) => log.info(line));
-  const assistant = assistantPorts(settings);
+  const assistant = createAssistantPorts(settings);
   const server = await startServer(settings, {
     ...assistant,
     log,
@@ -37,6 +37,7 @@ export async function startDevServer(
     mailer,
     sms,
     photos: createFolderPhotoStore(settings.PHOTO_DIR),
+    fallbackParser: assistant.fallbackParser ?? fixedParser,
     photoVerifier: assistant.photoVerifier ?? fixedVerifier,
     transcriber: assistant.transcriber ?? fixedTranscriber,
     // Expo serves the app from another port. The inbox comes first, so other sites cannot read it.

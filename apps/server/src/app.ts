@@ -10,6 +10,7 @@ import { rotaRoutes } from './routes/rota';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
 import { createTimeZoneRoutes } from './routes/timeZones';
+import { createVoiceRoutes } from './routes/voice';
 import { webAppRoutes } from './routes/webApp';
 import { workspaceRoutes } from './routes/workspaces';
 import type { Runtime } from './runtime';
@@ -29,6 +30,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(createTimeZoneRoutes(runtime));
   app.use(proofRoutes(runtime));
   app.use(rotaRoutes(runtime));
+  app.use(createVoiceRoutes(runtime));
   app.use(statusRoutes(runtime));
 
   app.use(webAppRoutes());

@@ -1,5 +1,5 @@
 import type { PhotoVerifier, Transcriber } from '@crewlark/assistant';
-import type { Instant } from '@crewlark/core';
+import type { CommandParser, Instant } from '@crewlark/core';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'winston';
 
@@ -38,6 +38,9 @@ export interface Ports {
   clock(): Instant;
   mailer: Mailer;
   photos: PhotoStore;
+  commandParser: CommandParser;
+  /** Receives the transcripts in which `commandParser` finds no action. Rate limited as a model. */
+  fallbackParser?: CommandParser;
   sms?: SmsSender;
   photoVerifier?: PhotoVerifier;
   transcriber?: Transcriber;

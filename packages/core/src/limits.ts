@@ -22,6 +22,8 @@ export const limits = {
   shiftHours: 16,
   daysOff: 366,
   transcript: 2000,
+  recordingSeconds: 60,
+  recordingMegabytes: 5,
   photosPerProof: 3,
   photoEdge: 1600,
   photoMegabytes: 10,

@@ -14,6 +14,7 @@ const hourly = {
   workspacesByUser: 20,
   invitesByMember: 200,
   uploadsByMember: 120,
+  commandsByMember: 2000,
   modelCallsByMember: 240,
 };
 

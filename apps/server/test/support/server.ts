@@ -1,6 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { grammar } from '@crewlark/assistant';
 import { afterAll, beforeAll } from 'vitest';
 import winston from 'winston';
 import { createScratchDatabase } from '../../../../dev/database';
@@ -49,6 +50,7 @@ export function useServer({ settings = {}, ports = {} } = {}) {
       clock: server.now,
       mailer: { send: async (mail) => void server.mail.push(mail) },
       photos: createFolderPhotoStore(photoDir),
+      commandParser: grammar,
       ...ports,
     });
     Object.assign(server, {

@@ -51,6 +51,11 @@ export const reasons = {
     es: 'Crewlark ha tenido un problema y no ha podido guardarlo.',
   },
   exists: { code: 'invalid', en: 'It already exists.', es: 'Ya existe.' },
+  name_taken: {
+    code: 'invalid',
+    en: 'Another group already has that name.',
+    es: 'Ya hay otro grupo con ese nombre.',
+  },
   no_such_member: {
     code: 'invalid',
     en: 'That person is not on the team.',
@@ -160,6 +165,11 @@ export const reasons = {
     code: 'invalid_transition',
     en: 'It cannot get to that status from the one it has now.',
     es: 'No puede pasar a ese estado desde el que tiene ahora.',
+  },
+  action_resolved: {
+    code: 'invalid_transition',
+    en: 'That command was already confirmed or cancelled.',
+    es: 'Esa orden ya se confirmó o se canceló.',
   },
   photo_needed: {
     code: 'invalid_transition',

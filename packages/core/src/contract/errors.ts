@@ -26,6 +26,7 @@ export const errorStatuses = {
   server_error: 500,
   check_failed: 502,
   speech_failed: 502,
+  command_failed: 502,
   not_set_up: 503,
   delivery_failed: 503,
   unavailable: 503,

@@ -18,7 +18,7 @@ import { proofPhotoRow, verificationRow } from './proof';
 import { shiftFields, shiftIntents, shiftRow } from './shift';
 import { taskFields, taskIntents, taskRow } from './task';
 import { templateFields, templateRow } from './template';
-import { voiceCommandFields, voiceCommandRow } from './voiceCommand';
+import { voiceCommandFields, voiceCommandIntents, voiceCommandRow } from './voiceCommand';
 import { workspaceFields, workspaceRow } from './workspace';
 
 const none = z.object({});
@@ -45,7 +45,7 @@ export const entities = {
   pointsEntry: { row: pointsEntryRow, fields: awardFields, intents: none },
   monthTotal: { row: monthTotalRow, fields: none, intents: none },
   notice: { row: noticeRow, fields: noticeFields, intents: none },
-  voiceCommand: { row: voiceCommandRow, fields: voiceCommandFields, intents: none },
+  voiceCommand: { row: voiceCommandRow, fields: voiceCommandFields, intents: voiceCommandIntents },
 };
 
 type Schemas = typeof entities;

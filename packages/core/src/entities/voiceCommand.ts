@@ -1,15 +1,22 @@
 import { z } from 'zod';
 import { limits } from '../limits';
+import type { StoredAction } from '../voice/storedActions';
 import { baseRow, id, requiredText } from './fields';
 
-export const voiceCommandFields = z.object({
-  status: z.enum(['proposed', 'confirmed', 'cancelled', 'failed']).default('proposed'),
+const voiceStatus = z.enum(['proposed', 'confirmed', 'cancelled', 'failed']);
+export type VoiceStatus = z.infer<typeof voiceStatus>;
+
+export const voiceCommandFields = z.object({ status: voiceStatus.default('proposed') });
+
+export const voiceCommandIntents = z.object({
+  /** Sets the final status of `actions[index]`. Refused unless that action is still proposed. */
+  resolveAction: z.object({ index: z.int().min(0), status: voiceStatus.exclude(['proposed']) }),
 });
 
 export const voiceCommandRow = baseRow.extend({
   ...voiceCommandFields.shape,
   memberId: id,
   transcript: requiredText(limits.transcript),
-  actions: z.array(z.unknown()),
+  actions: z.array(z.custom<StoredAction>()),
 });
 export type VoiceCommand = z.infer<typeof voiceCommandRow>;

@@ -13,13 +13,10 @@ import { shiftRule } from './shifts/shiftRule';
 import { checklistRule } from './tasks/checklistRule';
 import { commentRule } from './tasks/commentRule';
 import { taskRule } from './tasks/taskRule';
+import { voiceCommandRule } from './voice/commandRule';
 
-function updateOwn<E extends 'notice' | 'voiceCommand'>(
-  tx: Transaction,
-  row: Row<E>,
-  step: TimedStep<E>,
-): void {
-  if (row.memberId !== tx.actor.id) refuse('gone');
+function updateOwnNotice(tx: Transaction, notice: Row<'notice'>, step: TimedStep<'notice'>): void {
+  if (notice.memberId !== tx.actor.id) refuse('gone');
   tx.merge(step);
 }
 
@@ -45,6 +42,6 @@ export const rules: { [E in Entity]: Rule<E> } = {
   dayOff: dayOffRule,
   pointsEntry: awardRule,
   monthTotal: {},
-  notice: { update: updateOwn },
-  voiceCommand: { update: updateOwn },
+  notice: { update: updateOwnNotice },
+  voiceCommand: voiceCommandRule,
 };

@@ -29,5 +29,6 @@ export const failures = {
   unsupported_format: 'That kind of file is not supported.',
   check_failed: 'The photo check did not work. Try again.',
   speech_failed: 'The recording could not be turned into text. Try again.',
+  command_failed: 'The assistant did not answer. Try again, or say it more simply.',
   not_set_up: 'This is not set up on your server.',
 } as const;

@@ -31,5 +31,6 @@ export const failures: Translation<'failures'> = {
   unsupported_format: 'Ese tipo de archivo no es compatible.',
   check_failed: 'La comprobación de la foto ha fallado. Vuelve a intentarlo.',
   speech_failed: 'No se pudo transcribir la grabación. Vuelve a intentarlo.',
+  command_failed: 'El asistente no ha respondido. Reinténtalo o dilo de forma más sencilla.',
   not_set_up: 'Esto no está configurado en tu servidor.',
 };
