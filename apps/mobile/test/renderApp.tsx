@@ -38,6 +38,12 @@ function memoryStorage() {
   };
 }
 
+function createMemoryFiles() {
+  const files = memoryStorage();
+  const uriOf = async (key) => ((await files.getItem(key)) ? `file:///${key}` : undefined);
+  return { ...files, write: files.setItem, uriOf };
+}
+
 const settle = () => act(() => jest.advanceTimersByTimeAsync(500));
 
 export async function press(role, name) {
@@ -72,6 +78,8 @@ export async function renderApp({ path = '/', me = memberWith('manager'), rows =
       apiUrl: 'http://server.invalid',
       storage: memoryStorage(),
       secrets: memoryStorage(),
+      files: createMemoryFiles(),
+      fileCache: createMemoryFiles(),
       now: () => Date.now(),
       randomId: randomUUID,
       exclusively: (_, work) => work(),

@@ -19,11 +19,14 @@ export async function uploadProof(
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) form.append(name, value);
   for (const photo of photos) form.append('photos', photo);
-  await http.post(`/tasks/${taskId}/photos`, form, {
+  const { data } = await http.post<{ photos?: unknown } | null>(`/tasks/${taskId}/photos`, form, {
     signal,
     timeout: 5 * MINUTE,
     onUploadProgress: ({ progress = 0 }) => onProgress(progress),
   });
+  // Success deletes the local files, so a captive portal's 200 response must not count as one.
+  if (!data?.photos)
+    throw new Error(`The upload response for task ${taskId} has no "photos" field.`);
 }
 
 export async function verifyProof(http: Http, taskId: string, signal: AbortSignal): Promise<void> {

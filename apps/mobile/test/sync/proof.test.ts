@@ -22,9 +22,9 @@ const uploads = () => phone.network.calls.filter(isUpload).length;
 const drafts = () => phone.replica.proofs.drafts;
 const comment = (id) => createRow('activity', randomUUID(), { taskId: id, text: 'Hello' });
 
-async function takePhoto(place = 0) {
+async function takePhoto(index = 0) {
   const photo = { jpeg: await newJpeg(), source: 'camera' };
-  return drafts().put(await drafts().open(taskId), place, photo);
+  return drafts().put(await drafts().open(taskId), index, photo);
 }
 
 async function submit() {
@@ -136,11 +136,11 @@ it('keeps a draft through a restart, but no retaken photo, and none for a cancel
   await takePhoto();
   const draft = await drafts().save({
     ...(await takePhoto()),
-    picking: { source: 'camera', place: 1 },
+    picking: { source: 'camera', index: 1 },
   });
   await phone.restart();
   await phone.replica.proofs.tidy();
-  expect(await drafts().findInterrupted()).toEqual(draft);
+  expect(await drafts().findInterruptedDraft()).toEqual(draft);
   expect([...phone.disk.files.keys()]).toEqual([draft.photos[0].fileRef]);
 
   await manager.edit('task', taskId, { status: 'cancelled' });

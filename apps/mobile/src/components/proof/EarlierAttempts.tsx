@@ -1,9 +1,8 @@
 import { attemptsOf, photosOf, type Verification } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Stack } from '@/components/ui';
+import { makeStyles, Stack, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useRows } from '@/store';
-import { CheckBanner } from './CheckBanner';
 import { Decision } from './Decision';
 import { Disclosure } from './Disclosure';
 import { PhotoRow } from './PhotoRow';
@@ -31,14 +30,26 @@ export function EarlierAttempts({
   );
 }
 
+/** Renders the verdict as a caption, not a banner, to distinguish it from the latest verdict. */
 function Attempt({ submission }: { submission: Verification }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
   const photos = useRows((rows) => photosOf(rows, submission));
+  const { verdict, reason } = submission;
   return (
-    <Stack gap={8}>
+    <Stack gap={8} style={styles.attempt}>
       <SentLine submission={submission} />
       <PhotoRow photos={photos} small />
-      {submission.verdict && <CheckBanner submission={submission} />}
+      {verdict && (
+        <Text variant="caption" color="quiet">
+          {t(`proof.check.${verdict}`)} · {reason}
+        </Text>
+      )}
       <Decision submission={submission} />
     </Stack>
   );
 }
+
+const useStyles = makeStyles((colors) => ({
+  attempt: { marginLeft: 8, paddingLeft: 16, borderLeftWidth: 2, borderColor: colors.outline },
+}));

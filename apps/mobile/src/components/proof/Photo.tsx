@@ -13,7 +13,7 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-/** A thumbnail that fills its frame. Pressing one that did not load tries again. */
+/** A thumbnail sized by `style`. A press calls `onOpen`, or retries a failed download. */
 export function Photo({ photo, label, onOpen, style }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -25,7 +25,12 @@ export function Photo({ photo, label, onOpen, style }: Props): ReactNode {
       style={[styles.frame, style]}
     >
       {uri ? (
-        <Image source={{ uri }} alt="" cachePolicy="memory" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Icon name={failed ? 'refresh' : 'image-outline'} size={28} color="quiet" />
       )}

@@ -8,26 +8,28 @@ import { useObstacle } from './useObstacle';
 
 interface Props {
   entry: RefusedEntry & ProofEntry;
-  /** Its photos are a draft again. */
+  /** Called after the entry's photos have been restored to a draft. */
   onReopened?: () => void;
 }
 
-/** Photos that the server would not take: why, and the choice to try again or let them go. */
+/** An upload that the server refused: the reason, with Retry and Discard actions. */
 export function RefusedProof({ entry, onReopened }: Props): ReactNode {
   const { t } = useTranslation();
   const replica = useReplica();
-  const word = useFailureWords();
+  const describeFailure = useFailureWords();
   const confirm = useConfirm();
   const toast = useToast();
   const obstacle = useObstacle(entry.proof.taskId);
 
-  function explain(refusal: Rejection): string {
+  function describeRefusal(refusal: Rejection): string {
     if (refusal.code === 'too_large') return t('proof.upload.tooLarge');
-    const isAboutFiles = ['invalid', 'unsupported_format'].includes(refusal.code);
-    return isAboutFiles && !refusal.details?.reason ? t('proof.upload.unreadable') : word(refusal);
+    const isFileError = ['invalid', 'unsupported_format'].includes(refusal.code);
+    return isFileError && !refusal.details?.reason
+      ? t('proof.upload.unreadable')
+      : describeFailure(refusal);
   }
 
-  async function discard(): Promise<void> {
+  async function discardPhotos(): Promise<void> {
     const confirmed = await confirm({
       title: t('sync.discardPhotos.title'),
       message: t('sync.discardPhotos.message'),
@@ -37,19 +39,28 @@ export function RefusedProof({ entry, onReopened }: Props): ReactNode {
     if (confirmed) replica.dismissRefusal(entry.changeId);
   }
 
-  const reopen = (): Promise<void> =>
+  const reopenDraft = (): Promise<void> =>
     replica.proofs.drafts
       .reopen(entry)
-      .then(onReopened, () => toast({ tone: 'red', message: t('proof.mishap.unsaved.message') }));
+      .then(onReopened, () => toast({ tone: 'red', message: t('proof.errors.unsaved.message') }));
 
   return (
     <Stack>
       <PhotoRow photos={entry.proof.fileRefs.map((fileRef) => ({ fileRef }))} />
-      <Banner tone="red" title={t('proof.upload.refused')} message={explain(entry.refusal)} />
+      <Banner
+        tone="red"
+        title={t('proof.upload.refused')}
+        message={describeRefusal(entry.refusal)}
+      />
       <Row wrap>
-        <Button grow variant="secondary" label={t('proof.upload.discard')} onPress={discard} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('proof.upload.discard')}
+          onPress={discardPhotos}
+        />
         {(!obstacle || obstacle === 'unfinished') && (
-          <Button grow label={t('common.retry')} onPress={reopen} />
+          <Button grow label={t('common.retry')} onPress={reopenDraft} />
         )}
       </Row>
     </Stack>

@@ -29,12 +29,13 @@ export const proof = {
     deniedInBrowser:
       'Choose from your library instead, or allow the camera in your browser’s site settings.',
     settings: 'Open Settings',
+    rejectionReason: 'Why it came back',
     blocked: 'Finish these first',
     blockedHint: 'The photos come last, once everything here is done.',
     subtask: 'Subtask',
     impossible: 'Proof can’t be sent',
   },
-  mishap: {
+  errors: {
     interrupted: {
       title: 'That photo didn’t come through',
       message: 'The app was closed while you were taking it. Take it again.',
@@ -54,11 +55,12 @@ export const proof = {
   },
   upload: {
     waiting: 'Waiting for upload',
-    waitingHint: 'Saved on this device. It goes by itself as soon as you’re online.',
+    waitingHint: 'The photos go by themselves once you’re online with Crewlark open.',
     troubleHint: 'The server can’t take photos right now. They’re saved here, and we keep trying.',
     sending: 'Uploading',
     now: 'Try now',
     refused: 'Your proof wasn’t accepted',
+    refusedFor: 'Your proof of “{{title}}” wasn’t accepted. The photos are kept.',
     tooLarge: 'The photos are too large for the server. Try sending fewer.',
     unreadable: 'The server couldn’t read the photos. Take them again.',
     discard: 'Discard photos',
@@ -75,8 +77,10 @@ export const proof = {
     retry: 'Retry check',
   },
   decision: {
+    queued: 'Your proof is saved',
+    queuedHint: 'You can get on with your work.',
     waiting: 'Sent for review',
-    waitingHint: 'A manager has the last word. You’ll get a notice.',
+    waitingHint: 'You’ll hear when a manager decides.',
     approved: 'Approved',
     approvedHint: 'This task is done. Nice work.',
     approvedBy: 'Approved by {{name}}',

@@ -30,12 +30,13 @@ export const proof: Translation<'proof'> = {
     deniedOnPhone: 'Elige fotos de tu galería o permite la cámara en Ajustes.',
     deniedInBrowser: 'Elige fotos de tu galería o permite la cámara en los ajustes del navegador.',
     settings: 'Abrir Ajustes',
+    rejectionReason: 'Por qué se rechazó',
     blocked: 'Termina esto primero',
     blockedHint: 'Las fotos van al final, cuando todo esto esté hecho.',
     subtask: 'Subtarea',
     impossible: 'No se puede enviar la prueba',
   },
-  mishap: {
+  errors: {
     interrupted: {
       title: 'Esa foto no ha llegado',
       message: 'La app se cerró mientras la hacías. Hazla de nuevo.',
@@ -55,12 +56,13 @@ export const proof: Translation<'proof'> = {
   },
   upload: {
     waiting: 'Pendiente de subir',
-    waitingHint: 'Guardada en este dispositivo. Se enviará sola en cuanto tengas conexión.',
+    waitingHint: 'Las fotos se enviarán solas cuando tengas conexión y Crewlark abierto.',
     troubleHint:
       'El servidor no puede recibir fotos ahora. Están guardadas aquí y seguimos intentándolo.',
     sending: 'Subiendo',
     now: 'Intentar ahora',
     refused: 'Tu prueba no se ha aceptado',
+    refusedFor: 'Tu prueba de «{{title}}» no se ha aceptado. Las fotos siguen guardadas.',
     tooLarge: 'Las fotos son demasiado grandes para el servidor. Prueba a enviar menos.',
     unreadable: 'El servidor no ha podido leer las fotos. Hazlas de nuevo.',
     discard: 'Descartar fotos',
@@ -77,8 +79,10 @@ export const proof: Translation<'proof'> = {
     retry: 'Volver a comprobar',
   },
   decision: {
+    queued: 'Tu prueba está guardada',
+    queuedHint: 'Puedes seguir con tu trabajo.',
     waiting: 'Enviada a revisión',
-    waitingHint: 'Un responsable tiene la última palabra. Recibirás un aviso.',
+    waitingHint: 'Te avisaremos cuando la revisen.',
     approved: 'Aprobada',
     approvedHint: 'La tarea está hecha. Buen trabajo.',
     approvedBy: 'Aprobada por {{name}}',

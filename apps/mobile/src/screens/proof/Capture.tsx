@@ -12,22 +12,22 @@ import { useCameraAccess } from './useCameraAccess';
 import { useDraft } from './useDraft';
 import { Viewfinder } from './Viewfinder';
 
-/** Taking the photos. The library is offered only where the camera cannot be used. */
+/** The capture step. Offers the photo library only if the camera is denied or unavailable. */
 export function Capture({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const { drafts } = useReplica().proofs;
   const commit = useCommit();
-  const [access, readAccess] = useCameraAccess();
-  const { draft, busy, mishap, pick, remove } = useDraft(task.id);
+  const [access, refreshAccess] = useCameraAccess();
+  const { draft, busy, error, pickPhoto, removePhoto } = useDraft(task.id);
   if (!draft || !access) return <ProofPage task={task}>{null}</ProofPage>;
 
-  const count = draft.photos.length;
-  const usual: PhotoSource = access === 'usable' ? 'camera' : 'library';
-  const icon = usual === 'camera' ? 'camera' : 'images';
-  const fill = (place: number, source: PhotoSource = usual): void =>
-    void pick(source, place).then(readAccess);
+  const photoCount = draft.photos.length;
+  const defaultSource: PhotoSource = access === 'usable' ? 'camera' : 'library';
+  const icon = defaultSource === 'camera' ? 'camera' : 'images';
+  const openPicker = (index: number, source: PhotoSource = defaultSource): void =>
+    void pickPhoto(source, index).then(refreshAccess);
 
-  const send = (): void => {
+  const sendProof = (): void => {
     if (commit(startSteps(task)).status === 'refused') return;
     haptics.success();
     void drafts.send(draft);
@@ -37,48 +37,64 @@ export function Capture({ task }: { task: Task }): ReactNode {
     <ProofPage
       task={task}
       footer={
-        count === 0 ? (
+        photoCount === 0 ? (
           <Button
             icon={icon}
-            label={t(`proof.capture.${usual}`)}
+            label={t(`proof.capture.${defaultSource}`)}
             busy={busy}
-            onPress={() => fill(0)}
+            onPress={() => openPicker(0)}
           />
         ) : (
           <Button
             icon="paper-plane"
-            label={t('proof.capture.send', { count })}
+            label={t('proof.capture.send', { count: photoCount })}
             disabled={busy}
-            onPress={send}
+            onPress={sendProof}
           />
         )
       }
     >
+      {!!task.reviewComment && (
+        <Banner
+          tone="neutral"
+          icon="chatbubble"
+          title={t('proof.capture.rejectionReason')}
+          message={task.reviewComment}
+        />
+      )}
       {access === 'denied' && <CameraDenied />}
-      {mishap && (
+      {error && (
         <Banner
           tone="red"
-          title={t(`proof.mishap.${mishap}.title`)}
-          message={t(`proof.mishap.${mishap}.message`)}
+          title={t(`proof.errors.${error}.title`)}
+          message={t(`proof.errors.${error}.message`)}
           action={
-            mishap === 'unopened' && count < limits.photosPerProof
-              ? { label: t('proof.capture.library'), onPress: () => fill(count, 'library') }
+            error === 'unopened' && photoCount < limits.photosPerProof
+              ? {
+                  label: t('proof.capture.library'),
+                  onPress: () => openPicker(photoCount, 'library'),
+                }
               : undefined
           }
         />
       )}
-      {count === 0 ? (
-        <Viewfinder icon={icon} onPress={() => fill(0)} />
+      {photoCount === 0 ? (
+        <Viewfinder icon={icon} onPress={() => openPicker(0)} />
       ) : (
-        <DraftPhotos photos={draft.photos} source={usual} onRetake={fill} onRemove={remove} />
+        <DraftPhotos
+          photos={draft.photos}
+          source={defaultSource}
+          onRetake={openPicker}
+          onRemove={removePhoto}
+        />
       )}
-      {count > 0 && count < limits.photosPerProof && (
+      {photoCount > 0 && photoCount < limits.photosPerProof && (
         <Button
           variant="dashed"
           icon="add"
           label={t('proof.capture.add')}
           busy={busy}
-          onPress={() => fill(count)}
+          onPress={() => openPicker(photoCount)}
         />
       )}
     </ProofPage>

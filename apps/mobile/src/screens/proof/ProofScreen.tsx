@@ -13,7 +13,7 @@ import { Blockers } from './Blockers';
 import { Capture } from './Capture';
 import { ProofPage } from './ProofPage';
 
-/** Follows one proof from the camera to its verdict. Which step shows depends on the store alone. */
+/** The proof flow from capture to verdict. The current step is derived from store state. */
 export function ProofScreen({ params: { taskId } }: ScreenProps<'Proof'>): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
@@ -26,13 +26,17 @@ export function ProofScreen({ params: { taskId } }: ScreenProps<'Proof'>): React
 
   if (task && !queued && !refused && !obstacle) return <Capture key={taskId} task={task} />;
 
-  function step(): ReactNode {
-    if (queued)
+  function renderStep(): ReactNode {
+    if (queued) {
       return (
-        <Card>
-          <QueuedProof entry={queued} />
-        </Card>
+        <>
+          <Outcome status="queued" />
+          <Card>
+            <QueuedProof entry={queued} />
+          </Card>
+        </>
       );
+    }
     if (refused)
       return (
         <Card>
@@ -60,34 +64,35 @@ export function ProofScreen({ params: { taskId } }: ScreenProps<'Proof'>): React
     );
   }
 
-  const hasMoreToDo = !queued && (!!refused || obstacle === 'unfinished');
+  const needsUserAction = !queued && (!!refused || obstacle === 'unfinished');
   return (
     <ProofPage
       task={task}
-      footer={!hasMoreToDo && <Button label={t('common.done')} onPress={() => nav.back()} />}
+      footer={!needsUserAction && <Button label={t('common.done')} onPress={() => nav.back()} />}
     >
-      {step()}
+      {renderStep()}
     </ProofPage>
   );
 }
 
 const outcomes = {
-  review: { icon: 'paper-plane', tone: 'blue', words: 'waiting' },
-  done: { icon: 'checkmark-done', tone: 'green', words: 'approved' },
+  queued: { icon: 'cloud-upload', tone: 'blue', textKey: 'queued' },
+  review: { icon: 'paper-plane', tone: 'blue', textKey: 'waiting' },
+  done: { icon: 'checkmark-done', tone: 'green', textKey: 'approved' },
 } as const;
 
 function Outcome({ status }: { status: keyof typeof outcomes }): ReactNode {
   const { t } = useTranslation();
-  const { words, ...look } = outcomes[status];
+  const { textKey, ...badgeProps } = outcomes[status];
   return (
     <Stack align="center" style={styles.outcome}>
-      <IconBadge {...look} size="large" />
+      <IconBadge {...badgeProps} size="large" />
       <Stack gap={4} role="status">
         <Text variant="heading" align="center">
-          {t(`proof.decision.${words}`)}
+          {t(`proof.decision.${textKey}`)}
         </Text>
         <Text color="quiet" align="center">
-          {t(`proof.decision.${words}Hint`)}
+          {t(`proof.decision.${textKey}Hint`)}
         </Text>
       </Stack>
     </Stack>

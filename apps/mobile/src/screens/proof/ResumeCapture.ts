@@ -2,13 +2,13 @@ import { useEffect, useEffectEvent } from 'react';
 import { useNav } from '@/navigation';
 import { useReplica } from '@/store';
 
-/** Android may close the app while its camera is open. This goes back to that task's proof. */
+/** Reopens the Proof screen if Android killed the app while the picker was open. */
 export function ResumeCapture(): null {
   const nav = useNav();
   const { drafts } = useReplica().proofs;
-  const reopen = useEffectEvent((taskId: string) => nav.open('Proof', { taskId }));
+  const openProof = useEffectEvent((taskId: string) => nav.open('Proof', { taskId }));
   useEffect(
-    () => void drafts.findInterrupted().then((draft) => draft && reopen(draft.taskId)),
+    () => void drafts.findInterruptedDraft().then((draft) => draft && openProof(draft.taskId)),
     [drafts],
   );
   return null;

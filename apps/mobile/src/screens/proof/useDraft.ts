@@ -4,71 +4,78 @@ import { pickPhotos, recoverPicked } from '@/platform/pickPhotos';
 import { toJpeg } from '@/platform/toJpeg';
 import { type ProofDraft, useReplica } from '@/store';
 
-type Mishap = 'interrupted' | 'unopened' | 'unreadable' | 'unsaved';
-type Picking = NonNullable<ProofDraft['picking']>;
+type CaptureError = 'interrupted' | 'unopened' | 'unreadable' | 'unsaved';
+type PickerRequest = NonNullable<ProofDraft['picking']>;
 
 interface DraftEditor {
-  /** Undefined until it has been read. */
+  /** Undefined until loaded from storage. */
   draft?: ProofDraft;
-  /** A picture is being made ready. */
+  /** True while a photo is being converted or saved. */
   busy: boolean;
-  mishap?: Mishap;
-  /** Fills a place, which is a retake where it holds a photo. */
-  pick: (source: PhotoSource, place: number) => Promise<void>;
-  remove: (place: number) => Promise<void>;
+  error?: CaptureError;
+  /** Opens the picker and stores the result at `index`, replacing any photo there. */
+  pickPhoto: (source: PhotoSource, index: number) => Promise<void>;
+  removePhoto: (index: number) => Promise<void>;
 }
 
-/** The photos taken for a task so far. It takes up where a restart interrupted. */
+/** Edits the task's persisted draft, and recovers a picker result after a process restart. */
 export function useDraft(taskId: string): DraftEditor {
   const { drafts } = useReplica().proofs;
   const [draft, setDraft] = useState<ProofDraft>();
   const [busy, setBusy] = useState(false);
-  const [mishap, setMishap] = useState<Mishap>();
+  const [error, setError] = useState<CaptureError>();
 
-  async function change(work: () => Promise<ProofDraft>): Promise<void> {
+  async function updateDraft(update: () => Promise<ProofDraft>): Promise<void> {
     setBusy(true);
-    await work().then(setDraft, () => setMishap('unsaved'));
+    await update().then(setDraft, () => setError('unsaved'));
     setBusy(false);
   }
 
-  const takeIn = (from: ProofDraft, { source, place }: Picking, uris: string[]): Promise<void> =>
-    change(async () => {
-      let current: ProofDraft = { ...from, picking: undefined };
-      let next = place;
-      for (const uri of uris.slice(0, limits.photosPerProof - place)) {
-        const jpeg = await toJpeg(uri).catch(() => setMishap('unreadable'));
+  const importPhotos = (
+    initialDraft: ProofDraft,
+    { source, index }: PickerRequest,
+    uris: string[],
+  ): Promise<void> =>
+    updateDraft(async () => {
+      let currentDraft: ProofDraft = { ...initialDraft, picking: undefined };
+      let nextIndex = index;
+      for (const uri of uris.slice(0, limits.photosPerProof - index)) {
+        const jpeg = await toJpeg(uri).catch(() => setError('unreadable'));
         if (!jpeg) continue;
-        current = await drafts.put(current, next++, { jpeg, source });
-        setDraft(current);
+        currentDraft = await drafts.put(currentDraft, nextIndex++, { jpeg, source });
+        setDraft(currentDraft);
       }
-      return drafts.save(current);
+      return drafts.save(currentDraft);
     });
 
-  const resume = useEffectEvent(async (stored: ProofDraft) => {
-    setDraft(stored);
-    if (!stored.picking) return;
+  const resumeDraft = useEffectEvent(async (storedDraft: ProofDraft) => {
+    setDraft(storedDraft);
+    if (!storedDraft.picking) return;
     const uris = await recoverPicked().catch(() => []);
-    if (uris.length === 0) setMishap('interrupted');
-    await takeIn(stored, stored.picking, uris);
+    if (uris.length === 0) setError('interrupted');
+    await importPhotos(storedDraft, storedDraft.picking, uris);
   });
-  useEffect(() => void drafts.open(taskId).then((stored) => resume(stored)), [drafts, taskId]);
+  useEffect(
+    () => void drafts.open(taskId).then((storedDraft) => resumeDraft(storedDraft)),
+    [drafts, taskId],
+  );
 
-  async function pick(source: PhotoSource, place: number): Promise<void> {
+  async function pickPhoto(source: PhotoSource, index: number): Promise<void> {
     if (!draft || busy) return;
-    setMishap(undefined);
-    const picking = { source, place };
-    const noted = await drafts.save({ ...draft, picking }).catch(() => setMishap('unsaved'));
-    if (!noted) return;
-    const room = draft.photos[place] ? 1 : limits.photosPerProof - place;
-    const uris = await pickPhotos(source, room).catch(() =>
-      setMishap(source === 'camera' ? 'unopened' : 'unreadable'),
+    setError(undefined);
+    const picking = { source, index };
+    const savedDraft = await drafts.save({ ...draft, picking }).catch(() => setError('unsaved'));
+    if (!savedDraft) return;
+    const selectionLimit = draft.photos[index] ? 1 : limits.photosPerProof - index;
+    const uris = await pickPhotos(source, selectionLimit).catch(() =>
+      setError(source === 'camera' ? 'unopened' : 'unreadable'),
     );
-    await takeIn(draft, picking, uris ?? []);
+    await importPhotos(draft, picking, uris ?? []);
   }
 
-  async function remove(place: number): Promise<void> {
-    if (draft && !busy) await change(() => drafts.put(draft, place));
+  async function removePhoto(index: number): Promise<void> {
+    if (draft && !busy) await updateDraft(() => drafts.put(draft, index));
   }
 
-  return { draft, busy, mishap, pick, remove };
+  return { draft, busy, error, pickPhoto, removePhoto };
 }

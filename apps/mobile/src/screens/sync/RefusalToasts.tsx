@@ -5,30 +5,37 @@ import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRefused } from '@/store';
 
-/** Tells the user of each change that the server refuses, as it is rolled back. */
+/** Shows a toast for each change or upload that the server refuses. */
 export function RefusalToasts(): null {
   const { t } = useTranslation();
-  const word = useFailureWords();
+  const describeFailure = useFailureWords();
   const toast = useToast();
   const nav = useNav();
   const refused = useRefused();
-  const [told] = useState(() => new Set(refused.map(({ changeId }) => changeId)));
+  const [notifiedIds] = useState(() => new Set(refused.map(({ changeId }) => changeId)));
 
   useEffect(() => {
-    const fresh = refused.filter(({ changeId }) => !told.has(changeId));
-    if (!fresh[0]) return;
-    fresh.forEach(({ changeId }) => told.add(changeId));
+    const newRefusals = refused.filter(({ changeId }) => !notifiedIds.has(changeId));
+    if (!newRefusals[0]) return;
+    newRefusals.forEach(({ changeId }) => notifiedIds.add(changeId));
 
-    const { title, refusal } = fresh[0];
-    const reason = word(refusal);
-    const one = title ? t('sync.undone', { title, reason }) : t('sync.undoneUntitled', { reason });
+    const { title, refusal, proof } = newRefusals[0];
+    const reason = describeFailure(refusal);
+    const rollbackMessage = title
+      ? t('sync.undone', { title, reason })
+      : t('sync.undoneUntitled', { reason });
+    const singleMessage =
+      proof && title ? t('proof.upload.refusedFor', { title }) : rollbackMessage;
     toast({
       tone: 'red',
-      message: fresh.length > 1 ? t('sync.refusedCount', { count: fresh.length }) : one,
+      message:
+        newRefusals.length > 1
+          ? t('sync.refusedCount', { count: newRefusals.length })
+          : singleMessage,
       action: { label: t('sync.view'), onPress: () => nav.open('Changes') },
       duration: 8000,
     });
-  }, [refused, told, t, word, toast, nav]);
+  }, [refused, notifiedIds, t, describeFailure, toast, nav]);
 
   return null;
 }

@@ -1,4 +1,4 @@
-import { earlierOf, field, type PhotoSource, photoSources } from '@crewlark/core';
+import { earlierOf, field, obstacleToProof, type PhotoSource, photoSources } from '@crewlark/core';
 import { z } from 'zod';
 import type { ProofEntry } from '../replica/outbox';
 import { replicaSlice } from '../replica/replicaSlice';
@@ -12,8 +12,8 @@ const proofDraft = z.object({
   taskId: field.id,
   submissionId: field.id,
   photos: z.array(z.object({ fileRef: z.string(), source, takenAt: field.instant })),
-  /** The camera or library is open, to fill this place. Found at start, it means a restart. */
-  picking: z.object({ source, place: z.int() }).optional(),
+  /** Set while the picker is open for `photos[index]`. If set at startup, the app was killed. */
+  picking: z.object({ source, index: z.int() }).optional(),
 });
 export type ProofDraft = z.infer<typeof proofDraft>;
 
@@ -27,8 +27,14 @@ export class Drafts {
     return stored ?? { taskId, submissionId: this.parts.device.randomId(), photos: [] };
   }
 
-  async findInterrupted(): Promise<ProofDraft | undefined> {
-    return (await this.all()).find(({ picking }) => picking);
+  /** Returns a draft whose picker was open at the last shutdown, if its task still accepts proof. */
+  async findInterruptedDraft(): Promise<ProofDraft | undefined> {
+    const { store, editor } = this.parts;
+    const drafts = await this.all();
+    const { rows } = store.getState().replica;
+    return drafts.find(
+      ({ picking, taskId }) => picking && !obstacleToProof(rows, editor.context(), taskId),
+    );
   }
 
   async save(draft: ProofDraft): Promise<ProofDraft> {
@@ -40,19 +46,19 @@ export class Drafts {
     return draft;
   }
 
-  /** Puts a photo in a place, instead of any that is there. Without one, empties the place. */
+  /** Inserts or replaces the photo at `index`. Removes it if `photo` is undefined. */
   async put(
     draft: ProofDraft,
-    place: number,
+    index: number,
     photo?: { jpeg: Uint8Array<ArrayBuffer>; source: PhotoSource },
   ): Promise<ProofDraft> {
     const { device, editor, prefix } = this.parts;
     const photos = [...draft.photos];
-    const [replaced] = photos.splice(place, 1);
+    const [replaced] = photos.splice(index, 1);
     if (photo) {
       const fileRef = `${prefix}${folders.proof}${draft.submissionId}/${device.randomId()}`;
       await device.files.write(fileRef, photo.jpeg);
-      photos.splice(place, 0, { fileRef, source: photo.source, takenAt: editor.now() });
+      photos.splice(index, 0, { fileRef, source: photo.source, takenAt: editor.now() });
     }
     const saved = await this.save({ ...draft, photos });
     if (replaced) await device.files.removeItem(replaced.fileRef);
