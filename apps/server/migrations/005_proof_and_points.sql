@@ -81,6 +81,7 @@ CREATE TABLE points_entry (
 );
 CREATE INDEX ON points_entry (workspace_id, stamp);
 CREATE INDEX ON points_entry (workspace_id, created_at);
+CREATE INDEX ON points_entry (workspace_id, member_id, month);
 CREATE UNIQUE INDEX one_payout ON points_entry (workspace_id, task_id) WHERE task_id IS NOT NULL;
 
 CREATE TABLE month_total (

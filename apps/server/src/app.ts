@@ -5,6 +5,7 @@ import { answerErrors, unknownRoute } from './middleware/errors';
 import { neverCache, securityHeaders } from './middleware/headers';
 import { accountRoutes } from './routes/accounts';
 import { recordRoutes } from './routes/records';
+import { createPointsRouter } from './routes/points';
 import { proofRoutes } from './routes/proof';
 import { rotaRoutes } from './routes/rota';
 import { statusRoutes } from './routes/status';
@@ -29,6 +30,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(workspaceRoutes(runtime));
   app.use(createTimeZoneRoutes(runtime));
   app.use(proofRoutes(runtime));
+  app.use(createPointsRouter(runtime));
   app.use(rotaRoutes(runtime));
   app.use(createVoiceRoutes(runtime));
   app.use(statusRoutes(runtime));

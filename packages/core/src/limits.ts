@@ -19,6 +19,7 @@ export const limits = {
   comment: 2000,
   note: 500,
   award: 10_000,
+  monthlyTarget: 100_000,
   shiftHours: 16,
   daysOff: 366,
   transcript: 2000,

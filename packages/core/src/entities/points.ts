@@ -37,7 +37,7 @@ export const bonusRuleFields = z.object({
   name: requiredText(limits.workspaceName).default('Standard'),
   pointsOnTime: z.int().min(0).max(limits.bonusPoints).default(5),
   pointsLatePenalty: z.int().min(0).max(limits.bonusPoints).default(3),
-  monthlyTarget: z.int().min(0).max(100_000).default(200),
+  monthlyTarget: z.int().min(0).max(limits.monthlyTarget).default(200),
 });
 
 export const bonusRuleRow = baseRow.extend(bonusRuleFields.shape);

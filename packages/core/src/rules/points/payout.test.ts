@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { createRow, deleteRow, editRow } from '../../index';
+import { createRow, deleteRow, draftSteps, duplicateDraft, editRow } from '../../index';
 import { berlin, createTeam } from '../../test/team';
 
 let team, owner, manager, ana;
@@ -69,4 +69,21 @@ it('takes an award only from a manager, with a reason, and for oneself only from
   const [{ id }] = team.all('pointsEntry');
   expect(owner.refusal(editRow('pointsEntry', id, { amount: 9 }))).toBe('read_only');
   expect(owner.refusal(deleteRow('pointsEntry', id))).toBe('read_only');
+});
+
+it('reverses a mistaken completion with a duplicate task and a deduction', () => {
+  const taskId = assign();
+  ana.complete(taskId);
+
+  const context = { now: team.now, zone: 'Europe/Berlin', newId: randomUUID };
+  const duplicate = duplicateDraft(team, team.get('task', taskId), context);
+  manager.do(draftSteps(team, duplicate));
+  manager.do(award(ana.id, -15, 'Not done'));
+
+  expect(team.get('task', taskId).status).toBe('done');
+  expect(team.get('task', duplicate.id).status).toBe('todo');
+  expect(team.all('pointsEntry')).toMatchObject([
+    { amount: 15 },
+    { amount: -15, reason: 'Not done' },
+  ]);
 });
