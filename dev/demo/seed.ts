@@ -1,6 +1,7 @@
 import type { Runtime } from '@crewlark/server/runtime';
 import { Cafe } from './cafe';
 import { pastWork } from './pastWork';
+import { seedPoints } from './points';
 import { proof } from './proof';
 import { requests } from './requests';
 import { shifts } from './shifts';
@@ -14,6 +15,7 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   templates,
   pastWork,
   seedStaffing,
+  seedPoints,
   requests,
   teamwork,
   tasks,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { memberRow, workspaceRow } from '@crewlark/core';
+import { bonusRuleRow, memberRow, workspaceRow } from '@crewlark/core';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApp } from '@/createApp';
@@ -28,8 +28,8 @@ export const rowOf = (schema, fields) =>
 export const memberWith = (role, displayName = 'Maya Reyes') =>
   rowOf(memberRow, { role, displayName, userId: randomUUID() });
 
-function memoryStorage() {
-  const items = new Map();
+function createMemoryStorage(initialItems = {}) {
+  const items = new Map(Object.entries(initialItems));
   return {
     getItem: async (key) => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
@@ -39,7 +39,7 @@ function memoryStorage() {
 }
 
 function createMemoryFiles() {
-  const files = memoryStorage();
+  const files = createMemoryStorage();
   const uriOf = async (key) => ((await files.getItem(key)) ? `file:///${key}` : undefined);
   return { ...files, write: files.setItem, uriOf };
 }
@@ -52,11 +52,17 @@ export async function press(role, name) {
 }
 
 /** The whole app, opened by a link and signed in to a workspace that holds `rows`. Edits stay unsent. */
-export async function renderApp({ path = '/', me = memberWith('manager'), rows = {} } = {}) {
+export async function renderApp({
+  path = '/',
+  me = memberWith('manager'),
+  rows = {},
+  storedItems = {},
+} = {}) {
   const { id: memberId, userId, displayName, role } = me;
   const name = 'Cafe Aurora';
   const workspace = { id: workspaceId, name, timezone: 'Europe/Madrid', ownerId: memberId };
   const changes = {
+    bonusRule: [rowOf(bonusRuleRow, {})],
     ...rows,
     workspace: [rowOf(workspaceRow, workspace)],
     member: [me, ...(rows.member ?? [])],
@@ -76,8 +82,8 @@ export async function renderApp({ path = '/', me = memberWith('manager'), rows =
   const App = createApp({
     device: {
       apiUrl: 'http://server.invalid',
-      storage: memoryStorage(),
-      secrets: memoryStorage(),
+      storage: createMemoryStorage(storedItems),
+      secrets: createMemoryStorage(),
       files: createMemoryFiles(),
       fileCache: createMemoryFiles(),
       now: () => Date.now(),

@@ -58,7 +58,7 @@ export interface Routes {
 
   Proof: { taskId: string };
   Review: None;
-  Bonuses: None;
+  Bonuses: { month?: string };
   Statement: { memberId?: string; month?: string };
 
   Groups: ListWithDetail;

@@ -2,6 +2,8 @@
 // rows with the hooks and change them with `useCommit` (components/changes).
 export { type Failure, failureOf } from '@/services/failure';
 export * from './hooks';
+export { useOnPointsEarned } from './points/useOnPointsEarned';
+export { useStatement } from './points/useStatement';
 export type { ProofDraft } from './proof/drafts';
 export * from './proof/hooks';
 export { NotifierContext } from './notifier';

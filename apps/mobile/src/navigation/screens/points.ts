@@ -1,3 +1,8 @@
+import { BonusesScreen } from '@/screens/points/BonusesScreen';
+import { StatementScreen } from '@/screens/points/StatementScreen';
 import type { Screens } from '../registration';
 
-export const points: Screens = {};
+export const points: Screens = {
+  Bonuses: { component: BonusesScreen },
+  Statement: { component: StatementScreen },
+};

@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
 import { ClockOffsetContext, FormatProvider } from '@/i18n';
+import { PointsCelebration } from '@/screens/points/PointsCelebration';
 import { ResumeCapture } from '@/screens/proof/ResumeCapture';
 import { MembershipSync } from '@/screens/settings/MembershipSync';
 import { RefusalToasts } from '@/screens/sync/RefusalToasts';
@@ -27,6 +28,7 @@ export function AppFrame({ state, children }: Props): ReactNode {
         </Row>
         <RefusalToasts />
         <ResumeCapture />
+        <PointsCelebration />
         <MembershipSync />
       </FormatProvider>
     </ClockOffsetContext>

@@ -19,6 +19,9 @@ export const folders = {
   proof: 'proof/',
 } as const;
 
+/** Stores the `createdAt` of the newest points entry that the user has been shown. */
+export const POINTS_SEEN_KEY = 'pointsSeenUntil';
+
 type Keyed = Pick<DeviceStorage, 'getAllKeys' | 'removeItem'>;
 
 export const keysBelow = async (storage: Keyed, prefix: string): Promise<string[]> =>
