@@ -1,4 +1,5 @@
-import { DAY, editRow, MINUTE, plusTime } from '@crewlark/core';
+import { randomUUID } from 'node:crypto';
+import { DAY, editRow, MINUTE, plusTime, toChange } from '@crewlark/core';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { claimCheck } from '../src/db/proof/checks';
 import { checkProofs } from '../src/jobs/checkProofs';
@@ -107,22 +108,37 @@ it('lets a manager decide while the model thinks, and ignores its answer', async
   expect(await manager.all('pointsEntry')).toEqual([]);
 });
 
-it('pays once when approvals, auto-approval and retries race', async () => {
-  await owner.edit('workspace', owner.workspaceId, { autoApprove: true });
-  const { submissionId } = photo;
-  const approval = editRow('task', taskId, { status: 'done', submissionId });
-  let approvals;
-  model.mockImplementation(async () => {
-    approvals = Promise.all([manager.do(approval), owner.do(approval)]);
-    return pass;
-  });
-  await Promise.all([
-    verify().expect(200),
-    verify(manager).expect(200),
-    upload(ana, taskId, [await newJpeg()], { submissionId }).expect(200),
-    checkProofs(server.runtime),
-  ]);
-  await approvals;
-  expect(await manager.all('pointsEntry')).toMatchObject([{ memberId: ana.id, amount: 15 }]);
-  expect((await manager.all('task')).map(({ status }) => status).sort()).toEqual(['done', 'todo']);
-});
+it.each(['before', 'during', 'after'])(
+  'pays once when manual approvals start %s the auto-approving check, with every request retried',
+  async (timing) => {
+    await owner.edit('workspace', owner.workspaceId, { autoApprove: true });
+    const { submissionId } = photo;
+    const approval = editRow('task', taskId, { status: 'done', submissionId });
+    const { edits } = toChange(randomUUID(), server.now(), [approval]);
+    const jpeg = await newJpeg();
+    let approvals;
+    const startApprovals = () => {
+      approvals = Promise.all([manager.push(edits), manager.push(edits), owner.do(approval)]);
+    };
+    model.mockImplementation(async () => {
+      if (timing === 'during') startApprovals();
+      return pass;
+    });
+
+    if (timing === 'before') startApprovals();
+    await Promise.all([
+      verify().expect(200),
+      verify(manager).expect(200),
+      upload(ana, taskId, [jpeg], { submissionId }).expect(200),
+      checkProofs(server.runtime),
+    ]);
+    if (timing === 'after') startApprovals();
+    expect(await approvals).toHaveLength(3);
+
+    const { pointsEntry, monthTotal, member, task } = (await manager.pull()).changes;
+    expect(pointsEntry).toMatchObject([{ memberId: ana.id, amount: 15 }]);
+    expect(monthTotal).toMatchObject([{ memberId: ana.id, points: 15 }]);
+    expect(member.find(({ id }) => id === ana.id).points).toBe(15);
+    expect(task.map(({ status }) => status).sort()).toEqual(['done', 'todo']);
+  },
+);
