@@ -9,6 +9,7 @@ import { seedStaffing } from './staffing';
 import { tasks } from './tasks';
 import { teamwork } from './teamwork';
 import { templates } from './templates';
+import { seedVoiceCommands } from './voice';
 
 const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
@@ -21,6 +22,7 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   tasks,
   proof,
   shifts,
+  seedVoiceCommands,
 ];
 
 /** Fills a database that nobody has signed in to with the demo café, dated from today. */

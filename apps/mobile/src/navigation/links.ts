@@ -11,7 +11,11 @@ type State = NonNullable<ReturnType<typeof getStateFromPath>>;
 type StateRoute = State['routes'][number];
 
 // A link cannot fill in a form on its reader's behalf.
-const parse = { overdue: (text: string) => text === 'true', draft: () => undefined };
+const parse = {
+  overdue: (text: string) => text === 'true',
+  draft: () => undefined,
+  voiceAction: () => undefined,
+};
 
 const config = {
   screens: Object.fromEntries(routeNames.map((name) => [name, { path: places[name].path, parse }])),
@@ -19,7 +23,7 @@ const config = {
 
 export function pathOf(name: string, params: object = {}): string {
   const shown = Object.entries(params).filter(
-    ([key, value]) => key !== 'draft' && value !== undefined,
+    ([key, value]) => key !== 'draft' && key !== 'voiceAction' && value !== undefined,
   );
   const route = { name, params: Object.fromEntries(shown) };
   return getPathFromState({ routes: [route] }, config).replace(/\b\/\?/, '?');

@@ -1,4 +1,5 @@
 import type {
+  ActionRef,
   ClientRequest,
   Day,
   RequestStatus,
@@ -23,6 +24,8 @@ interface Form<Fields> {
   id?: string;
   /** Values to fill in, such as those of a voice action. They stay out of the URL. */
   draft?: Partial<Fields>;
+  /** The voice action that saving the form confirms. Not part of the URL. */
+  voiceAction?: ActionRef;
 }
 
 /** Every screen, and what it is opened with. */
@@ -32,7 +35,7 @@ export interface Routes {
   Board: { day?: Day };
   Notices: None;
   Search: { q?: string; kind?: 'tasks' | 'requests' };
-  Voice: None;
+  Voice: { id?: string };
 
   Requests: ListWithDetail & { status?: RequestStatus };
   Request: OneRow;

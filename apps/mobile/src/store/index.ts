@@ -12,3 +12,4 @@ export type { OutboxEntry, ProofEntry, RefusedEntry, Rejection } from './replica
 export { type Lookup, useRecord } from './replica/useRecord';
 export { Client } from './session/client';
 export { ClientContext, useClient, useReplica, WorkspaceProvider } from './StoreProvider';
+export * from './voice';

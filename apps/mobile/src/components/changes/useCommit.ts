@@ -1,8 +1,9 @@
 import { type Language, reasons, type Step } from '@crewlark/core';
-import { useCallback } from 'react';
+import { use, useCallback } from 'react';
 import { useToast } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type Committed, UNDO_MS, useReplica } from '@/store';
+import { getConfirmationSteps, VoiceActionContext } from './VoiceActionContext';
 
 interface Options {
   /** The toast that says it worked. */
@@ -15,13 +16,16 @@ type Commit = (steps: Step | readonly Step[], options?: Options) => Committed;
 
 /** How a screen changes anything. The change shows at once, or a toast says why it cannot be made. */
 export function useCommit(): Commit {
-  const { editor } = useReplica();
+  const replica = useReplica();
+  const voiceAction = use(VoiceActionContext);
   const { t, i18n } = useTranslation();
   const toast = useToast();
 
   return useCallback<Commit>(
     (steps, { done, undoable } = {}) => {
-      const result = editor.commit([steps].flat(), { undoable });
+      const { editor, rows } = replica;
+      const allSteps = [steps, getConfirmationSteps(rows, voiceAction)].flat();
+      const result = editor.commit(allSteps, { undoable });
       if (result.status === 'refused') {
         toast({
           tone: 'red',
@@ -37,6 +41,6 @@ export function useCommit(): Commit {
       }
       return result;
     },
-    [editor, i18n, t, toast],
+    [replica, voiceAction, i18n, t, toast],
   );
 }

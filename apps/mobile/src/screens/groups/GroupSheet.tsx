@@ -2,9 +2,9 @@ import {
   changedFields,
   createRow,
   editRow,
-  fold,
   type Group,
   groupFields,
+  isGroupNameTaken,
   limits,
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
@@ -23,28 +23,34 @@ import {
 import { useSchemaForm, useTranslation } from '@/i18n';
 import { useAll, useNewId } from '@/store';
 
+interface Props {
+  group?: Group;
+  /** Initial values, such as those of a voice action. */
+  draft?: Partial<Group>;
+  onClose: () => void;
+}
+
 /** Makes a group with its first members, or renames `group`. */
-export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => void }): ReactNode {
+export function GroupSheet({ group, draft, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
   const confirmDiscard = useConfirmDiscard();
   const newId = useNewId();
   const names = useMemberNames();
   const members = useActiveMembers();
-  const others = useAll('group').filter(({ id }) => id !== group?.id);
-  // Chips, filters and spoken commands know a group by its name alone.
-  const schema = groupFields.refine(
-    ({ name }) => others.every((other) => fold(other.name) !== fold(name)),
-    { path: ['name'], error: 'groups.nameTaken' },
-  );
+  const groups = useAll('group');
+  const schema = groupFields.refine(({ name }) => !isGroupNameTaken(groups, name, group?.id), {
+    path: ['name'],
+    error: 'groups.nameTaken',
+  });
   const { control, handleSubmit, formState } = useSchemaForm(schema, {
-    name: group?.name ?? '',
-    memberIds: [],
+    name: draft?.name ?? group?.name ?? '',
+    memberIds: draft?.memberIds ?? [],
   });
   const { isDirty } = formState;
   const { value, onChange } = useController({ control, name: 'memberIds' }).field;
 
-  const save = handleSubmit((fields) => {
+  const saveGroup = handleSubmit((fields) => {
     const step = group
       ? editRow('group', group.id, changedFields({ name: group.name }, { name: fields.name }))
       : createRow('group', newId(), fields);
@@ -52,16 +58,18 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
     if (commit(step, { done }).status === 'applied') onClose();
   });
 
-  async function close(): Promise<void> {
+  async function closeSheet(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (
     <Sheet
       open
-      onClose={close}
+      onClose={closeSheet}
       title={t(group ? 'groups.rename' : 'groups.new')}
-      footer={<Button label={t(group ? 'common.save' : 'groups.create')} onPress={() => save()} />}
+      footer={
+        <Button label={t(group ? 'common.save' : 'groups.create')} onPress={() => saveGroup()} />
+      }
     >
       <FormTextField
         control={control}
@@ -71,7 +79,7 @@ export function GroupSheet({ group, onClose }: { group?: Group; onClose: () => v
         limit={limits.groupName}
         autoFocus
         autoComplete="off"
-        onSubmitEditing={group && (() => save())}
+        onSubmitEditing={group && (() => saveGroup())}
       />
       {!group && (
         <Field label={t('groups.members')}>

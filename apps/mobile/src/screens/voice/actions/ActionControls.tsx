@@ -1,0 +1,99 @@
+import {
+  type ActionField,
+  type ActionFields,
+  type ActionRef,
+  buildResolveStep,
+  getQuestionFields,
+  type UnlabelledAction,
+  type VoiceActionType,
+} from '@crewlark/core';
+import { type ReactNode, useState } from 'react';
+import { useCommit } from '@/components/changes/useCommit';
+import { Button, Row, SwitchRow } from '@/components/ui';
+import { useTranslation } from '@/i18n';
+import { haptics } from '@/platform/haptics';
+import type { ActionTarget } from './actionTarget';
+import { ActionWarnings } from './ActionWarnings';
+import { FieldQuestions } from './FieldQuestions';
+import { useActionForm } from './useActionForm';
+import { useActionPlan } from './useActionPlan';
+
+const destructiveTypes: VoiceActionType[] = ['shift.delete', 'shift.decline', 'group.delete'];
+const undoableTypes: VoiceActionType[] = [
+  ...destructiveTypes,
+  'task.postpone',
+  'task.status',
+  'request.update',
+];
+
+interface Props {
+  action: UnlabelledAction;
+  actionRef: ActionRef;
+  target: ActionTarget;
+  onAnswer: (answers: ActionFields) => void;
+}
+
+/** The questions, warnings and buttons of an action that is still proposed. */
+export function ActionControls({ action, actionRef, target, onAnswer }: Props): ReactNode {
+  const { t } = useTranslation();
+  const commit = useCommit();
+  const { steps, refusal, linkedTasks } = useActionPlan(action);
+  const { openForm, formSheet } = useActionForm(action, actionRef, target);
+  const [isEditingInline, setIsEditingInline] = useState(false);
+  const [includesLinkedTasks, setIncludesLinkedTasks] = useState(false);
+  const editedFields = isEditingInline ? (Object.keys(action.fields) as ActionField[]) : [];
+
+  function confirmAction(): void {
+    if (!steps) return;
+    const linkedSteps = linkedTasks && includesLinkedTasks ? linkedTasks.steps : [];
+    const result = commit([...steps, ...linkedSteps, buildResolveStep(actionRef, 'confirmed')], {
+      done: t(`voice.done.${action.type}`),
+      undoable: undoableTypes.includes(action.type),
+    });
+    if (result.status === 'applied') haptics.success();
+  }
+
+  return (
+    <>
+      <FieldQuestions
+        fieldNames={[...getQuestionFields(action), ...editedFields]}
+        action={action}
+        target={target}
+        onAnswer={onAnswer}
+      />
+      {linkedTasks && (
+        <SwitchRow
+          title={t(`voice.linkedTasks.${linkedTasks.kind}`, { count: linkedTasks.taskCount })}
+          value={includesLinkedTasks}
+          onChange={setIncludesLinkedTasks}
+        />
+      )}
+      <ActionWarnings action={action} target={target} refusal={refusal} />
+      <Row wrap>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('common.cancel')}
+          onPress={() => commit(buildResolveStep(actionRef, refusal ? 'failed' : 'cancelled'))}
+        />
+        {!isEditingInline && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('common.edit')}
+            onPress={openForm ?? (() => setIsEditingInline(true))}
+          />
+        )}
+        <Button
+          grow
+          size="small"
+          variant={destructiveTypes.includes(action.type) ? 'destructive' : 'primary'}
+          label={t('common.confirm')}
+          disabled={!steps}
+          onPress={confirmAction}
+        />
+      </Row>
+      {formSheet}
+    </>
+  );
+}

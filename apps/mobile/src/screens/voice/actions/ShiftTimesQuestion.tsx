@@ -1,0 +1,51 @@
+import { shiftSpan, type Span } from '@crewlark/core';
+import { type ReactNode, useState } from 'react';
+import { DayField, Row, TimeField } from '@/components/ui';
+import { useFormat, useTranslation } from '@/i18n';
+
+interface Props {
+  initialSpan: Partial<Span>;
+  /** Called only when the day, the start and the end are all set. */
+  onChange: (span: Span) => void;
+}
+
+export function ShiftTimesQuestion({ initialSpan, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { timezone, dayOf, timeOf } = useFormat();
+  const { startAt, endAt } = initialSpan;
+  const [entry, setEntry] = useState({
+    day: startAt ? dayOf(startAt) : null,
+    start: startAt ? timeOf(startAt) : null,
+    end: endAt ? timeOf(endAt) : null,
+  });
+
+  function updateEntry(patch: Partial<typeof entry>): void {
+    const { day, start, end } = { ...entry, ...patch };
+    setEntry({ day, start, end });
+    if (day && start && end) onChange(shiftSpan(day, { start, end }, timezone));
+  }
+
+  return (
+    <>
+      <DayField
+        label={t('voice.questions.day')}
+        value={entry.day}
+        onChange={(day) => updateEntry({ day })}
+      />
+      <Row align="start">
+        <TimeField
+          grow
+          label={t('voice.questions.start')}
+          value={entry.start}
+          onChange={(start) => updateEntry({ start })}
+        />
+        <TimeField
+          grow
+          label={t('voice.questions.end')}
+          value={entry.end}
+          onChange={(end) => updateEntry({ end })}
+        />
+      </Row>
+    </>
+  );
+}
