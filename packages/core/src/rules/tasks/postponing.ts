@@ -4,7 +4,7 @@ import { refuse } from '../../changes/refusal';
 import type { Transaction } from '../../changes/transaction';
 import type { Task } from '../../entities/task';
 import { HOUR, type Instant, plusTime } from '../../time/instants';
-import { dayDeadline, dayOf, moveByDays } from '../../time/zoned';
+import { dayDeadline, dayOf, dayStart, moveByDays } from '../../time/zoned';
 import { markRemindersRead } from '../notices/obsolete';
 import { managerIds, taskNews, tell } from '../notices/tell';
 import { record } from './history';
@@ -53,18 +53,32 @@ export function postponeTask(tx: Transaction, task: Task, deadline: Instant): vo
   record(tx, task, { kind: 'postponed', from: task.deadline, to: deadline });
 }
 
+/** Unticks the items that were ticked before the day of `slot`, and so belong to a skipped round. */
+function resetChecklist(tx: Transaction, taskId: string, slot: Instant): void {
+  const { timezone } = tx.workspace;
+  const slotDayStart = dayStart(dayOf(slot, timezone), timezone);
+  for (const { id, doneAt } of tx.list('checklist', taskId)) {
+    if (doneAt && doneAt < slotDayStart) {
+      tx.update('checklistItem', id, { done: false, doneBy: null, doneAt: null });
+    }
+  }
+}
+
 export function skipTask(tx: Transaction, task: Task): void {
   demandOnTask(tx, task.assigneeId ? 'work' : 'take', task);
   demandAwaitsWork(task);
   const slot = skipSlot(task, tx.workspace, tx.at) ?? refuse('not_repeating');
   putOff(tx, task, slot);
   tx.update('task', task.id, { slotAt: slot, bornOverdue: false });
+  resetChecklist(tx, task.id, slot);
 
   const move = { parent: task, slot, zone: tx.workspace.timezone };
   for (const subtask of tx.list('subtasks', task.id)) {
     const slotAt = followSlot(subtask.slotAt ?? subtask.deadline, move);
-    const stillToDo = awaitsWork(subtask) ? { deadline: slotAt, bornOverdue: false } : {};
-    tx.update('task', subtask.id, { slotAt, ...stillToDo });
+    tx.update('task', subtask.id, { slotAt });
+    if (!awaitsWork(subtask)) continue;
+    tx.update('task', subtask.id, { deadline: slotAt, bornOverdue: false });
+    resetChecklist(tx, subtask.id, slot);
   }
   const missed = missedDays(task, tx.workspace, slot);
   record(tx, task, { kind: 'skipped', from: task.deadline, to: slot, missed });

@@ -217,6 +217,26 @@ describe('skipping', () => {
     expect(team.all('task')).toMatchObject([{ deadline: berlin('01-05 10:00'), status: 'todo' }]);
     expect(team.all('pointsEntry')).toEqual([]);
   });
+
+  it('unticks the checklist of the skipped round and of its subtasks', () => {
+    const { team, manager, ana, id } = repeating('daily', berlin('01-04 10:00'));
+    const subtaskId = manager.create('task', { title: 'Lid', parentTaskId: id });
+    for (const taskId of [id, subtaskId]) {
+      manager.create('checklistItem', { taskId, text: 'Rinse', done: true });
+    }
+    ana.edit('task', id, { skip: true });
+    const expected = { done: false, doneBy: null, doneAt: null };
+    expect(team.all('checklistItem')).toMatchObject([expected, expected]);
+  });
+
+  it('keeps a tick that was made on the day of the new slot', () => {
+    const { team, manager, ana, id } = repeating('daily', berlin('01-04 10:00'));
+    const itemId = manager.create('checklistItem', { taskId: id, text: 'Rinse' });
+    team.now = berlin('01-06 08:00');
+    ana.edit('checklistItem', itemId, { done: true });
+    ana.edit('task', id, { skip: true });
+    expect(team.get('checklistItem', itemId).done).toBe(true);
+  });
 });
 
 it('refuses a repeat without a deadline, also after merging an edit', () => {
