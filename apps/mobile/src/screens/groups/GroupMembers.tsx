@@ -56,7 +56,7 @@ export function ChooseMembers({ group }: { group: Group }): ReactNode {
   const [open, setOpen] = useState(false);
 
   // One person at a time, so that two managers' changes add up rather than replace each other.
-  function change(memberIds: string[]): void {
+  function updateMembers(memberIds: string[]): void {
     const addMember = memberIds.find((id) => !group.memberIds.includes(id));
     const removeMember = group.memberIds.find((id) => !memberIds.includes(id));
     commit(editRow('group', group.id, { addMember, removeMember }));
@@ -64,7 +64,7 @@ export function ChooseMembers({ group }: { group: Group }): ReactNode {
 
   return (
     <>
-      <Button icon="people" label={t('groups.choose')} onPress={() => setOpen(true)} />
+      <Button grow variant="secondary" label={t('groups.choose')} onPress={() => setOpen(true)} />
       <MultiOptionSheet
         open={open}
         onClose={() => setOpen(false)}
@@ -76,7 +76,7 @@ export function ChooseMembers({ group }: { group: Group }): ReactNode {
           leading: <Avatar name={displayName} />,
         }))}
         values={group.memberIds}
-        onChange={change}
+        onChange={updateMembers}
       />
     </>
   );

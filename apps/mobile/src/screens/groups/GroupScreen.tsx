@@ -1,21 +1,13 @@
-import { deleteRow, type Group, isOverdue } from '@crewlark/core';
+import { deleteRow, type Group } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
-import {
-  EmptyState,
-  ListCard,
-  ListRow,
-  MenuButton,
-  Pill,
-  Screen,
-  useConfirm,
-} from '@/components/ui';
-import { useNow, useTranslation } from '@/i18n';
+import { Button, EmptyState, MenuButton, Row, Screen, useConfirm } from '@/components/ui';
+import { useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
 import { useMay, useRow } from '@/store';
-import { GroupCap } from './GroupCap';
 import { ChooseMembers, GroupMembers } from './GroupMembers';
 import { GroupSheet } from './GroupSheet';
+import { GroupTasks } from './GroupTasks';
 import { TasksInTheWay } from './TasksInTheWay';
 import { useOpenTasks } from './useOpenTasks';
 
@@ -38,18 +30,16 @@ export function GroupScreen({ params }: ScreenProps<'Group'>): ReactNode {
 function GroupDetail({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const now = useNow();
   const commit = useCommit();
   const confirm = useConfirm();
   const manages = useMay('group.manage');
   const tasks = useOpenTasks(group);
-  const [sheet, setSheet] = useState<'rename' | 'inTheWay'>();
-  const close = (): void => setSheet(undefined);
+  const [sheet, setSheet] = useState<'rename' | 'openTasks'>();
+  const closeSheet = (): void => setSheet(undefined);
   const { id, name } = group;
-  const overdue = tasks?.filter((task) => isOverdue(task, now)).length ?? 0;
 
-  async function remove(): Promise<void> {
-    if (tasks?.length) return setSheet('inTheWay');
+  async function deleteGroup(): Promise<void> {
+    if (tasks?.length) return setSheet('openTasks');
     const confirmed = await confirm({
       title: t('groups.remove.title', { name }),
       message: t('groups.remove.message'),
@@ -64,37 +54,41 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
   return (
     <Screen
       title={name}
-      footer={manages && <ChooseMembers group={group} />}
+      footer={
+        manages && (
+          <Row align="stretch">
+            <ChooseMembers group={group} />
+            <Button
+              grow
+              icon="add"
+              label={t('tasks.list.add')}
+              onPress={() => nav.open('TaskForm', { draft: { groupId: id } })}
+            />
+          </Row>
+        )
+      }
       actions={
         manages && (
           <MenuButton
             title={name}
             items={[
               { label: t('groups.rename'), icon: 'create', onPress: () => setSheet('rename') },
-              { label: t('groups.remove.action'), icon: 'trash', danger: true, onPress: remove },
+              {
+                label: t('groups.remove.action'),
+                icon: 'trash',
+                danger: true,
+                onPress: deleteGroup,
+              },
             ]}
           />
         )
       }
     >
-      <GroupCap group={group} />
-      {tasks && (
-        <ListCard>
-          <ListRow
-            {...nav.link('Tasks', { scope: manages ? 'all' : 'group', groupId: id })}
-            icon="checkbox"
-            title={t('groups.tasks')}
-            subtitle={t('groups.open', { count: tasks.length })}
-            trailing={
-              overdue > 0 && <Pill tone="red" label={t('groups.overdue', { count: overdue })} />
-            }
-          />
-        </ListCard>
-      )}
       <GroupMembers group={group} />
-      {sheet === 'rename' && <GroupSheet group={group} onClose={close} />}
-      {sheet === 'inTheWay' && tasks && (
-        <TasksInTheWay group={group} tasks={tasks} onClose={close} />
+      {tasks && <GroupTasks groupId={id} tasks={tasks} />}
+      {sheet === 'rename' && <GroupSheet group={group} onClose={closeSheet} />}
+      {sheet === 'openTasks' && tasks && (
+        <TasksInTheWay group={group} tasks={tasks} onClose={closeSheet} />
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { useFormat, useTranslation } from '@/i18n';
 import { useRow } from '@/store';
 import { useDraftField } from './draftHooks';
 
-const MAX_CHIP_COUNT = 5;
+const MAX_CHIP_COUNT = 8;
 
 /** Shows the top-ranked candidates as chips, and the whole team in a picker. */
 export function AssigneeField({ isNew }: { isNew: boolean }): ReactNode {

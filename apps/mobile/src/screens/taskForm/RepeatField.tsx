@@ -4,20 +4,19 @@ import {
   nextSlot,
   type RepeatSettings,
   type TaskDraft,
-  weekdayOf,
-  weekOf,
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { repeatWords } from '@/components/tasks/repeatWords';
-import { ChoiceChips, Field, ListCard, ListRow, MultiChips, Stepper } from '@/components/ui';
+import { ChoiceChips, Field, ListCard, ListRow, Stepper } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import type { DetailProps } from './detailProps';
 import { useDraftContext } from './draftHooks';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const kinds = ['none', 'daily', 'weekly', 'monthly', 'weekdays'] as const;
 
-const startOf = (kind: (typeof kinds)[number]): RepeatSettings =>
+const getDefaultSettings = (kind: (typeof kinds)[number]): RepeatSettings =>
   kind === 'weekdays'
     ? { repeatRule: 'daily', repeatEvery: 1, repeatDays: [1, 2, 3, 4, 5] }
     : { repeatRule: kind, repeatEvery: 1, repeatDays: null };
@@ -38,12 +37,12 @@ export function RepeatField({ of }: DetailProps): ReactNode {
   const next = deadline && nextSlot({ ...before, deadline, anchorAt: null }, format);
   const label = t('taskForm.repeat.label');
 
-  function change(changed: Partial<RepeatSettings>): void {
+  function updateRepeat(changed: Partial<RepeatSettings>): void {
     const after = { ...before, ...changed };
     setValue('repeatRule', after.repeatRule, edit);
     setValue('repeatEvery', after.repeatEvery, edit);
     setValue('repeatDays', after.repeatDays, edit);
-    // Work that is already handed out keeps its deadline: the change tells from the next round.
+    // An existing task keeps its deadline: the new settings apply from its next instance.
     if (of === 'newTask' || (of === 'task' && !deadline)) {
       setValue('deadline', deadlineForRepeat(deadline, { before, after }, context), edit);
     }
@@ -55,26 +54,22 @@ export function RepeatField({ of }: DetailProps): ReactNode {
         label={label}
         options={kinds.map((value) => ({ value, label: t(`taskForm.repeat.${value}`) }))}
         value={kind}
-        onChange={(chosen) => chosen !== kind && change(startOf(chosen))}
+        onChange={(chosen) => chosen !== kind && updateRepeat(getDefaultSettings(chosen))}
       />
+      {kind === 'weekdays' && (
+        <WeekdayPicker
+          values={repeatDays ?? []}
+          onChange={(days) => days.length > 0 && updateRepeat({ repeatDays: days.sort() })}
+        />
+      )}
       {kind !== 'none' && (
         <ListCard>
-          {kind === 'weekdays' && (
-            <MultiChips
-              label={t('taskForm.repeat.days')}
-              options={weekOf(format.today, format.weekStartsOn)
-                .map(weekdayOf)
-                .map((value) => ({ value, label: format.weekday(value) }))}
-              values={repeatDays ?? []}
-              onChange={(days) => days.length > 0 && change({ repeatDays: days.sort() })}
-            />
-          )}
           <Stepper
             title={t(`taskForm.repeat.every.${kind === 'weekdays' ? 'weekly' : kind}`)}
             min={1}
             max={limits.repeatEvery}
             value={repeatEvery}
-            onChange={(every) => change({ repeatEvery: every })}
+            onChange={(every) => updateRepeat({ repeatEvery: every })}
           />
           <ListRow
             icon="repeat"

@@ -16,11 +16,12 @@ export function StarterPreview({ trade, offers, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
   const newId = useNewId();
-  const [leftOut, setLeftOut] = useState<Record<string, boolean>>({});
-  const chosen = offers.filter(({ template, added }) => !added && !leftOut[template.title]);
+  const [excluded, setExcluded] = useState<Record<string, boolean>>({});
+  const chosen = offers.filter(({ template, added }) => !added && !excluded[template.title]);
   const count = chosen.length;
+  const sortedOffers = offers.toSorted((a, b) => Number(a.added) - Number(b.added));
 
-  function add(): void {
+  function addTemplates(): void {
     const steps = chosen.map(({ template }) => createRow('template', newId(), template));
     const { status } = commit(steps, { done: t('templates.starters.added', { count }) });
     if (status === 'applied') onClose();
@@ -34,22 +35,22 @@ export function StarterPreview({ trade, offers, onClose }: Props): ReactNode {
       subtitle={t('templates.starters.hint')}
       footer={
         count > 0 ? (
-          <Button label={t('templates.starters.add', { count })} onPress={add} />
+          <Button label={t('templates.starters.add', { count })} onPress={addTemplates} />
         ) : (
           <Button variant="secondary" label={t('common.done')} onPress={onClose} />
         )
       }
     >
-      {offers.map(({ template, added }) => {
+      {sortedOffers.map(({ template, added }) => {
         const { title, checklist } = template;
-        const ticked = added || !leftOut[title];
+        const ticked = added || !excluded[title];
         return (
           <Card key={title} gap={4} padding={12}>
             <ListRow
               role="checkbox"
               active={ticked}
               title={title}
-              onPress={added ? undefined : () => setLeftOut({ ...leftOut, [title]: ticked })}
+              onPress={added ? undefined : () => setExcluded({ ...excluded, [title]: ticked })}
               trailing={
                 added ? (
                   <Pill tone="green" label={t('templates.starters.alreadyAdded')} />

@@ -1,7 +1,9 @@
 import { deleteRow } from '@crewlark/core';
+import { measures, radii } from '@crewlark/theme';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
-import { Button, Card, MenuButton, Row, Stack, Text, useConfirm } from '@/components/ui';
+import { Button, Card, MenuButton, Row, Tappable, Text, useConfirm } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRow } from '@/store';
@@ -32,14 +34,14 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
   return (
     <Card gap={8}>
       <Row gap={4} align="start">
-        <Stack gap={0} grow>
+        <Tappable {...nav.link('TemplateForm', { id })} style={styles.heading}>
           <Text variant="cardTitle">{title}</Text>
           {!!summary && (
             <Text variant="caption" color="quiet" lines={1}>
               {summary}
             </Text>
           )}
-        </Stack>
+        </Tappable>
         <MenuButton
           variant="plain"
           label={t('templates.actions', { title })}
@@ -64,4 +66,13 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
       <TemplateMeta template={template} />
     </Card>
   );
+});
+
+const styles = StyleSheet.create({
+  heading: {
+    flex: 1,
+    minHeight: measures.target,
+    justifyContent: 'center',
+    borderRadius: radii.small,
+  },
 });
