@@ -20,6 +20,12 @@ export default [
       await page.getByRole('checkbox').first().click();
     },
   },
+  { name: 'tasks-unassigned', path: '/tasks?assigneeId=nobody' },
+  {
+    name: 'task-unassigned',
+    path: (rows) => `/tasks/${rows.task.find((row) => !row.assigneeId && !row.closedAt).id}`,
+    roles: ['manager'],
+  },
   { name: 'task', path: brunch },
   { name: 'task-stuck', path: task('Fix leaking sink'), roles: ['manager'] },
   { name: 'task-left-behind', path: task('Water the terrace plants'), roles: ['employee'] },
@@ -33,7 +39,7 @@ export default [
   },
   {
     name: 'task-postpone',
-    path: brunch,
+    path: task('Water the terrace plants'),
     roles: ['employee'],
     steps: ({ page, words }) =>
       page.getByRole('button', { name: words.tasks.action.postpone }).click(),

@@ -1,9 +1,14 @@
 import { expect, test } from 'vitest';
-import { taskChoices } from '../index';
+import { getTaskChoices, successorId } from '../index';
 import { berlin, createTeam } from '../test/team';
 
-function choicesOf(team, person, id) {
-  const choices = taskChoices(team, team.get('member', person.id), team.get('task', id));
+function listChoices(team, person, id) {
+  const choices = getTaskChoices(
+    team,
+    team.get('member', person.id),
+    team.get('task', id),
+    team.now,
+  );
   return Object.keys(choices).filter((choice) => choices[choice]);
 }
 
@@ -20,20 +25,20 @@ test('whoever took a group task works on it, and the rest of the group only tick
     deadline: berlin('01-04 17:00'),
   });
   team.ana.edit('task', id, { take: true });
-  expect(choicesOf(team, team.ana, id)).toEqual([
+  expect(listChoices(team, team.ana, id)).toEqual([
     'tick',
     'postpone',
     'skip',
     'putBack',
     'sayStuck',
   ]);
-  expect(choicesOf(team, team.ben, id)).toEqual(['tick']);
+  expect(listChoices(team, team.ben, id)).toEqual(['tick']);
 });
 
 test('a personal task is edited by its author, and once done is only copied or deleted', () => {
   const team = createTeam();
   const id = team.ana.create('task', { title: 'Practise latte art' });
-  expect(choicesOf(team, team.ana, id)).toEqual([
+  expect(listChoices(team, team.ana, id)).toEqual([
     'tick',
     'postpone',
     'edit',
@@ -42,5 +47,19 @@ test('a personal task is edited by its author, and once done is only copied or d
     'delete',
   ]);
   team.ana.complete(id);
-  expect(choicesOf(team, team.manager, id)).toEqual(['duplicate', 'delete']);
+  expect(listChoices(team, team.manager, id)).toEqual(['duplicate', 'delete']);
+});
+
+test('an employee cannot tick the next round of a repeat before it opens', () => {
+  const team = createTeam();
+  const id = team.manager.create('task', {
+    title: 'Check the fridges',
+    assigneeId: team.ana.id,
+    repeatRule: 'daily',
+    deadline: berlin('01-04 17:00'),
+  });
+  team.ana.complete(id);
+  expect(listChoices(team, team.ana, successorId(id))).not.toContain('tick');
+  team.now = berlin('01-04 17:01');
+  expect(listChoices(team, team.ana, successorId(id))).toContain('tick');
 });

@@ -4,6 +4,7 @@ import type { Task } from '../entities/task';
 import type { Rows } from '../rows/rows';
 import { type PostponeBy, postponedDeadline } from '../rules/tasks/postponing';
 import { awaitsWork, isOpen } from '../rules/tasks/state';
+import { opensLaterFor } from '../rules/tasks/transitions';
 import type { Instant } from '../time/instants';
 
 export const mayTake = (rows: Rows, member: Member, task: Task): boolean =>
@@ -22,6 +23,7 @@ export type TaskChoices = Record<
   | 'skip'
   | 'putBack'
   | 'sayStuck'
+  | 'resolveStuck'
   | 'edit'
   | 'editChecklist'
   | 'addSubtask'
@@ -32,25 +34,26 @@ export type TaskChoices = Record<
   boolean
 >;
 
-/** What a member may do with a task as it stands, so that a screen offers nothing in vain. */
-export function taskChoices(rows: Rows, member: Member, task: Task): TaskChoices {
-  const inHand = awaitsWork(task);
-  const isTheirs = inHand && task.assigneeId === member.id;
-  const edits = mayOnTask(rows, member, 'edit', task);
-  const manages = isOpen(task) && mayOnTask(rows, member, 'cancel', task);
+/** Returns which actions a screen offers `member` on `task` at `now`. */
+export function getTaskChoices(rows: Rows, member: Member, task: Task, now: Instant): TaskChoices {
+  const isWorkable = awaitsWork(task);
+  const isAssignee = isWorkable && task.assigneeId === member.id;
+  const mayEdit = mayOnTask(rows, member, 'edit', task);
+  const mayManage = isOpen(task) && mayOnTask(rows, member, 'cancel', task);
   return {
-    tick: inHand && mayOnTask(rows, member, 'tick', task),
+    tick: isWorkable && mayOnTask(rows, member, 'tick', task) && !opensLaterFor(member, task, now),
     postpone: mayPostpone(rows, member, task),
     skip: task.repeatRule !== 'none' && mayWorkOn(rows, member, task),
-    putBack: isTheirs && task.taken,
-    sayStuck: isTheirs && !task.personal && !task.stuckAt,
-    edit: edits && isOpen(task),
-    editChecklist: edits && inHand,
-    addSubtask: manages && inHand && !task.parentTaskId,
-    reassign: manages,
-    cancel: manages,
-    duplicate: edits,
-    delete: edits,
+    putBack: isAssignee && task.taken,
+    sayStuck: isAssignee && !task.personal && !task.stuckAt,
+    resolveStuck: !!task.stuckAt && mayOnTask(rows, member, 'work', task),
+    edit: mayEdit && isOpen(task),
+    editChecklist: mayEdit && isWorkable,
+    addSubtask: mayManage && isWorkable && !task.parentTaskId,
+    reassign: mayManage,
+    cancel: mayManage,
+    duplicate: mayEdit,
+    delete: mayEdit,
   };
 }
 

@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { doTodaysStep, mainAction, stagesOf, submitProof, successorId } from '../index';
+import {
+  doTodaysStep,
+  getMainAction,
+  shouldStartOnTick,
+  stagesOf,
+  submitProof,
+  successorId,
+} from '../index';
 import { berlin, createTeam } from '../test/team';
 
 let team;
@@ -14,7 +21,7 @@ const assign = (fields = {}) =>
 const ask = (question, person, id) =>
   question(team, team.get('member', person.id), team.get('task', id), team.now);
 
-const moveOf = (person, id) => ask(mainAction, person, id)?.move;
+const moveOf = (person, id) => ask(getMainAction, person, id)?.move;
 
 function sendProof(person, taskId) {
   person.edit('task', taskId, { status: 'in_progress' });
@@ -69,7 +76,9 @@ describe('the main action', () => {
   test('says when the next repeat opens, which holds no manager back', () => {
     const id = assign({ repeatRule: 'daily', deadline: berlin('01-04 17:00') });
     team.ana.complete(id);
-    expect(ask(mainAction, team.ana, successorId(id))).toEqual({ opensAt: berlin('01-04 17:00') });
+    expect(ask(getMainAction, team.ana, successorId(id))).toEqual({
+      opensAt: berlin('01-04 17:00'),
+    });
     expect(moveOf(team.manager, successorId(id))).toBe('complete');
   });
 
@@ -82,6 +91,54 @@ describe('the main action', () => {
       status: 'in_progress',
       deadline: berlin('01-07 17:00'),
     });
+  });
+
+  test("is Do today's for a round that was started yesterday and left unfinished", () => {
+    const id = assign({ repeatRule: 'daily', deadline: berlin('01-04 09:00') });
+    team.ana.edit('task', id, { status: 'in_progress' });
+    team.now = berlin('01-05 08:00');
+    expect(moveOf(team.ana, id)).toBe('doTodays');
+    team.ana.do(doTodaysStep(team.get('task', id)));
+    expect(team.get('task', id).deadline).toBe(berlin('01-05 09:00'));
+  });
+
+  test('is Complete for a round whose work runs past midnight', () => {
+    const id = assign({ repeatRule: 'daily', deadline: berlin('01-04 23:30') });
+    team.now = berlin('01-04 23:00');
+    team.ana.edit('task', id, { status: 'in_progress' });
+    team.now = berlin('01-05 00:10');
+    expect(moveOf(team.ana, id)).toBe('complete');
+  });
+
+  test('is Assign for a manager on an unassigned task', () => {
+    expect(moveOf(team.manager, assign({ assigneeId: null }))).toBe('assign');
+  });
+
+  test('is Reassign for a manager when the assignee cannot finish', () => {
+    const taskId = assign();
+    team.ana.create('activity', { taskId, kind: 'stuck', text: 'No bucket' });
+    expect(moveOf(team.manager, taskId)).toBe('reassign');
+    expect(moveOf(team.ana, taskId)).toBe('complete');
+  });
+});
+
+describe('shouldStartOnTick', () => {
+  test('is true for the assignee only', () => {
+    const id = assign();
+    expect(ask(shouldStartOnTick, team.ana, id)).toBe(true);
+    expect(ask(shouldStartOnTick, team.manager, id)).toBe(false);
+  });
+
+  test('is false for a missed round, which has to be skipped first', () => {
+    const id = assign({ repeatRule: 'daily', deadline: berlin('01-04 17:00') });
+    team.now = berlin('01-05 09:00');
+    expect(ask(shouldStartOnTick, team.ana, id)).toBe(false);
+  });
+
+  test('is false for a stuck task, because starting clears stuckAt', () => {
+    const taskId = assign();
+    team.ana.create('activity', { taskId, kind: 'stuck', text: 'No bucket' });
+    expect(ask(shouldStartOnTick, team.ana, taskId)).toBe(false);
   });
 });
 

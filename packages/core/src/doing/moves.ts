@@ -1,17 +1,27 @@
+import { may } from '../access/roles';
 import { editRow, type Step } from '../changes/steps';
 import type { Member } from '../entities/member';
 import type { Task, TaskStatus } from '../entities/task';
+import { limits } from '../limits';
 import type { Rows } from '../rows/rows';
 import { mayReview } from '../rules/proof/review';
 import { isStaleRepeat } from '../rules/tasks/series';
 import { blockersOf } from '../rules/tasks/state';
 import { opensLaterFor } from '../rules/tasks/transitions';
-import type { Instant } from '../time/instants';
+import { HOUR, type Instant, timeBetween } from '../time/instants';
 import { mayWorkOn } from './choices';
 
-/** A way to take a task further. */
+/** An action that advances a task. */
 export type TaskMove =
-  'take' | 'start' | 'resume' | 'doTodays' | 'complete' | 'submitProof' | 'review';
+  | 'assign'
+  | 'reassign'
+  | 'take'
+  | 'start'
+  | 'resume'
+  | 'doTodays'
+  | 'complete'
+  | 'submitProof'
+  | 'review';
 
 export type MainAction = { move: TaskMove } | { opensAt: Instant };
 
@@ -21,8 +31,19 @@ const isAllAhead = (rows: Rows, task: Task): boolean =>
   blockersOf(rows, task.id).length > 0 &&
   !rows.list('checklist', task.id).some((item) => item.done);
 
-/** The one thing that a member would do next. A task with nothing in the way needs no Start. */
-export function mainAction(
+/**
+ * Whether `task` is an earlier day's round of a repeat that also has a slot today. A round started
+ * within the longest possible shift is excluded, because that work may be running past midnight.
+ */
+function isMissedRound(rows: Rows, task: Task, now: Instant): boolean {
+  const workspace = rows.get('workspace', task.workspaceId);
+  if (!workspace || task.status === 'rejected') return false;
+  if (task.startedAt && timeBetween(task.startedAt, now) <= limits.shiftHours * HOUR) return false;
+  return isStaleRepeat(task, workspace, now);
+}
+
+/** Returns the next step for `member` on `task`. A task without blockers skips `start`. */
+export function getMainAction(
   rows: Rows,
   member: Member,
   task: Task,
@@ -31,9 +52,11 @@ export function mainAction(
   if (task.status === 'review' && mayReview(rows, member, task)) return { move: 'review' };
   if (!mayWorkOn(rows, member, task)) return undefined;
 
-  const workspace = rows.get('workspace', task.workspaceId);
-  const isStale = task.status === 'todo' && workspace && isStaleRepeat(task, workspace, now);
-  if (isStale) return { move: 'doTodays' };
+  if (may(member, 'task.manage')) {
+    if (!task.assigneeId) return { move: 'assign' };
+    if (task.stuckAt && task.assigneeId !== member.id) return { move: 'reassign' };
+  }
+  if (isMissedRound(rows, task, now)) return { move: 'doTodays' };
   if (!task.assigneeId) return { move: 'take' };
   const opensAt = opensLaterFor(member, task, now);
   if (opensAt) return { opensAt };
@@ -41,6 +64,14 @@ export function mainAction(
   if (isAllAhead(rows, task)) return { move: 'start' };
   return { move: task.photoRequired ? 'submitProof' : 'complete' };
 }
+
+/** Whether a checklist tick by `member` should also start `task`. */
+export const shouldStartOnTick = (rows: Rows, member: Member, task: Task, now: Instant): boolean =>
+  task.status === 'todo' &&
+  task.assigneeId === member.id &&
+  !task.stuckAt &&
+  !opensLaterFor(member, task, now) &&
+  !isMissedRound(rows, task, now);
 
 export const doTodaysStep = ({ id }: Task): Step =>
   editRow('task', id, { skip: true, status: 'in_progress' });

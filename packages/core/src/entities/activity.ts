@@ -16,6 +16,7 @@ export const activityKinds = [
   'rescheduled',
   'taken',
   'put_back',
+  'stuck_resolved',
   'started',
   'postponed',
   'skipped',

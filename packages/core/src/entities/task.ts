@@ -48,6 +48,8 @@ export const taskIntents = z.object({
   skip: z.literal(true),
   /** Assigns the task to the actor, unless someone else got there first. */
   take: z.literal(true),
+  /** Clears `stuckAt`. */
+  resolveStuck: z.literal(true),
   reviewComment: text(limits.comment),
   submissionId: id,
 });

@@ -8,6 +8,8 @@ import { type Assignment, useCandidates, workloadWords } from './candidates';
 interface Props extends Assignment {
   open: boolean;
   onClose: () => void;
+  /** The sheet's heading. Defaults to "Assignee". */
+  title?: string;
   /** Null is Unassigned. Undefined marks nobody, as when several tasks are being reassigned. */
   value?: string | null;
   onChange: (assigneeId: string | null) => void;
@@ -18,13 +20,13 @@ export function AssigneePicker(props: Props): ReactNode {
   return props.open && <OpenPicker {...props} />;
 }
 
-function OpenPicker({ deadline, groupId, value, ...sheet }: Props): ReactNode {
+function OpenPicker({ title, deadline, groupId, value, ...sheet }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const group = useRow('group', groupId)?.name;
   const candidates = useCandidates({ deadline, groupId });
 
-  function optionOf(candidate: Candidate): Option<string | null> {
+  function createOption(candidate: Candidate): Option<string | null> {
     const { member, inGroup, onShift, dayOff } = candidate;
     const workload = workloadWords(candidate, t, format);
     return {
@@ -40,7 +42,7 @@ function OpenPicker({ deadline, groupId, value, ...sheet }: Props): ReactNode {
     };
   }
 
-  const nobody = {
+  const unassignedOption = {
     value: null,
     label: t('common.unassigned'),
     leading: <Avatar name={null} />,
@@ -49,8 +51,8 @@ function OpenPicker({ deadline, groupId, value, ...sheet }: Props): ReactNode {
   return (
     <OptionSheet
       {...sheet}
-      label={t('taskForm.assignee')}
-      options={[nobody, ...candidates.map(optionOf)]}
+      label={title ?? t('taskForm.assignee')}
+      options={[unassignedOption, ...candidates.map(createOption)]}
       value={value}
     />
   );

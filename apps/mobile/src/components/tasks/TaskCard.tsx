@@ -1,17 +1,18 @@
-import { mayPostpone, mayTake, type Task } from '@crewlark/core';
+import { may, mayPostpone, mayTake, type Task } from '@crewlark/core';
 import { memo, type ReactNode, useCallback } from 'react';
 import { type GestureResponderEvent, StyleSheet } from 'react-native';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { Card, Icon, Row } from '@/components/ui';
 import { useNav } from '@/navigation';
 import { useMe, useRow, useRows } from '@/store';
+import { AssignButton, CardButtonSpacer, TakeButton } from './cardButtons';
 import { SwipeToPostpone } from './SwipeToPostpone';
-import { TakeButton, TakeButtonRoom } from './TakeButton';
 import { TaskSummary } from './TaskSummary';
 import { usePostpone } from './usePostpone';
 
 interface Props {
   taskId: string;
+  /** Shows the assignee's avatar. On an unassigned task, managers get Assign instead of Take it. */
   showAssignee?: boolean;
   /** Leaves out the request or parent task, on the screen that is about it. */
   hideOrigin?: boolean;
@@ -33,12 +34,13 @@ function FoundTaskCard(props: Props & { task: Task }): ReactNode {
   const { task, showAssignee, hideOrigin, selected, picking, onPick } = props;
   const me = useMe();
   const link = useNav().link('Task', { id: task.id });
-  const takes = useRows((rows) => !picking && mayTake(rows, me, task));
-  const swipes = useRows((rows) => !picking && mayPostpone(rows, me, task));
+  const hasButton = useRows((rows) => !picking && mayTake(rows, me, task));
+  const isSwipeable = useRows((rows) => !picking && mayPostpone(rows, me, task));
+  const CornerButton = showAssignee && may(me, 'task.manage') ? AssignButton : TakeButton;
   const postpone = usePostpone();
-  const postponeADay = useCallback(() => postpone(task, { by: 'day' }), [postpone, task]);
+  const postponeByDay = useCallback(() => postpone(task, { by: 'day' }), [postpone, task]);
 
-  function press(event: GestureResponderEvent | undefined, swiping: boolean): void {
+  function handlePress(event: GestureResponderEvent | undefined, swiping: boolean): void {
     if (!picking && !swiping) return link.onPress(event);
     event?.preventDefault();
     if (picking) onPick?.(task.id);
@@ -59,25 +61,25 @@ function FoundTaskCard(props: Props & { task: Task }): ReactNode {
       <TaskSummary
         task={task}
         hideOrigin={hideOrigin}
-        corner={takes ? <TakeButtonRoom /> : avatar}
+        corner={hasButton ? <CardButtonSpacer /> : avatar}
       />
     </Row>
   );
 
   return (
-    <SwipeToPostpone enabled={swipes} onPostpone={postponeADay}>
+    <SwipeToPostpone enabled={isSwipeable} onPostpone={postponeByDay}>
       {(swiping) => (
         <>
           <Card
             href={link.href}
             selected={selected}
             {...(picking && { role: 'checkbox', active: selected })}
-            onPress={(event) => press(event, swiping)}
+            onPress={(event) => handlePress(event, swiping)}
             onLongPress={onPick && !swiping ? () => onPick(task.id) : undefined}
           >
             {content}
           </Card>
-          {takes && <TakeButton task={task} />}
+          {hasButton && <CornerButton key={task.id} task={task} />}
         </>
       )}
     </SwipeToPostpone>

@@ -35,6 +35,7 @@ export const tasks = {
     postponed_other: 'Postponed {{count}} times',
     stuck: 'Can’t finish',
     take: 'Take it: {{title}}',
+    assign: 'Assign: {{title}}',
     plusDay: '+1 day',
   },
   andMore: 'and {{count}} more',
@@ -135,6 +136,7 @@ export const tasks = {
     hour: '1 hour',
     day: '1 day',
     week: '1 week',
+    stillOverdue: '{{when}} · still overdue',
     newDeadline: 'New deadline',
   },
   series: {
@@ -190,6 +192,8 @@ export const tasks = {
     },
     send: 'Tell the managers',
     sent: 'Your managers will be told',
+    resolve: 'Mark as solved',
+    resolved: 'Marked as solved',
     said: '{{name}} can’t finish this',
   },
   history: {
@@ -203,6 +207,7 @@ export const tasks = {
     rescheduled: '{{name}} changed the deadline',
     taken: '{{name}} took the task',
     put_back: '{{name}} put it back',
+    stuck_resolved: '{{name}} marked the problem as solved',
     started: '{{name}} started the task',
     postponed: '{{name}} postponed it',
     skipped: '{{name}} skipped ahead',

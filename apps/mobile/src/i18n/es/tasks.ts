@@ -37,6 +37,7 @@ export const tasks: Translation<'tasks'> = {
     postponed_other: 'Aplazada {{count}} veces',
     stuck: 'No puede terminar',
     take: 'La tomo: {{title}}',
+    assign: 'Asignar: {{title}}',
     plusDay: '+1 día',
   },
   andMore: 'y {{count}} más',
@@ -137,6 +138,7 @@ export const tasks: Translation<'tasks'> = {
     hour: '1 hora',
     day: '1 día',
     week: '1 semana',
+    stillOverdue: '{{when}} · sigue atrasada',
     newDeadline: 'Nueva fecha límite',
   },
   series: {
@@ -193,6 +195,8 @@ export const tasks: Translation<'tasks'> = {
     },
     send: 'Avisar a los responsables',
     sent: 'Avisaremos a tus responsables',
+    resolve: 'Marcar como resuelto',
+    resolved: 'Marcado como resuelto',
     said: '{{name}} no puede terminarla',
   },
   history: {
@@ -206,6 +210,7 @@ export const tasks: Translation<'tasks'> = {
     rescheduled: '{{name}} cambió la fecha límite',
     taken: '{{name}} tomó la tarea',
     put_back: '{{name}} la devolvió',
+    stuck_resolved: '{{name}} marcó el problema como resuelto',
     started: '{{name}} empezó la tarea',
     postponed: '{{name}} la aplazó',
     skipped: '{{name}} la pasó a su próxima fecha',

@@ -11,6 +11,7 @@ import { deleteTask } from './closing';
 import { afterCreation, afterEdit } from './editing';
 import { postponeTask, skipTask } from './postponing';
 import { isOpen } from './state';
+import { resolveStuckTask } from './stuck';
 import { putTaskBack, takeTask } from './taking';
 import { moveTask } from './transitions';
 
@@ -59,11 +60,12 @@ function applyFields(tx: Transaction, task: Task, step: TimedStep<'task'>): void
 }
 
 function applyIntents(tx: Transaction, { id, set }: TimedStep<'task'>): void {
-  const current = (): Task => tx.find('task', id);
-  if (set.take) takeTask(tx, current());
-  if (set.skip) skipTask(tx, current());
-  if (set.postponedTo) postponeTask(tx, current(), set.postponedTo);
-  if (set.status) moveTask(tx, current(), { ...set, status: set.status });
+  const getTask = (): Task => tx.find('task', id);
+  if (set.take) takeTask(tx, getTask());
+  if (set.resolveStuck) resolveStuckTask(tx, getTask());
+  if (set.skip) skipTask(tx, getTask());
+  if (set.postponedTo) postponeTask(tx, getTask(), set.postponedTo);
+  if (set.status) moveTask(tx, getTask(), { ...set, status: set.status });
 }
 
 export const taskRule: Rule<'task'> = {

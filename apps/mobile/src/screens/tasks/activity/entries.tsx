@@ -41,6 +41,7 @@ const icons: Record<ActivityKind, IconName> = {
   rescheduled: 'calendar-outline',
   taken: 'hand-right-outline',
   put_back: 'arrow-undo-outline',
+  stuck_resolved: 'thumbs-up-outline',
   started: 'play-circle-outline',
   postponed: 'play-forward-outline',
   skipped: 'play-skip-forward-outline',

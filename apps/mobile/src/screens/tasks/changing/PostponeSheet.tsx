@@ -31,11 +31,22 @@ export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
   const clock = { now: useNow(), zone: format.timezone };
   const [date, setDate] = useState<Instant>();
   const deadline = task?.deadline ?? null;
-  // A deadline that has passed keeps its time, and starts again from today.
-  const latest = deadline && laterOf(deadline, moveToDay(deadline, format.today, clock.zone));
+  // A deadline on an earlier day is moved to today, at the same time.
+  const baseDeadline = deadline && laterOf(deadline, moveToDay(deadline, format.today, clock.zone));
+  const nextDayDeadline = postponedDeadline({ deadline: baseDeadline }, 'day', clock);
+  // Intervals count from the old deadline, so they can leave a long-overdue task overdue.
+  const shortcuts =
+    baseDeadline && baseDeadline !== deadline
+      ? [baseDeadline, nextDayDeadline].filter((instant) => instant > clock.now)
+      : [];
   const tooEarly = !!date && date <= (deadline ?? clock.now);
 
-  function choose(postponement: Postponement): void {
+  function describeDeadline(instant: Instant): string {
+    const when = format.deadline(instant);
+    return instant < clock.now ? t('tasks.postpone.stillOverdue', { when }) : when;
+  }
+
+  function selectPostponement(postponement: Postponement): void {
     onClose();
     onChoose(postponement);
   }
@@ -51,7 +62,7 @@ export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
           <Button
             label={t('tasks.action.postpone')}
             disabled={tooEarly}
-            onPress={() => choose({ to: date })}
+            onPress={() => selectPostponement({ to: date })}
           />
         )
       }
@@ -66,21 +77,30 @@ export function PostponeSheet({ task, onChoose, onClose }: Props): ReactNode {
         />
       ) : (
         <Stack gap={0}>
+          {shortcuts.map((to) => (
+            <ListRow
+              key={to}
+              icon="today"
+              title={format.deadline(to)}
+              chevron={false}
+              onPress={() => selectPostponement({ to })}
+            />
+          ))}
           {intervals.map(({ by, icon }) => (
             <ListRow
               key={by}
               icon={icon}
               tone="amber"
               title={t(`tasks.postpone.${by}`)}
-              subtitle={task && format.deadline(postponedDeadline(task, by, clock))}
+              subtitle={task && describeDeadline(postponedDeadline(task, by, clock))}
               chevron={false}
-              onPress={() => choose({ by })}
+              onPress={() => selectPostponement({ by })}
             />
           ))}
           <ListRow
             icon="calendar"
             title={t('forms.pickDay')}
-            onPress={() => setDate(postponedDeadline({ deadline: latest }, 'day', clock))}
+            onPress={() => setDate(nextDayDeadline)}
           />
         </Stack>
       )}

@@ -1,4 +1,4 @@
-import { type ChecklistItem, editRow } from '@crewlark/core';
+import { type ChecklistItem, editRow, shouldStartOnTick, startSteps } from '@crewlark/core';
 import { radii } from '@crewlark/theme';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +6,7 @@ import { useCommit } from '@/components/changes/useCommit';
 import { useMemberNames } from '@/components/people/members';
 import { Checkbox, useTints } from '@/components/ui';
 import { useFormat } from '@/i18n';
+import { useMe, useReplica } from '@/store';
 import type { Spotlight } from './useSpotlight';
 
 interface Props {
@@ -23,7 +24,19 @@ export const ChecklistRow = memo(function ChecklistRow({
   const names = useMemberNames();
   const tints = useTints();
   const commit = useCommit();
+  const replica = useReplica();
+  const me = useMe();
   const { id, text, done, doneAt, doneBy } = item;
+
+  function setDone(isDone: boolean): void {
+    const task = replica.rows.get('task', item.taskId);
+    // Two changes, so that the tick survives if the server refuses the start.
+    if (isDone && task && shouldStartOnTick(replica.rows, me, task, replica.editor.now())) {
+      commit(startSteps(task));
+    }
+    commit(editRow('checklistItem', id, { done: isDone }));
+  }
+
   return (
     <View
       ref={(view) => spotlight.register(id, view)}
@@ -35,7 +48,7 @@ export const ChecklistRow = memo(function ChecklistRow({
         hint={doneAt ? `${names.short(doneBy)} · ${format.moment(doneAt)}` : undefined}
         checked={done}
         disabled={!mayTick}
-        onChange={(ticked) => commit(editRow('checklistItem', id, { done: ticked }))}
+        onChange={setDone}
       />
     </View>
   );

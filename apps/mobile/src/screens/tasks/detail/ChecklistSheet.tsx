@@ -21,12 +21,12 @@ export function ChecklistSheet({
   const [draft, setDraft] = useState(before);
   const after = checklistDraft.safeParse(draft).data;
 
-  function save(): void {
+  function saveChecklist(): void {
     if (after && commit(checklistSteps(rows, taskId, { before, after })).status === 'applied')
       onClose();
   }
 
-  async function leave(): Promise<void> {
+  async function requestClose(): Promise<void> {
     if (draft === before || (await confirmDiscard())) onClose();
   }
 
@@ -34,10 +34,10 @@ export function ChecklistSheet({
     <Sheet
       open
       title={t('tasks.checklist.title')}
-      onClose={leave}
-      footer={<Button label={t('common.save')} disabled={!after} onPress={save} />}
+      onClose={requestClose}
+      footer={<Button label={t('common.save')} disabled={!after} onPress={saveChecklist} />}
     >
-      <ChecklistEditor value={draft} onChange={setDraft} />
+      <ChecklistEditor value={draft} onChange={setDraft} autoFocus={before.length === 0} />
     </Sheet>
   );
 }

@@ -1,22 +1,28 @@
-import { isOverdue, successorId, type Task } from '@crewlark/core';
+import { isOverdue, successorId, type Task, type TaskChoices } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { CallButton } from '@/components/requests/CallButton';
-import { Fact, ListCard, ListRow, Row, Stack, Text } from '@/components/ui';
+import { ListCard, ListRow, Row, Stack, Text } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useMay, useRow } from '@/store';
+import { useRow } from '@/store';
+import { EditableFact } from './EditableFact';
 
-/** Who does the task and by when, and what it belongs to. */
-export function TaskFactsCard({ task }: { task: Task }): ReactNode {
+interface Props {
+  task: Task;
+  choices: TaskChoices;
+  onReassign: () => void;
+}
+
+/** Shows the assignee and deadline, and links to the request, parent task and next round. */
+export function TaskFactsCard({ task, choices, onReassign }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
   const names = useMemberNames();
   const overdue = isOverdue(task, useNow());
-  const opensRequests = useMay('request.manage');
   const parent = useRow('task', task.parentTaskId);
   const request = useRow('clientRequest', task.requestId ?? parent?.requestId);
   const next = useRow('task', task.closedAt && successorId(task.id));
@@ -25,17 +31,23 @@ export function TaskFactsCard({ task }: { task: Task }): ReactNode {
     <ListCard>
       <Stack gap={4} style={styles.facts}>
         <Row align="start" gap={12}>
-          <Fact label={t('tasks.fields.assigneeId')}>
+          <EditableFact
+            label={t('tasks.fields.assigneeId')}
+            onEdit={choices.reassign ? onReassign : undefined}
+          >
             <MemberAvatar memberId={task.assigneeId} size="small" />
             <Text variant="label">{names.full(task.assigneeId)}</Text>
-          </Fact>
-          <Fact label={t(overdue ? 'tasks.detail.overdue' : 'tasks.fields.deadline')}>
+          </EditableFact>
+          <EditableFact
+            label={t(overdue ? 'tasks.detail.overdue' : 'tasks.fields.deadline')}
+            onEdit={choices.edit ? () => nav.open('TaskForm', { id: task.id }) : undefined}
+          >
             <Row grow style={styles.value}>
               <Text variant="label" color={overdue ? 'red' : 'text'}>
                 {task.deadline ? format.deadline(task.deadline) : t('tasks.list.sections.undated')}
               </Text>
             </Row>
-          </Fact>
+          </EditableFact>
         </Row>
         {!!task.deadline && !!format.zoneNote && (
           <Text variant="caption" color="quiet">
@@ -47,7 +59,7 @@ export function TaskFactsCard({ task }: { task: Task }): ReactNode {
         <Row gap={12}>
           <Stack grow>
             <ListRow
-              {...(opensRequests && nav.link('Request', { id: request.id }))}
+              {...nav.link('Request', { id: request.id })}
               icon="file-tray"
               title={request.clientName}
               subtitle={request.address || t('tasks.fields.requestId')}

@@ -14,6 +14,8 @@ import { Blockers } from './Blockers';
 import type { Moves } from './useMoves';
 
 const icons: Record<TaskMove, IconName> = {
+  assign: 'person-add',
+  reassign: 'swap-horizontal',
   take: 'hand-right',
   start: 'play',
   resume: 'play',
@@ -53,15 +55,15 @@ export function TaskFooter({ task, choices, changes, moves, onShowItem }: Props)
     );
   }
 
-  const beside =
-    choices.reassign && !task.assigneeId
-      ? { label: t('tasks.action.assign'), onPress: changes.reassign }
+  const secondaryAction =
+    main.move === 'assign'
+      ? { label: t('tasks.action.take'), onPress: () => moves.make('take') }
       : choices.postpone && { label: t('tasks.action.postpone'), onPress: changes.postpone };
   return (
     <>
-      {moves.heldUp && <Blockers taskId={task.id} onShowItem={onShowItem} />}
+      {moves.showsBlockers && <Blockers taskId={task.id} onShowItem={onShowItem} />}
       <Row align="stretch">
-        {beside && <Button variant="secondary" {...beside} />}
+        {secondaryAction && <Button variant="secondary" {...secondaryAction} />}
         <Button
           grow
           icon={icons[main.move]}

@@ -11,36 +11,38 @@ import { useCommit } from '@/components/changes/useCommit';
 import { MenuButton, useConfirm } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useMay, useNewId, useRows } from '@/store';
+import { useMay, useNewId, useReplica } from '@/store';
 import type { TaskChanges } from '../changing/useTaskChanges';
 
 interface Props {
   task: Task;
   choices: TaskChoices;
   changes: TaskChanges;
+  /** Opens "I can't finish this". Without it, the item is hidden. */
+  onReportStuck?: () => void;
 }
 
-export function TaskMenu({ task, choices, changes }: Props): ReactNode {
+export function TaskMenu({ task, choices, changes, onReportStuck }: Props): ReactNode {
   const { t } = useTranslation();
   const { timezone } = useFormat();
   const nav = useNav();
   const commit = useCommit();
   const confirm = useConfirm();
   const newId = useNewId();
-  const rows = useRows((current) => current);
+  const replica = useReplica();
   const savesTemplates = useMay('template.manage');
   const { id, title } = task;
 
   function saveAsTemplate(): void {
-    const template = templateFromTask(rows, task, timezone);
+    const template = templateFromTask(replica.rows, task, timezone);
     commit(createRow('template', newId(), template), { done: t('tasks.done.template') });
   }
 
-  function putBack(): void {
+  function unassignTask(): void {
     commit(editRow('task', id, { assigneeId: null }), { done: t('tasks.done.putBack') });
   }
 
-  async function remove(): Promise<void> {
+  async function deleteTask(): Promise<void> {
     const confirmed = await confirm({
       title: t('tasks.remove.title', { title }),
       message: t('tasks.remove.message'),
@@ -80,7 +82,12 @@ export function TaskMenu({ task, choices, changes }: Props): ReactNode {
         choices.putBack && {
           label: t('tasks.action.putBack'),
           icon: 'arrow-undo',
-          onPress: putBack,
+          onPress: unassignTask,
+        },
+        onReportStuck && {
+          label: t('tasks.stuck.title'),
+          icon: 'hand-left',
+          onPress: onReportStuck,
         },
         choices.duplicate && {
           label: t('tasks.action.duplicate'),
@@ -102,7 +109,7 @@ export function TaskMenu({ task, choices, changes }: Props): ReactNode {
           label: t('common.delete'),
           icon: 'trash',
           danger: true,
-          onPress: remove,
+          onPress: deleteTask,
         },
       ]}
     />

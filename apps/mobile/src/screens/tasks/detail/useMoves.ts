@@ -4,7 +4,7 @@ import {
   doTodaysStep,
   editRow,
   type MainAction,
-  mainAction,
+  getMainAction,
   startSteps,
   type Task,
   type TaskMove,
@@ -20,29 +20,29 @@ import { useMe, useRows } from '@/store';
 export interface Moves {
   main: MainAction | undefined;
   make: (move: TaskMove) => void;
-  /** The member has tried to finish the task, and something is still in the way. */
-  heldUp: boolean;
+  /** True after an attempt to finish the task, for as long as it has blockers. */
+  showsBlockers: boolean;
 }
 
-export function useMoves(task: Task): Moves {
+export function useMoves(task: Task, openAssigneePicker: () => void): Moves {
   const { t } = useTranslation();
   const nav = useNav();
   const commit = useCommit();
   const me = useMe();
   const now = useNow();
-  const main = useRows((rows) => mainAction(rows, me, task, now));
+  const main = useRows((rows) => getMainAction(rows, me, task, now));
   const blocked = useRows((rows) => blockersOf(rows, task.id).length > 0);
-  const [tried, setTried] = useState(false);
-  if (tried && !blocked) setTried(false);
+  const [showsBlockers, setShowsBlockers] = useState(false);
+  if (showsBlockers && !blocked) setShowsBlockers(false);
 
-  // The list of what is in the way would leave no room between a comment and the keyboard.
+  // The blocker list and the keyboard together would cover the comment input.
   useEffect(() => {
-    const typing = Keyboard.addListener('keyboardDidShow', () => setTried(false));
-    return () => typing.remove();
+    const subscription = Keyboard.addListener('keyboardDidShow', () => setShowsBlockers(false));
+    return () => subscription.remove();
   }, []);
 
-  function holdUp(): void {
-    setTried(true);
+  function showBlockers(): void {
+    setShowsBlockers(true);
     AccessibilityInfo.announceForAccessibility(t('tasks.detail.blocked'));
   }
 
@@ -55,13 +55,15 @@ export function useMoves(task: Task): Moves {
   }
 
   const moves: Record<TaskMove, () => void> = {
+    assign: openAssigneePicker,
+    reassign: openAssigneePicker,
     take: () => commit(editRow('task', task.id, { take: true }), { done: t('tasks.done.taken') }),
     start: () => commit(startSteps(task)),
     resume: () => commit(startSteps(task)),
     doTodays: () => commit(doTodaysStep(task)),
-    complete: blocked ? holdUp : complete,
-    submitProof: blocked ? holdUp : () => nav.open('Proof', { taskId: task.id }),
+    complete: blocked ? showBlockers : complete,
+    submitProof: blocked ? showBlockers : () => nav.open('Proof', { taskId: task.id }),
     review: () => nav.open('Review'),
   };
-  return { main, make: (move) => moves[move](), heldUp: tried };
+  return { main, make: (move) => moves[move](), showsBlockers };
 }
