@@ -2,6 +2,9 @@ import '@/platform/polyfills';
 import { registerRootComponent } from 'expo';
 import { createApp } from '@/createApp';
 import { createDevice } from '@/platform/device';
+import { localNotifier } from './localNotifier';
+import { withNoticeBanner } from './NoticeBanner';
 import { serverUrl } from './serverUrl';
 
-registerRootComponent(createApp({ device: createDevice(serverUrl) }));
+const App = createApp({ device: createDevice(serverUrl), notifier: localNotifier });
+registerRootComponent(withNoticeBanner(App));

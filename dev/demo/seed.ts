@@ -1,5 +1,6 @@
 import type { Runtime } from '@crewlark/server/runtime';
 import { Cafe } from './cafe';
+import { seedNotices } from './notices';
 import { pastWork } from './pastWork';
 import { seedPoints } from './points';
 import { proof } from './proof';
@@ -23,6 +24,8 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   proof,
   shifts,
   seedVoiceCommands,
+  // Must run last: it processes the notices that the other seeds create.
+  seedNotices,
 ];
 
 /** Fills a database that nobody has signed in to with the demo café, dated from today. */

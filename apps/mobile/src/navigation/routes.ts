@@ -33,7 +33,8 @@ export interface Routes {
   Today: None;
   Attention: None;
   Board: { day?: Day };
-  Notices: None;
+  /** `open` is the id of a notice whose subject to open, as e-mail links do. */
+  Notices: { open?: string };
   Search: { q?: string; kind?: 'tasks' | 'requests' };
   Voice: { id?: string };
 

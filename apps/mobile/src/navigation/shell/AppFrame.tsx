@@ -2,6 +2,7 @@ import type { NavigationState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Row, Stack, useWide } from '@/components/ui';
 import { ClockOffsetContext, FormatProvider } from '@/i18n';
+import { NoticeWatcher } from '@/screens/notices/NoticeWatcher';
 import { PointsCelebration } from '@/screens/points/PointsCelebration';
 import { ResumeCapture } from '@/screens/proof/ResumeCapture';
 import { MembershipSync } from '@/screens/settings/MembershipSync';
@@ -27,6 +28,7 @@ export function AppFrame({ state, children }: Props): ReactNode {
           </Stack>
         </Row>
         <RefusalToasts />
+        <NoticeWatcher />
         <ResumeCapture />
         <PointsCelebration />
         <MembershipSync />
