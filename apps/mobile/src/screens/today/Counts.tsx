@@ -6,21 +6,21 @@ import { useNav } from '@/navigation';
 import { useAll, useMay, useMe, useRow } from '@/store';
 import { useOverdueCount } from './useOverdueCount';
 
-export function Counts(): ReactNode {
+export function Counts({ grow }: { grow?: boolean }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const overdue = useOverdueCount();
-  const manages = useMay('task.manage');
+  const overdueCount = useOverdueCount();
+  const isManager = useMay('task.manage');
   return (
-    <Row align="stretch">
+    <Row align="stretch" grow={grow}>
       <StatCard
         icon="alert-circle"
-        tone={overdue > 0 ? 'red' : 'neutral'}
-        value={overdue}
+        tone={overdueCount > 0 ? 'red' : 'neutral'}
+        value={overdueCount}
         label={t('today.counts.overdue')}
         {...nav.link('Tasks', { overdue: true })}
       />
-      {manages ? <TeamCounts /> : <OwnCounts />}
+      {isManager ? <TeamCounts /> : <OwnCounts />}
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import type { MemberDay } from '@crewlark/core';
+import { dayStart, getActiveTask, type MemberDay } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { DayProgress } from '@/components/monitoring/DayProgress';
 import { PresenceAvatar } from '@/components/monitoring/PresenceAvatar';
@@ -9,51 +9,59 @@ import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMe } from '@/store';
 
-const MOST_SHOWN = 6;
+const MAX_ROW_COUNT = 6;
 
 export function TeamNow(): ReactNode {
   const { t } = useTranslation();
-  const board = useNav().link('Board');
+  const boardLink = useNav().link('Board');
   const me = useMe();
-  const people = useTeamDay(useFormat().today).people.filter(({ memberId }) => memberId !== me.id);
-  if (people.length === 0) return null;
+  const memberDays = useTeamDay(useFormat().today).people.filter(
+    ({ memberId }) => memberId !== me.id,
+  );
+  if (memberDays.length === 0) return null;
 
   const title = t('today.team.title');
-  const count = people.length - MOST_SHOWN;
+  const hiddenCount = memberDays.length - MAX_ROW_COUNT;
   return (
     <Stack role="region" aria-label={title}>
-      <SectionHeader title={title} action={{ label: t('today.team.openBoard'), ...board }} />
+      <SectionHeader title={title} action={{ label: t('today.team.openBoard'), ...boardLink }} />
       <ListCard>
-        {people.slice(0, MOST_SHOWN).map((person) => (
-          <PersonNow key={person.memberId} person={person} />
+        {memberDays.slice(0, MAX_ROW_COUNT).map((memberDay) => (
+          <MemberStatusRow key={memberDay.memberId} memberDay={memberDay} />
         ))}
-        {count > 0 && <TextButton label={t('today.team.more', { count })} {...board} />}
+        {hiddenCount > 0 && (
+          <TextButton label={t('today.team.more', { count: hiddenCount })} {...boardLink} />
+        )}
       </ListCard>
     </Stack>
   );
 }
 
-/** Their current task, unless the rota says that they are not at work. */
-function useDoing({ attendance, shifts, current }: MemberDay): string {
+/** Returns the title of the member's active task, or else their shift status. */
+function useStatusText(memberDay: MemberDay): string {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  if (current && (attendance === 'working' || attendance === 'noShift')) return current.title;
+  const dayStartAt = dayStart(format.today, format.timezone);
+  const activeTask = getActiveTask(memberDay, { dayStartAt, now });
+  if (activeTask) return activeTask.title;
+
+  const { attendance, shifts } = memberDay;
   const shift = shifts.find(({ endAt }) => endAt > now) ?? shifts.at(-1);
   const time = shift ? format.time(attendance === 'expected' ? shift.startAt : shift.endAt) : '';
   return t(`today.team.${attendance}`, { time });
 }
 
-function PersonNow({ person }: { person: MemberDay }): ReactNode {
-  const { memberId, attendance } = person;
+function MemberStatusRow({ memberDay }: { memberDay: MemberDay }): ReactNode {
+  const { memberId, attendance } = memberDay;
   return (
     <ListRow
       {...useNav().link('Tasks', { scope: 'all', assigneeId: memberId })}
       leading={<PresenceAvatar memberId={memberId} working={attendance === 'working'} />}
       title={useMemberNames().short(memberId)}
-      subtitle={useDoing(person)}
+      subtitle={useStatusText(memberDay)}
       lines={1}
-      trailing={<DayProgress person={person} />}
+      trailing={<DayProgress person={memberDay} />}
       chevron={false}
     />
   );

@@ -1,21 +1,17 @@
 import type { WallTime } from '@crewlark/core';
 import type { ReactNode } from 'react';
+import { useColumnCount } from '@/components/monitoring/useColumnCount';
 import { useMemberNames } from '@/components/people/members';
-import { MyShiftCard } from '@/components/shifts/MyShiftCard';
-import { NeedsCoverCard } from '@/components/shifts/NeedsCoverCard';
 import { dotted } from '@/components/shifts/wording';
-import { Fab, Meta, Row, Screen, Stack, useWide } from '@/components/ui';
+import { Fab, IconButton, Meta, Screen } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMay, useMe, useWorkspace } from '@/store';
 import { Bell } from '../notices/Bell';
-import { Counts } from './Counts';
-import { NeedsAttention } from './NeedsAttention';
+import { EmployeeLayout, ManagerLayout } from './layouts';
 import { NewWorkButtons } from './NewWorkButtons';
-import { MyTasks, TasksToTake } from './taskSections';
-import { TeamNow } from './TeamNow';
 
-function partOfDay(time: WallTime): 'morning' | 'afternoon' | 'evening' {
+function getDayPeriod(time: WallTime): 'morning' | 'afternoon' | 'evening' {
   if (time < '04:00' || time >= '19:00') return 'evening';
   return time < '12:00' ? 'morning' : 'afternoon';
 }
@@ -24,61 +20,31 @@ export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-  const wide = useWide();
-  const manages = useMay('task.manage');
+  const hasTwoColumns = useColumnCount() >= 2;
+  const isManager = useMay('task.manage');
   const name = useMemberNames().short(useMe().id);
   const workspace = useWorkspace();
   const time = format.timeOf(useNow());
+  const Layout = isManager ? ManagerLayout : EmployeeLayout;
 
   return (
     <Screen
       eyebrow={dotted(format.date(format.today), workspace.name)}
-      title={t(`today.greeting.${partOfDay(time)}`, { name })}
-      width={wide ? 'full' : 'readable'}
+      title={t(`today.greeting.${getDayPeriod(time)}`, { name })}
+      width={hasTwoColumns ? 'full' : 'readable'}
       actions={
         <>
-          {wide && manages && <NewWorkButtons />}
+          {hasTwoColumns && isManager && <NewWorkButtons />}
+          {hasTwoColumns && (
+            <IconButton icon="search" label={t('common.search')} {...nav.link('Search')} />
+          )}
           <Bell />
         </>
       }
       fab={<Fab icon="mic" label={t('today.speak')} {...nav.link('Voice')} />}
     >
       {!!format.zoneNote && <Meta icon="globe-outline" text={format.zoneNote} />}
-      {wide ? <TwoColumns manages={manages} /> : <OneColumn manages={manages} />}
+      <Layout hasTwoColumns={hasTwoColumns} />
     </Screen>
-  );
-}
-
-function OneColumn({ manages }: { manages: boolean }): ReactNode {
-  return (
-    <>
-      <MyShiftCard />
-      <Counts />
-      {manages && <NewWorkButtons />}
-      <NeedsCoverCard />
-      <MyTasks />
-      {manages && <NeedsAttention />}
-      {manages && <TeamNow />}
-      <TasksToTake />
-    </>
-  );
-}
-
-/** One's own day on the left, the team's on the right. */
-function TwoColumns({ manages }: { manages: boolean }): ReactNode {
-  return (
-    <Row gap={24} align="start">
-      <Stack grow>
-        <MyShiftCard />
-        <NeedsCoverCard />
-        <MyTasks />
-        {manages && <TasksToTake />}
-      </Stack>
-      <Stack grow>
-        <Counts />
-        {manages ? <NeedsAttention /> : <TasksToTake />}
-        {manages && <TeamNow />}
-      </Stack>
-    </Row>
   );
 }

@@ -7,6 +7,7 @@ export const preferencesSchema = z.object({
   /** Null follows the device. */
   language: field.language.nullable().catch(null),
   theme: z.enum(['system', 'light', 'dark']).catch('system'),
+  onboardingDismissedWorkspaceIds: z.array(z.string()).catch([]),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
