@@ -1,5 +1,5 @@
 import { DAY } from '@crewlark/core';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createTeam, signIn } from './support/people';
 import { useServer } from './support/server';
 
@@ -54,6 +54,22 @@ it('does not spend a code on someone who is already a member', async () => {
   const { code } = await invite(owner);
   expect(await join(ana, code)).toEqual([409, 'already_member']);
   expect(await join(await signIn(server), code)).toEqual([200, 'employee']);
+});
+
+it('leaves the code unused when a join fails with a server error', async () => {
+  const { pool, log } = server.runtime;
+  const { code } = await invite((await createTeam(server)).owner);
+  const user = await signIn(server);
+  vi.spyOn(log, 'error').mockReturnValueOnce(undefined);
+  await pool.query(
+    `CREATE FUNCTION raise_error() RETURNS trigger LANGUAGE plpgsql AS 'BEGIN RAISE ''Injected''; END';
+     CREATE TRIGGER fail_insert BEFORE INSERT ON member EXECUTE FUNCTION raise_error()`,
+  );
+  const failedJoin = await join(user, code);
+  await pool.query('DROP FUNCTION raise_error CASCADE');
+
+  expect(failedJoin).toEqual([500, 'server_error']);
+  expect(await join(user, code)).toEqual([200, 'employee']);
 });
 
 it('lets only the owner invite, and never as owner', async () => {

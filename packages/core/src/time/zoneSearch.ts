@@ -7,28 +7,28 @@ export const getZoneCity = (zoneName: string): string =>
 
 /**
  * Indexes `zones` and returns a function that searches them by word prefix. Whole-word matches
- * rank first, then prefixes of the zone's own city, then all other matches.
+ * rank above prefix matches, and within each, a match in the zone's own city or country leads.
  */
 export function createZoneSearch(
   zones: readonly TimeZoneInfo[],
 ): (query: string) => TimeZoneInfo[] {
   const entries = zones.map((zone) => ({
     zone,
-    cityWords: splitWords(getZoneCity(zone.name)),
-    words: splitWords([zone.country, zone.aliases, zone.cities, zone.keywords].flat().join(' ')),
+    primaryWords: splitWords(`${getZoneCity(zone.name)} ${zone.country}`),
+    allWords: splitWords([zone.country, zone.aliases, zone.cities, zone.keywords].flat().join(' ')),
   }));
 
   return (query) => {
     const terms = splitWords(query);
+    const matchesWords = (words: string[]): boolean => terms.every((term) => words.includes(term));
     const matchesPrefixes = (words: string[]): boolean =>
       terms.every((term) => words.some((word) => word.startsWith(term)));
-    const getRank = ({ cityWords, words }: (typeof entries)[number]): number => {
-      if (terms.every((term) => words.includes(term))) return 0;
-      return matchesPrefixes(cityWords) ? 1 : 2;
-    };
-    return entries
-      .filter(({ words }) => matchesPrefixes(words))
-      .sort((a, b) => getRank(a) - getRank(b))
-      .map(({ zone }) => zone);
+    const rankedEntries = new Set([
+      ...entries.filter(({ primaryWords }) => matchesWords(primaryWords)),
+      ...entries.filter(({ allWords }) => matchesWords(allWords)),
+      ...entries.filter(({ primaryWords }) => matchesPrefixes(primaryWords)),
+      ...entries.filter(({ allWords }) => matchesPrefixes(allWords)),
+    ]);
+    return [...rankedEntries].map(({ zone }) => zone);
   };
 }

@@ -33,11 +33,11 @@ export async function deleteWorkspace(runtime: Runtime, caller: Caller): Promise
     await deleteClock(writer.db, workspaceId);
     return storedPhotos;
   });
-  runtime.events.emit('written', workspaceId, []);
   try {
     await runtime.photos.removeWorkspace(workspaceId);
     await unmarkLoose(runtime.pool, photos);
   } catch (error) {
     runtime.log.error(error);
   }
+  runtime.events.emit('written', workspaceId, []);
 }
