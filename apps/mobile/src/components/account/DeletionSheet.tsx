@@ -23,7 +23,6 @@ export function DeletionSheet(props: Props): ReactNode {
     <Sheet
       open
       title={title}
-      subtitle={t('settings.irreversible')}
       onClose={onClose}
       footer={
         <>
@@ -45,6 +44,12 @@ export function DeletionSheet(props: Props): ReactNode {
           <Text grow>{text}</Text>
         </Row>
       ))}
+      <Row gap={12}>
+        <IconBadge icon="warning" tone="red" size="small" />
+        <Text weight="semibold" color="red" grow>
+          {t('settings.irreversible')}
+        </Text>
+      </Row>
       {children}
     </Sheet>
   );

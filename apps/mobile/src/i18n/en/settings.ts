@@ -45,8 +45,7 @@ export const settings = {
     weekStart: 'First day of the week',
     rules: 'Team rules',
     autoApprove: 'Auto-approve photo proof',
-    autoApproveHint:
-      'Skip your review when the AI passes it with {{confidence}} confidence or more',
+    autoApproveHint: 'No review when the AI passes it and is at least {{confidence}} sure',
     autoApproveUnavailable: 'Has no effect until AI photo checks are set up on your server',
     shareRota: 'Share the rota',
     shareRotaHint: 'Employees see everyone’s shifts, not only their own',
@@ -67,6 +66,6 @@ export const settings = {
     title: 'Delete {{name}}?',
     data: 'All its requests, tasks, photos, shifts and points are erased.',
     access: 'Everyone loses access. Their accounts and other workspaces stay.',
-    typeName: 'Type its name to confirm',
+    typeName: 'Type “{{name}}” to confirm',
   },
 } as const;

@@ -13,7 +13,12 @@ export const team = {
     title: 'Not on the team',
     hint: 'This person has deleted their account, or the link is out of date.',
   },
-  points: { month: 'Points this month', total: 'Points in total' },
+  points: {
+    legend: 'Stars are this month’s points',
+    target: 'Target {{points}}',
+    total: '{{points}} in total',
+    progress: 'Progress towards the monthly target',
+  },
   tasks: {
     title: 'Open tasks',
     empty: 'No open tasks',
@@ -89,6 +94,7 @@ export const team = {
       action: 'Revoke',
       title: 'Revoke {{code}}?',
       message: 'Nobody will be able to join with this code or its link.',
+      confirm: 'Revoke invite',
       done: 'Invite revoked',
     },
   },

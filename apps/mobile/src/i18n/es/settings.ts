@@ -69,6 +69,6 @@ export const settings: Translation<'settings'> = {
     title: '¿Eliminar {{name}}?',
     data: 'Se borran todas sus solicitudes, tareas, fotos, turnos y puntos.',
     access: 'Todos pierden el acceso. Sus cuentas y sus otros espacios se conservan.',
-    typeName: 'Escribe su nombre para confirmar',
+    typeName: 'Escribe «{{name}}» para confirmar',
   },
 };

@@ -15,7 +15,12 @@ export const team: Translation<'team'> = {
     title: 'No está en el equipo',
     hint: 'Esta persona ha eliminado su cuenta o el enlace ya no es válido.',
   },
-  points: { month: 'Puntos este mes', total: 'Puntos en total' },
+  points: {
+    legend: 'Las estrellas son los puntos de este mes',
+    target: 'Objetivo: {{points}}',
+    total: '{{points}} en total',
+    progress: 'Avance hacia el objetivo del mes',
+  },
   tasks: {
     title: 'Tareas abiertas',
     empty: 'Sin tareas abiertas',
@@ -92,6 +97,7 @@ export const team: Translation<'team'> = {
       action: 'Anular',
       title: '¿Anular {{code}}?',
       message: 'Nadie podrá unirse con este código ni con su enlace.',
+      confirm: 'Anular invitación',
       done: 'Invitación anulada',
     },
   },

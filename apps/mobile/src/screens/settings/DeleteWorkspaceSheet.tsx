@@ -23,8 +23,7 @@ export function DeleteWorkspaceSheet({ onClose }: { onClose: () => void }): Reac
       onClose={onClose}
     >
       <TextField
-        label={t('settings.deleteWorkspace.typeName')}
-        placeholder={name}
+        label={t('settings.deleteWorkspace.typeName', { name })}
         value={typedName}
         onChangeText={setTypedName}
         autoComplete="off"

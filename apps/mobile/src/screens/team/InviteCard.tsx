@@ -58,7 +58,7 @@ export function InviteCard({ invite }: { invite: Invite }): ReactNode {
     const isConfirmed = await confirm({
       title: t('team.invites.revoke.title', { code }),
       message: t('team.invites.revoke.message'),
-      confirmLabel: t('team.invites.revoke.action'),
+      confirmLabel: t('team.invites.revoke.confirm'),
       danger: true,
     });
     if (isConfirmed)

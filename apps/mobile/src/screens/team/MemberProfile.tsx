@@ -1,11 +1,10 @@
 import type { Member } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Avatar, Card, Chip, ChipRow, Row, Stack, StatCard, Text } from '@/components/ui';
+import { Avatar, Card, Chip, ChipRow, Row, Stack, Text } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useAll } from '@/store';
 import { RolePill } from './RolePill';
-import { useMonthPoints } from './useMonthPoints';
 
 export function MemberProfile({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -38,39 +37,5 @@ export function MemberProfile({ member }: { member: Member }): ReactNode {
         </ChipRow>
       )}
     </Card>
-  );
-}
-
-interface StatsProps {
-  member: Member;
-  /** Adds the all-time total, and links to the points statement. */
-  showDetails: boolean;
-}
-
-export function MemberStats({ member, showDetails }: StatsProps): ReactNode {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const nav = useNav();
-  const monthPoints = useMonthPoints(member.id);
-  const link = showDetails ? nav.link('Statement', { memberId: member.id }) : nav.link('Bonuses');
-  return (
-    <Row align="stretch">
-      <StatCard
-        {...link}
-        icon="star"
-        tone="violet"
-        value={format.number(monthPoints)}
-        label={t('team.points.month')}
-      />
-      {showDetails && (
-        <StatCard
-          {...link}
-          icon="trophy"
-          tone="violet"
-          value={format.number(member.points)}
-          label={t('team.points.total')}
-        />
-      )}
-    </Row>
   );
 }

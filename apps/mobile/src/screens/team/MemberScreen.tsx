@@ -5,7 +5,8 @@ import { useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
 import { useMay, useMe, useRow, useWorkspace } from '@/store';
 import { MemberMenu, ReactivateButton } from './MemberActions';
-import { MemberProfile, MemberStats } from './MemberProfile';
+import { MemberPoints } from './MemberPoints';
+import { MemberProfile } from './MemberProfile';
 import { MemberShifts, MemberTasks } from './MemberWork';
 
 export function MemberScreen({ params }: ScreenProps<'Member'>): ReactNode {
@@ -46,6 +47,7 @@ function MemberDetail({ member }: { member: Member }): ReactNode {
           title={t('team.deactivated.title')}
           message={t('team.deactivated.hint')}
         />
+        <MemberPoints member={member} showDetails={canSeeWork} />
       </Screen>
     );
   }
@@ -57,7 +59,7 @@ function MemberDetail({ member }: { member: Member }): ReactNode {
       footer={canAssign && <AssignButtons memberId={member.id} />}
     >
       <MemberProfile member={member} />
-      <MemberStats member={member} showDetails={canSeeWork} />
+      <MemberPoints member={member} showDetails={canSeeWork} />
       {canSeeWork && <MemberTasks memberId={member.id} />}
       {canSeeShifts && <MemberShifts memberId={member.id} />}
     </Screen>
