@@ -1,7 +1,7 @@
 import { defineConfig } from 'tsup';
 
 export default defineConfig({
-  entry: ['index.ts'],
+  entry: ['index.ts', 'finishRestore.ts'],
   format: 'esm',
   target: 'node20',
   sourcemap: true,

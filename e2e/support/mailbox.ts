@@ -21,6 +21,7 @@ export async function startMailbox() {
   await once(listener, 'listening');
   return {
     url: `smtp://127.0.0.1:${listener.address().port}`,
+    messages,
     read: async () => [...messages],
     close: () => new Promise((resolve) => smtp.close(resolve)),
   };

@@ -13,7 +13,9 @@ import { attachLiveUpdates } from './sockets/liveUpdates';
 export interface RunningServer {
   port: number;
   runtime: Runtime;
-  /** Stops listening, and resolves once the calls and jobs under way have finished. */
+  /** Stops listening, and resolves once the requests in progress are answered. */
+  drainRequests(): Promise<void>;
+  /** Drains requests and jobs, then closes the database pool. */
   close(): Promise<void>;
 }
 
@@ -24,16 +26,19 @@ export async function listen(settings: Settings, ports: Ports): Promise<RunningS
   const http = createServer(createApp(runtime));
   const sockets = attachLiveUpdates(http, runtime);
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
+
+  async function drainRequests(): Promise<void> {
+    // A keep-alive connection becomes idle only once its request is answered.
+    const timer = setInterval(() => http.closeIdleConnections(), 100);
+    await sockets.close();
+    clearInterval(timer);
+  }
+
   return {
     port: (http.address() as AddressInfo).port,
     runtime,
-    async close() {
-      // A connection that is kept alive becomes idle only once its call is answered.
-      const sweep = setInterval(() => http.closeIdleConnections(), 100);
-      await sockets.close();
-      clearInterval(sweep);
-      await pool.end();
-    },
+    drainRequests,
+    close: () => drainRequests().then(() => pool.end()),
   };
 }
 
@@ -45,8 +50,9 @@ export async function startServer(settings: Settings, ports: Ports): Promise<Run
   return {
     ...server,
     async close() {
-      await Promise.all([jobs.stop(), urgentMailer.stop()]);
-      await server.close();
+      // Concurrently, so that a slow job does not use up the time for draining requests.
+      await Promise.all([jobs.stop(), server.drainRequests().then(urgentMailer.stop)]);
+      await server.runtime.pool.end();
     },
   };
 }

@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import type pg from 'pg';
 import { Server } from 'socket.io';
 import { z } from 'zod';
 import { ApiError } from '../errors';
@@ -28,13 +29,25 @@ function throttleByKey(send: (key: string) => void): (key: string) => void {
   };
 }
 
+/**
+ * The adapter replaces a lost LISTEN connection without releasing it, so each database outage
+ * would shrink `pool` by one and block `pool.end()`. It calls only `query` and `connect`.
+ */
+function createAdapterPool(pool: pg.Pool): pg.Pool {
+  async function connect(): Promise<pg.PoolClient> {
+    const client = await pool.connect();
+    return client.once('end', () => client.release(true));
+  }
+  return { query: pool.query.bind(pool), connect } as pg.Pool;
+}
+
 /** Tells a workspace's devices, on any server process, to pull. The event carries no data. */
 export function attachLiveUpdates(http: HttpServer, runtime: Runtime): Server {
   const io = new Server(http, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: 4096,
-    adapter: createAdapter(runtime.pool, {
+    adapter: createAdapter(createAdapterPool(runtime.pool), {
       errorHandler: (error) => runtime.log.warn(`Live updates: ${error.message}`),
     }),
   });

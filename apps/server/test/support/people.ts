@@ -104,15 +104,19 @@ export async function hire(owner, role, displayName) {
   return (await signIn(owner.server)).enter('/workspaces/join', { code, displayName });
 }
 
-/** A new workspace in Berlin with an owner, a manager and two employees. */
-export async function createTeam(server) {
-  const owner = await (
-    await signIn(server)
-  ).enter('/workspaces', {
+/** Creates a workspace in Berlin, and returns its only member. */
+export async function createOwner(server) {
+  const user = await signIn(server);
+  return user.enter('/workspaces', {
     name: 'Corner Café',
     timezone: 'Europe/Berlin',
     displayName: 'Olga Owner',
   });
+}
+
+/** A new workspace in Berlin with an owner, a manager and two employees. */
+export async function createTeam(server) {
+  const owner = await createOwner(server);
   return {
     owner,
     manager: await hire(owner, 'manager', 'Max Manager'),

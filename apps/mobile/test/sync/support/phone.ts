@@ -128,18 +128,29 @@ class Phone {
     await this.start();
   }
 
+  async close() {
+    await this.kill();
+    await this.network.close();
+  }
+
   storedKeys(folder) {
     return [...this.disk.values.keys()].filter((key) => key.includes(`/${folder}/`));
   }
 }
 
 /** A phone on which `person` is signed in, with a stored copy. */
-export async function phoneOf(person, { disk = createDisk(), clockError = 0 } = {}) {
+export async function openPhone(person, { disk = createDisk(), clockError = 0 } = {}) {
   const network = await createNetwork(person.server.url);
   const phone = Object.assign(new Phone(), { person, disk, network, clockError });
-  onTestFinished(() => phone.kill().then(network.close));
   await phone.start();
   await (phone.replica ? phone.sync() : phone.signIn());
   await phone.putAway();
+  return phone;
+}
+
+/** Like `openPhone`, and closes the phone when the current test ends. */
+export async function phoneOf(person, options) {
+  const phone = await openPhone(person, options);
+  onTestFinished(() => phone.close());
   return phone;
 }
