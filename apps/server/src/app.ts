@@ -1,6 +1,6 @@
-import { limits } from '@crewlark/core';
 import compression from 'compression';
 import express, { type Express } from 'express';
+import { SMALL_BODY_BYTES } from './middleware/bodyQueue';
 import { answerErrors, unknownRoute } from './middleware/errors';
 import { neverCache, securityHeaders } from './middleware/headers';
 import { accountRoutes } from './routes/accounts';
@@ -22,9 +22,10 @@ export function createApp(runtime: Runtime): Express {
   app.disable('etag');
   runtime.middleware?.forEach((handler) => app.use(handler));
   app.use(securityHeaders(runtime.settings), neverCache, compression());
-  app.use(express.json({ limit: limits.bytesPerPush }));
 
+  // POST /sync parses its own, larger body once it has authenticated the caller.
   app.use(syncRoutes(runtime));
+  app.use(express.json({ limit: SMALL_BODY_BYTES }));
   app.use(recordRoutes(runtime));
   app.use(accountRoutes(runtime));
   app.use(workspaceRoutes(runtime));

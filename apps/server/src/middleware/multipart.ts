@@ -1,10 +1,11 @@
 import { promisify } from 'node:util';
-import type { Request, Response } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import multer, { MulterError } from 'multer';
 import { ApiError } from '../errors';
 import type { Runtime } from '../runtime';
 import type { Caller } from '../services/accounts/identify';
 import type { RateLimits } from '../services/rateLimits';
+import { createBodyQueue } from './bodyQueue';
 import { callerOf } from './caller';
 
 const MEGABYTE = 1024 * 1024;
@@ -13,7 +14,7 @@ const textLimits = { fields: 10, fieldSize: 1000, fieldNameSize: 100, fieldNesti
 interface Form {
   /** The one field that holds files. */
   field: string;
-  mostFiles: number;
+  maxFileCount: number;
   megabytesEach: number;
   /** Spent by the member before the body is read. */
   rateLimit: Parameters<RateLimits['spend']>[0];
@@ -24,40 +25,55 @@ interface Upload {
   files: [Buffer, ...Buffer[]];
   /** The text fields, for a schema to parse. */
   fields: unknown;
+  params: unknown;
 }
 
-/** Makes the reader of one kind of form. It reads no body before it knows who is calling. */
-export function multipart(
+/** Authenticates the caller, reads the form, and responds with the result of `handleUpload` as JSON. */
+export function createUploadHandler(
   runtime: Runtime,
-  { field, mostFiles, megabytesEach, rateLimit }: Form,
-): (request: Request, response: Response) => Promise<Upload> {
+  { field, maxFileCount, megabytesEach, rateLimit }: Form,
+  handleUpload: (upload: Upload) => Promise<object>,
+): RequestHandler {
   const fileSize = megabytesEach * MEGABYTE;
-  const parts = mostFiles + textLimits.fields;
-  const parse = promisify(
-    multer({ limits: { ...textLimits, fileSize, files: mostFiles, parts } }).array(field),
+  const maxBodyBytes = maxFileCount * fileSize + MEGABYTE;
+  const queueBody = createBodyQueue(maxBodyBytes);
+  const parts = maxFileCount + textLimits.fields;
+  const parseForm = promisify(
+    multer({ limits: { ...textLimits, fileSize, files: maxFileCount, parts } }).array(field),
   );
 
-  const tooLarge = (): ApiError =>
+  const createSizeError = (): ApiError =>
     new ApiError('too_large', `A file may have at most ${megabytesEach} MB.`, { field });
-  const wanted = mostFiles === 1 ? 'one file' : `1 to ${mostFiles} files`;
-  const unreadable = (fault: string): ApiError =>
-    new ApiError('invalid', `${fault}. Send a multipart form with ${wanted} as "${field}".`, {
-      field,
+  const expectedFiles = maxFileCount === 1 ? 'one file' : `1 to ${maxFileCount} files`;
+  const createFormError = (problem: string): ApiError =>
+    new ApiError(
+      'invalid',
+      `${problem}. Send a multipart form with ${expectedFiles} as "${field}".`,
+      {
+        field,
+      },
+    );
+
+  async function readFiles(request: Request, response: Response): Promise<Upload['files']> {
+    // Files are kept in memory, so any error here is caused by the request.
+    await parseForm(request, response).catch((error: unknown) => {
+      if (!(error instanceof MulterError)) throw createFormError('The form is broken or cut short');
+      throw error.code === 'LIMIT_FILE_SIZE' ? createSizeError() : createFormError(error.message);
     });
+    const [first, ...rest] = Array.isArray(request.files) ? request.files : [];
+    if (!first) throw createFormError('No file was sent');
+    return [first.buffer, ...rest.map(({ buffer }) => buffer)];
+  }
 
   return async (request, response) => {
     const caller = await callerOf(runtime, request);
-    if (Number(request.get('Content-Length')) > mostFiles * fileSize + MEGABYTE) throw tooLarge();
+    if (Number(request.get('Content-Length')) > maxBodyBytes) throw createSizeError();
     await runtime.rateLimits.spend(rateLimit, caller.memberId);
 
-    // Files are kept in memory, so whatever goes wrong here is the request's fault.
-    await parse(request, response).catch((fault: unknown) => {
-      if (!(fault instanceof MulterError)) throw unreadable('The form is broken or cut short');
-      throw fault.code === 'LIMIT_FILE_SIZE' ? tooLarge() : unreadable(fault.message);
+    const result = await queueBody(request, caller.memberId, async () => {
+      const files = await readFiles(request, response);
+      return handleUpload({ caller, files, fields: request.body, params: request.params });
     });
-    const [first, ...rest] = Array.isArray(request.files) ? request.files : [];
-    if (!first) throw unreadable('No file was sent');
-    const files: Upload['files'] = [first.buffer, ...rest.map(({ buffer }) => buffer)];
-    return { caller, files, fields: request.body };
+    response.json(result);
   };
 }

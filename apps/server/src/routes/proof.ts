@@ -2,7 +2,7 @@ import { field, limits, photoSources } from '@crewlark/core';
 import { Router } from 'express';
 import { z } from 'zod';
 import { callerOf } from '../middleware/caller';
-import { multipart } from '../middleware/multipart';
+import { createUploadHandler } from '../middleware/multipart';
 import type { Runtime } from '../runtime';
 import { verifyTask } from '../services/proof/check';
 import { readPhoto } from '../services/proof/files';
@@ -19,23 +19,24 @@ const uploadFields = z.object({
 
 const photoQuery = z.object({ size: z.enum(['full', 'thumb']).default('full') });
 
+const photoForm = {
+  field: 'photos',
+  maxFileCount: limits.photosPerProof,
+  megabytesEach: limits.photoMegabytes,
+  rateLimit: 'uploadsByMember',
+} as const;
+
 export function proofRoutes(runtime: Runtime): Router {
-  const readUpload = multipart(runtime, {
-    field: 'photos',
-    mostFiles: limits.photosPerProof,
-    megabytesEach: limits.photoMegabytes,
-    rateLimit: 'uploadsByMember',
-  });
+  const uploadPhotos = createUploadHandler(
+    runtime,
+    photoForm,
+    async ({ caller, files, fields, params }) => {
+      const upload = { ...uploadFields.parse(fields), taskId: oneRow.parse(params).id, files };
+      return { photos: await acceptProof(runtime, caller, upload) };
+    },
+  );
   return Router()
-    .post('/tasks/:id/photos', async (request, response) => {
-      const { caller, files, fields } = await readUpload(request, response);
-      const upload = {
-        ...uploadFields.parse(fields),
-        taskId: oneRow.parse(request.params).id,
-        files,
-      };
-      response.json({ photos: await acceptProof(runtime, caller, upload) });
-    })
+    .post('/tasks/:id/photos', uploadPhotos)
     .post('/tasks/:id/verify', async (request, response) => {
       const caller = await callerOf(runtime, request);
       const { id } = oneRow.parse(request.params);

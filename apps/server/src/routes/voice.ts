@@ -1,26 +1,26 @@
 import { limits, parseCommandBody } from '@crewlark/core';
 import { Router } from 'express';
 import { callerOf } from '../middleware/caller';
-import { multipart } from '../middleware/multipart';
+import { createUploadHandler } from '../middleware/multipart';
 import type { Runtime } from '../runtime';
 import { parseCommand } from '../services/voice/parseCommand';
 import { transcribeAudio } from '../services/voice/transcribeAudio';
 
 const transcribeFields = parseCommandBody.pick({ language: true });
 
+const audioForm = {
+  field: 'audio',
+  maxFileCount: 1,
+  megabytesEach: limits.recordingMegabytes,
+  rateLimit: 'modelCallsByMember',
+} as const;
+
 export function createVoiceRoutes(runtime: Runtime): Router {
-  const readUpload = multipart(runtime, {
-    field: 'audio',
-    mostFiles: 1,
-    megabytesEach: limits.recordingMegabytes,
-    rateLimit: 'modelCallsByMember',
-  });
+  const transcribeUpload = createUploadHandler(runtime, audioForm, ({ files, fields }) =>
+    transcribeAudio(runtime, files[0], transcribeFields.parse(fields).language),
+  );
   return Router()
-    .post('/voice/transcribe', async (request, response) => {
-      const { files, fields } = await readUpload(request, response);
-      const { language } = transcribeFields.parse(fields);
-      response.json(await transcribeAudio(runtime, files[0], language));
-    })
+    .post('/voice/transcribe', transcribeUpload)
     .post('/voice/parse', async (request, response) => {
       const caller = await callerOf(runtime, request);
       response.json(await parseCommand(runtime, caller, parseCommandBody.parse(request.body)));
