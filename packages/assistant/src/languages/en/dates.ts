@@ -26,71 +26,134 @@ export const weekdays = [
 export const terms = {
   next: `next | following`,
   weekdays: `mondays | tuesdays | wednesdays | thursdays | fridays | saturdays | sundays`,
-  year: `[of | in] {year #year | 20 #minutes !(am | pm)} | [of] {nextYear next year} | [of] this year`,
-  someMonth: `[next | this] {month <month>} [<year>] | [the] {nextMonth <next> month} | (this | the | the current) month`,
+  year: `[of | in] {year #year | 20 #minutes !(am | pm)}
+    | [of] {nextYear next year} | [of] this year`,
+  someMonth: `[next | this] {month <month>} [<year>]
+    | [the] {nextMonth <next> month} | (this | the | the current) month`,
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | point~)}`,
-  afterHour: `am | pm | p | a m | oclock | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half) | in the <dayPart>`,
+  afterHour: `am | pm | p | a m | oclock
+    | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half)
+    | in the <dayPart>`,
   dayPart: `morning | afternoon | evening | night`,
   meridiem: `{am am | a m} | {pm pm | p m | p &($ | on | <weekday> | today | tomorrow)}`,
   inDayPart: `(in the [early | late] | at) <dayPart>`,
-  unit: `{minutes minute~ | min~} | {hours hour~ | hr~ | h} | {workdays (business | working | work) day~ | weekdays | workdays}
-    | {days day~} | {weeks week~ | wk~} | {fortnights fortnight~} | {months month~} | {years year~}`,
-  minutesOff: `{half half} | [a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~) | {minute 5 | 10 | 20 | 25}`,
-  plainClock: `(<minutesOff> (past | after) {hour #hour} | ([a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~)) {before to | till | before | of} {hour #hour} | {minute #minutes | #day} past {hour #hour} | {half half} {hour #hour} | [12 [oclock]] ({noon noon | noonish | noontime | midday | mid day | lunchtime | lunch time} | {midnight midnight}) | {digits #:# | #hhmm &(am | pm | hours | to | - | $)} | {hour #hour} [oh {minute #day} | 100 [hours] | {minute #minutes} !(point~ | bonus | <month>)] [oclock]) [<meridiem>] [<inDayPart>] [sharp | ish]`,
+  unit: `{minutes minute~ | min~} | {hours hour~ | hr~ | h}
+    | {workdays (business | working | work) day~ | weekdays | workdays}
+    | {days day~} | {weeks week~ | wk~} | {fortnights fortnight~} | {months month~}
+    | {years year~}`,
+  minutesOff: `{half half} | [a] {quarter quarter}
+    | {minute #minutes | #day} (minute~ | min~)
+    | {minute 5 | 10 | 20 | 25}`,
+  plainClock: `(<minutesOff> (past | after) {hour #hour}
+        | ([a] {quarter quarter} | {minute #minutes | #day} (minute~ | min~))
+        {before to | till | before | of} {hour #hour} | {minute #minutes | #day} past {hour #hour}
+        | {half half} {hour #hour} | [12 [oclock]]
+        ({noon noon | noonish | noontime | midday | mid day | lunchtime | lunch time}
+        | {midnight midnight}) | {digits #:# | #hhmm &(am | pm | hours | to | - | $)}
+        | {hour #hour} [oh {minute #day} | 100 [hours] | {minute #minutes}
+        !(point~ | bonus | <month>)] [oclock]) [<meridiem>] [<inDayPart>] [sharp | ish]`,
 };
 
 export const cues = {
   today: `[later] today | this day`,
   tomorrow: `tomorrow | [the] <next> day | the day after $`,
   dayAfterTomorrow: `[the] day after tomorrow`,
-  comingWeekday: `[this week [on] | this [coming | upcoming] | [the] (coming | upcoming)] {weekday <weekday>} [[of] this week]
-    | (this | the) {weekend weekend} | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow}`,
-  laterWeek: `{weekday <weekday>} {span (# | a) week~} (from (now | today) | later) | {span (# | a) week~} from now [on] {weekday <weekday>} | [the] {weekday <weekday>} {afterNext after next} | [{weekday <weekday>} [of]] the {afterNext week after next} | [the | this] <next> {weekday <weekday>} | {weekday <weekday>} ([of | in] [the] <next> week | week) | {weekday <weekday>} in {span <duration>} ['s] [time] | in {span <duration>} ['s] [time] on [the | a] {weekday <weekday>} | [the] <next> week ['s | on] {weekday <weekday>} | <next> {weekend weekend} | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next> week}`,
-  dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -] <someMonth>
-      | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th} | the <dayNumber>)
-    | [this | next] {weekday <weekday>} <dayNumber> !(#minutes | oh) | {year #year} {month <month>} <dayNumber>
-    | {nextMonth next month} [on] the <dayNumber> | [the] (start | beginning) of <someMonth> | {nextMonth next month} | on <dayNumber> &($ | at)`,
-  weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last)
-    ({weekday <weekday>} (of | in) <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
+  comingWeekday: `[this week [on] | this [coming | upcoming] | [the] (coming | upcoming)]
+        {weekday <weekday>} [[of] this week]
+    | (this | the) {weekend weekend}
+    | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow}`,
+  laterWeek: `{weekday <weekday>} {span (# | a) week~} (from (now | today) | later)
+    | {span (# | a) week~} from now [on] {weekday <weekday>}
+    | [the] {weekday <weekday>} {afterNext after next}
+    | [{weekday <weekday>} [of]] the {afterNext week after next}
+    | [the | this] <next> {weekday <weekday>}
+    | {weekday <weekday>} ([of | in] [the] <next> week | week)
+    | {weekday <weekday>} in {span <duration>} ['s] [time]
+    | in {span <duration>} ['s] [time] on [the | a] {weekday <weekday>}
+    | [the] <next> week ['s | on] {weekday <weekday>}
+    | <next> {weekend weekend}
+    | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next>
+        week}`,
+  dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -]
+        <someMonth> | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th}
+        | the <dayNumber>)
+    | [this | next] {weekday <weekday>} <dayNumber> !(#minutes | oh)
+    | {year #year} {month <month>} <dayNumber>
+    | {nextMonth next month} [on] the <dayNumber>
+    | [the] (start | beginning) of <someMonth>
+    | {nextMonth next month} | on <dayNumber> &($ | at)`,
+  weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last) ({weekday <weekday>} (of | in)
+        <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
   endOfMonth: `[the] (end | last day) of (<someMonth> | month) | month end | [later] this month`,
-  fromNow: `(in | within) [about | around | the next | the] <duration> ['s] [time] | <duration> from now | [the] next (working | business) day`,
-  offset: `(<duration> | the day) (after | from | before) | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
+  fromNow: `(in | within) [about | around | the next | the] <duration> ['s] [time]
+    | <duration> from now
+    | [the] next (working | business) day`,
+  offset: `(<duration> | the day) (after | from | before)
+    | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
   earlierThan: `before`,
 
-  amountOfTime: `{count 3} {quarters quarters of an hour} | [a] {quarters quarter of an hour} | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more] | [a | another] {few few} [more] | [another] {count #.# | #} [{half and a half}] [more | extra] | next &(working | business | hour) | (a | an | another) [extra | whole | full | further]) <unit> [{half and a half}]`,
+  amountOfTime: `{count 3} {quarters quarters of an hour}
+    | [a] {quarters quarter of an hour}
+    | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more]
+        | [a | another] {few few} [more] | [another] {count #.# | #} [{half and a half}]
+        [more | extra] | next &(working | business | hour) | (a | an | another)
+        [extra | whole | full | further]) <unit> [{half and a half}]`,
   duration: `<amountOfTime> [[and] <amountOfTime>]+`,
 
-  clock: `<plainClock> !(to #hour) | {minute 5 | 10 | 20 | 25} {before to} {hour #hour} [<meridiem>] [<inDayPart>] | <plainClock>`,
+  clock: `<plainClock> !(to #hour)
+    | {minute 5 | 10 | 20 | 25} {before to} {hour #hour} [<meridiem>] [<inDayPart>]
+    | <plainClock>`,
   hours: `between {from <plainClock>} and {until <plainClock>}
-    | !((20 | 25) to #month !(#minutes)) [from] {from <plainClock>} (to | - | till | until | through [to]) {until <plainClock>} !(<unit> | point~)`,
+    | !((20 | 25) to #month !(#minutes)) [from] {from <plainClock>} (to | - | till | until
+        | through [to]) {until <plainClock>} !(<unit> | point~)`,
   startOfDay: `1th thing [in the morning]`,
-  endOfDay: `[the] (end of [the] (day | play | business) | eod | close of (business | play) | end of [the] &(today | tomorrow | [this | next] <weekday>))`,
+  endOfDay: `[the] (end of [the] (day | play | business) | eod | close of (business | play)
+        | end of [the] &(today | tomorrow | [this | next] <weekday>))`,
   partOfToday: `[early | late | later] (tonight | this [early | late] <dayPart>)`,
   partOfDay: `<inDayPart> | [early | late] <dayPart>`,
   morning: `morning~ | early shift`,
   afternoon: `afternoon~ | late shift`,
   evening: `evening~`,
   night: `night~ | tonight | nightly | overnight`,
-  dateJoint: `(at | by) [around | about] | on [the] | of | around | about | before | for | starting [at] | no later than | in | 's`,
+  dateJoint: `(at | by) [around | about] | on [the] | of | around | about | before | for
+    | starting [at] | no later than | in | 's`,
 
-  bareTime: `#hour [#minutes] | #hhmm | #:# &(<countedThing>) | half #hour | #hour (to | -) #hour &(<countedThing>)`,
+  bareTime: `#hour [#minutes] | #hhmm | #:# &(<countedThing>) | half #hour
+    | #hour (to | -) #hour &(<countedThing>)`,
   bareDay: `[the] #th | the #day | <weekday> #day | sun | sat | wed | mon`,
   bareDayPart: `[early | late] <dayPart>`,
-  timeLead: `at | by | around | until | till | before | at about | instead of | rather than | due | no later than
-    | (move | push | change | bring | postpone | delay | reschedule | extend | deadline | start~ | end~ | finish* | shift) … (to | from | not) | reminder for | (at | by) #hour <correction>`,
+  timeLead: `at | by | around | until | till | before | at about | instead of | rather than | due
+    | no later than
+    | (move | push | change | bring | postpone | delay | reschedule | extend | deadline | start~
+        | end~ | finish* | shift) … (to | from | not)
+    | reminder for | (at | by) #hour <correction>`,
   pointLead: `at | by | until | till | before`,
   amountLead: `for | to | of | than | with`,
-  numberedThing: `table~ | room~ | number | unit | flat | apartment | floor | level | chair | bay | van | aisle | plot | station | suite | lane | site | line | invoice | order | buy | size | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
-  countedThing: `<unit> | point~ | bonus | percent | % | degrees | people | guests | pounds | euros | dollars | more | extra | of !(@repeat) | thing | time
-    | floor | task~ | shift~ | request~ | photo~ | client~ | customer~ | order~ | <numberedThing> !(<the>)
-    | !(<smallWord> | <verb>) _ [_] (street | road | avenue | lane | drive | close | way | square | st | rd)`,
+  numberedThing: `table~ | room~ | number | unit | flat | apartment | floor | level | chair | bay
+    | van | aisle | plot | station | suite | lane | site | line | invoice | order | buy | size
+    | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
+  countedThing: `<unit> | point~ | bonus | percent | % | degrees | people | guests | pounds
+    | euros | dollars | more | extra | of !(@repeat) | thing | time | floor | task~ | shift~
+    | request~ | photo~ | client~ | customer~ | order~ | <numberedThing> !(<the>)
+    | !(<smallWord> | <verb>) _ [_] (street | road | avenue | lane | drive | close | way | square
+        | st | rd)`,
 
-  repeat: `(every | each) [single | {other other | 2th} | {count #}] ({workdays weekday | (working | work | week) day} [<dayPart>] | day~ | <dayPart>
-      | {weekends weekend} | {weeks week~ | {other fortnight}} [on <weekday>] | {months month~} | <weekday> [[and] <weekday>]+ [<dayPart>])
-    | daily | nightly | everyday | once a day | {weeks weekly | once a week | {other fortnightly | biweekly}} | {months monthly | once a month}
-    | on {workdays weekdays} | [on] (<weekdays> [and &(<weekdays>)])+ !(<shiftNoun>)`,
+  repeat: `(every | each) [single | {other other | 2th} | {count #}]
+        ({workdays weekday | (working | work | week) day} [<dayPart>] | day~ | <dayPart>
+        | {weekends weekend} | {weeks week~ | {other fortnight}} [on <weekday>] | {months month~}
+        | <weekday> [[and] <weekday>]+ [<dayPart>])
+    | daily | nightly | everyday | once a day
+    | {weeks weekly | once a week | {other fortnightly | biweekly}}
+    | {months monthly | once a month} | on {workdays weekdays}
+    | [on] (<weekdays> [and &(<weekdays>)])+ !(<shiftNoun>)`,
 
-  dueDate: `[[and] [(it | that | which) (<is> | <must> be) | <must> be | to be | (he | she | they | i | we) (need~ | want~) <it> | needed | [with] [a | the | its] ] (due [date] | deadline | done &(by | before)) [is | of] | (he | she | they | i | we) (need~ | want~) <it> | ([it] <must> | to) be ready | needed | starting | beginning | starts] [(by | on | for | before) the | (at | by) (around | about) | by | on | for | before | at | around | until | no later than | sometime | over | from &(@when $)] @when [at the latest | onwards]`,
+  dueDate: `[[and] [(it | that | which) (<is> | <must> be) | <must> be | to be
+        | (he | she | they | i | we) (need~ | want~) <it> | needed | [with] [a | the | its] ]
+        (due [date] | deadline | done &(by | before)) [is | of] | (he | she | they | i | we)
+        (need~ | want~) <it> | ([it] <must> | to) be ready | needed | starting | beginning
+        | starts] [(by | on | for | before) the | (at | by) (around | about) | by | on | for
+        | before | at | around | until | no later than | sometime | over | from &(@when $)] @when
+        [at the latest | onwards]`,
   dueAfter: `[due] [by | on | for] @duration later | after @duration | for @duration &(to)`,
   surelyDue: `due | deadline | by | before | latest | later than | starting`,
   perhapsDue: `for | until`,
@@ -98,10 +161,38 @@ export const cues = {
   attributive: `!(her | that | this) <the> | of | from | about | last | since | called | named`,
   beforeNoun: `<verb> | the !(task | job) _`,
   newDate: `(to | until | till | for | by | before | due [on] | is [now]) [the] @when !('s)`,
-  oldDate: `(from | instead of | rather than | not) [on | at] @when &(… @when) | <ratherThan> | @when 's | <the> @when &(<shiftNoun> | @task)`,
+  oldDate: `(from | instead of | rather than | not) [on | at] @when &(… @when)
+    | <ratherThan> | @when 's
+    | <the> @when &(<shiftNoun> | @task)`,
   ratherThan: `(instead of | rather than | not) [on | at | from] @when`,
-  delay: `postpon* | delay~ | defer* | snooze~ | push* | bump~ &(… (@when | @duration)) | put … (off | back) &(… (@when | @duration)) | put off | (move | shift | set | knock) … back | (can | will have to | <must>) wait | hold off | leave &(… (until | till | for) @when) | extend | extension | (give | need~ | allow) … (more time | &(@duration)) | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till)) | kick &(… to @when) | (hold | save | keep) &(… (until | till | for) @when) | wait &((until | till) @when | [for] @duration) | down the road | not until | more time | give (<who> | him | her | them) &((until | till) @when)`,
-  advance: `(bring | brought | pull | move | push | bump) … (forward | up &(to @when | by | @duration)) | earlier | sooner`,
-  setDate: `deadline | due | date | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished) &(@when) | (finish | complete | do) … (by | before) &(@when) | (set | change | update) &(… (to | for) @when) | <is> now [on | for | at] &(@when) | (want~ | need~) (<it> | [the] @task) &(@when) | (<must> be | need~) [<thing>] (<pastForm> | *ing) &([by | on | before] @when)`,
-  move: `move~ | moving | reschedul* | shift | switch | rebook | rearrange | put | schedule | (@task | @request) [<workNoun>] to &(@when) | @when instead | (do | make | <will> [have to] be | can be | happen~) &([<thing> | <it>] [on | for] @when)`,
+  delay: `postpon* | delay~ | defer* | snooze~ | push* | bump~ &(… (@when | @duration))
+    | put … (off | back) &(… (@when | @duration))
+    | put off
+    | (move | shift | set | knock) … back
+    | (can | will have to | <must>) wait
+    | hold off
+    | leave &(… (until | till | for) @when)
+    | extend | extension
+    | (give | need~ | allow) … (more time | &(@duration))
+    | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till))
+    | kick &(… to @when)
+    | (hold | save | keep) &(… (until | till | for) @when)
+    | wait &((until | till) @when | [for] @duration)
+    | down the road | not until | more time
+    | give (<who> | him | her | them) &((until | till) @when)`,
+  advance: `(bring | brought | pull | move | push | bump) …
+        (forward | up &(to @when | by | @duration))
+    | earlier | sooner`,
+  setDate: `deadline | due | date
+    | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished)
+        &(@when)
+    | (finish | complete | do) … (by | before) &(@when)
+    | (set | change | update) &(… (to | for) @when)
+    | <is> now [on | for | at] &(@when)
+    | (want~ | need~) (<it> | [the] @task) &(@when)
+    | (<must> be | need~) [<thing>] (<pastForm> | *ing) &([by | on | before] @when)`,
+  move: `move~ | moving | reschedul* | shift | switch | rebook | rearrange | put | schedule
+    | (@task | @request) [<workNoun>] to &(@when)
+    | @when instead
+    | (do | make | <will> [have to] be | can be | happen~) &([<thing> | <it>] [on | for] @when)`,
 };

@@ -1,21 +1,36 @@
 export const terms = {
   rota: `rota | roster | schedule`,
-  whichShift: `[next | @when [and @when] | <dayPart> | early | late]+ (shift~ | hours | start | finish | end)`,
+  whichShift: `[next | @when [and @when] | <dayPart> | early | late]+ (shift~ | hours | start
+        | finish | end)`,
 };
 
 export const cues = {
-  shiftNoun: `shift~ !(the | <it> (to | back)) | rota | roster | (on | off | from | to) the schedule`,
-  newShift: `(<create> | give | book | plan | assign | <takesOn> | work~ | needs) … (a | an | another) [new | extra | @duration | @when | <dayPart> | early | late | double | @group]+ shift !(swap | change | trade)
-    | (new | create | add | schedule | extra) shift | (put | add | pencil | stick) <people> [down | in] (on | to) the <rota>
-    | (schedule | roster | rota) <people> [in | on] [for | on | to work] &(@when) | (put | book | pencil) <people> (down | in) (for | on | to work) &(@when)`,
+  shiftNoun: `shift~ !(the | <it> (to | back)) | rota | roster
+    | (on | off | from | to) the schedule`,
+  newShift: `(<create> | give | book | plan | assign | <takesOn> | work~ | needs) …
+        (a | an | another) [new | extra | @duration | @when | <dayPart> | early | late | double
+        | @group]+ shift !(swap | change | trade)
+    | (new | create | add | schedule | extra) shift
+    | (put | add | pencil | stick) <people> [down | in] (on | to) the <rota>
+    | (schedule | roster | rota) <people> [in | on] [for | on | to work] &(@when)
+    | (put | book | pencil) <people> (down | in) (for | on | to work) &(@when)`,
   existingShift: `(@member 's | my) <whichShift> | <declineShift> | <swapShift> | <delete>`,
-  ownShift: `(put | add | book | schedule | give | pencil | stick | for | take | sign | roster) (me | myself) | i &([<will> | can | <must> | want to | would like to | am] [be] (work~ | do | doing | on | in | start~ | finish* | stay~ | come | coming | leave | leaving))`,
+  ownShift: `(put | add | book | schedule | give | pencil | stick | for | take | sign | roster)
+        (me | myself)
+    | i &([<will> | can | <must> | want to | would like to | am] [be] (work~ | do | doing | on
+        | in | start~ | finish* | stay~ | come | coming | leave | leaving))`,
   notWorking: `(not | never) !(@when | @member) | yesterday | last | worked | was | were | did`,
   days: `@when [[and | <through>] [on] @when]+`,
   through: `to | through [to] | till | until | -`,
   notShiftDay: `<ratherThan>`,
 
-  shiftOwner: `(@member ['s] | my) &(<whichShift>) | (@member 's | my) &(@when) | shift [that] @member (has | <is> | works) | shift [on] [@when] (for | of) @member | (instead of | in place of | cover~ [for] | replace~ | replacing | (over | away | shift) from | fill in for | (swap | switch) &(@member (for | with) @member)) (@member | me) !('s) | from @member &(to)`,
+  shiftOwner: `(@member ['s] | my) &(<whichShift>)
+    | (@member 's | my) &(@when)
+    | shift [that] @member (has | <is> | works)
+    | shift [on] [@when] (for | of) @member
+    | (instead of | in place of | cover~ [for] | replace~ | replacing | (over | away | shift) from
+        | fill in for | (swap | switch) &(@member (for | with) @member)) (@member | me) !('s)
+    | from @member &(to)`,
   strangersShift: `!(@when) _ 's | shift (for | of) !(@when)`,
   toSpeaker: `to me | give me | i (<will> | can) (take | do | cover | work)`,
   shiftDays: `@when ['s] [and [my] @when]+ shift~ | shift~ [on | for] @when [and [on] @when]+`,
@@ -23,19 +38,40 @@ export const cues = {
   newShiftDay: `(to | onto) @when !(['s] shift)`,
 
   declineShift: `declin* | reject | refuse | turn~ … down | say no | pass on | opt out`,
-  cannotWork: `(i | me) … ((can | will) not [be able to] | (unable | not able | not going) to [be able to]) (work | make | do | come | be (in | there))
-    | ^ can not (work | make | do | come) | i am (not available | unavailable) | count me out | i am not (coming | working) | (will | can) not make (it | my)`,
-  swapShift: `swap* | swop | trade | exchange | switch* &(… (with | shifts)) | (need | find | get | request | arrange | for | want) [me] [some | a] (cover | replacement)
-    | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill) | (cover | fill in) [for] (me | my) | covered | up for grabs | offer | (someone | somebody | anyone | anybody) wants my`,
+  cannotWork: `(i | me) … ((can | will) not [be able to] | (unable | not able | not going) to
+        [be able to]) (work | make | do | come | be (in | there))
+    | ^ can not (work | make | do | come)
+    | i am (not available | unavailable)
+    | count me out | i am not (coming | working) | (will | can) not make (it | my)`,
+  swapShift: `swap* | swop | trade | exchange | switch* &(… (with | shifts))
+    | (need | find | get | request | arrange | for | want) [me] [some | a] (cover | replacement)
+    | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill)
+    | (cover | fill in) [for] (me | my)
+    | covered | up for grabs | offer
+    | (someone | somebody | anyone | anybody) wants my`,
   coverWanted: `(cover | fill in) [for] me | not (work | come in)`,
-  deleteShift: `<delete> | clear | unschedule | (take | pull | knock) … (off | out) | give @member … off | @member … (day | @when) off
-    | @member (<is> | does) (not | no longer) (needed | working | need to (come | work) | have to (come | work)) | do not need @member | cancelled`,
-  changeShift: `<change> !(it $ | it [in] [on] @when $ | [it to] (my | the) <whichShift> [on] [@when] $) | <wholeShift> | <shiftStart> | <shiftEnd> | give | hand | reassign | assign | transfer | instead | replac* | cover~ | (take~ | taking | do | doing) [over] @member 's
+  deleteShift: `<delete> | clear | unschedule
+    | (take | pull | knock) … (off | out)
+    | give @member … off | @member … (day | @when) off
+    | @member (<is> | does) (not | no longer) (needed | working | need to (come | work)
+        | have to (come | work))
+    | do not need @member | cancelled`,
+  changeShift: `<change> !(it $ | it [in] [on] @when $ | [it to] (my | the) <whichShift> [on]
+        [@when] $)
+    | <wholeShift> | <shiftStart> | <shiftEnd> | give | hand | reassign | assign | transfer
+    | instead | replac* | cover~
+    | (take~ | taking | do | doing) [over] @member 's
     | should (be | run | go) | <is> now | now (work~ | run~) | put @member on @member | goes to`,
   changeOrSwap: `switch`,
   wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)`,
-  shiftStart: `start~ | begin* | (come~ | coming | be | clock~ | get) in &(… (at | @duration | early | earlier | late | later)) | arrive~ | open~`,
-  shiftEnd: `end~ | finish* | until | till | leave~ | leaving | (go | goes | going | send @member) home | let @member go | stay~ | extend | lengthen | shorten | cut | knock~ off | longer | shorter | clock~ (off | out) | keep @member | add &(@duration)`,
+  shiftStart: `start~ | begin*
+    | (come~ | coming | be | clock~ | get) in
+        &(… (at | @duration | early | earlier | late | later))
+    | arrive~ | open~`,
+  shiftEnd: `end~ | finish* | until | till | leave~ | leaving
+    | (go | goes | going | send @member) home
+    | let @member go | stay~ | extend | lengthen | shorten | cut | knock~ off | longer | shorter
+    | clock~ (off | out) | keep @member | add &(@duration)`,
   edgeNoun: `start | end | finish`,
   sooner: `earlier | early | sooner | forward | shorten | shorter | cut | short`,
 };

@@ -29,68 +29,110 @@ export const terms = {
   coming: `que (viene | entra) | <next>`,
   nextWeek: `[la] (<next> semana | semana <coming>)`,
   nextMonth: `[el] (<next> mes | mes <coming>)`,
-  year: `[de | en] [el] [ano] {year #year} | de [el] {nextYear <next> ano | ano <coming>} | de este ano`,
-  someMonth: `[el mes de] {month <month>} [<year>] | {nextMonth <nextMonth>} | [este | el] mes [actual]`,
+  year: `[de | en] [el] [ano] {year #year}
+    | de [el] {nextYear <next> ano | ano <coming>}
+    | de este ano`,
+  someMonth: `[el mes de] {month <month>} [<year>]
+    | {nextMonth <nextMonth>} | [este | el] mes [actual]`,
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | punto*)}`,
-  afterHour: `am | pm | en punto | y (media | cuarto) | menos | (a | -) (#hour | #:#) | de la <dayPart>`,
+  afterHour: `am | pm | en punto | y (media | cuarto) | menos | (a | -) (#hour | #:#)
+    | de la <dayPart>`,
   dayPart: `manana | tarde | noche | madrugada`,
   inDayPart: `(de | por | en | a) la <dayPart> | de madrugada`,
-  unit: `{minutes minuto | minutos | min | mins} | {hours hora | horas | h} | {workdays (dia | dias) (laborable* | habil* | laboral*)} | {days dia | dias}
-    | {weeks semana | semanas} | {fortnights quincena*} | {months mes | meses} | {years ano | anos}`,
-  plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche}) | ([un] {quarter cuarto} | {minute #day} minutos) {before para} (las | la) {hour #hour} | ([las | la] {digits #:#} | ([las | la] {hour #hour} | la una | una &(a | y | de la | $)) [[horas] (y | con | {before menos}) ({half media} | [un] {quarter cuarto} | {minute #minutes | #day} [minutos] !(punto*)) | [h] {minute #minutes} !(punto* | de <month>)]) [horas | h | hs | hrs] [en punto]) [{am am} | {pm pm | de el mediodia}] [<inDayPart>]`,
+  unit: `{minutes minuto | minutos | min | mins}
+    | {hours hora | horas | h}
+    | {workdays (dia | dias) (laborable* | habil* | laboral*)}
+    | {days dia | dias} | {weeks semana | semanas} | {fortnights quincena*} | {months mes | meses}
+    | {years ano | anos}`,
+  plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche})
+        | ([un] {quarter cuarto} | {minute #day} minutos) {before para} (las | la) {hour #hour}
+        | ([las | la] {digits #:#} | ([las | la] {hour #hour} | la una | una &(a | y | de la | $))
+        [[horas] (y | con | {before menos}) ({half media} | [un] {quarter cuarto}
+        | {minute #minutes | #day} [minutos] !(punto*)) | [h] {minute #minutes}
+        !(punto* | de <month>)]) [horas | h | hs | hrs] [en punto])
+        [{am am} | {pm pm | de el mediodia}] [<inDayPart>]`,
 };
 
 export const cues = {
   today: `[el dia de] hoy [mismo]`,
   tomorrow: `[el dia de] manana [mismo] | [el] (dia siguiente | <next> dia)`,
   dayAfterTomorrow: `pasado manana | [el dia] despues de manana`,
-  comingWeekday: `[el | este | esta semana [el]] [dia] {weekday <weekday>} [[de] esta semana] | este {weekday <weekday>} que viene
-    | (el | este) {weekend fin de semana | finde} | {end [el] (final | finales | fin) de (la | esta) semana | finales de semana | esta semana}`,
-  laterWeek: `[el | este] (<next> {weekday <weekday>} | {weekday <weekday>} ([de] <nextWeek> | <coming> | (dentro de | en) {span <duration>}))
-    | <nextWeek> [el] {weekday <weekday>} | el {weekend <next> fin de semana | fin de semana <coming>}
+  comingWeekday: `[el | este | esta semana [el]] [dia] {weekday <weekday>} [[de] esta semana]
+    | este {weekday <weekday>} que viene
+    | (el | este) {weekend fin de semana | finde}
+    | {end [el] (final | finales | fin) de (la | esta) semana | finales de semana | esta semana}`,
+  laterWeek: `[el | este] (<next> {weekday <weekday>} | {weekday <weekday>}
+        ([de] <nextWeek> | <coming> | (dentro de | en) {span <duration>}))
+    | <nextWeek> [el] {weekday <weekday>}
+    | el {weekend <next> fin de semana | fin de semana <coming>}
     | {vague [({end [el] final | finales} | principios | primeros) de] <nextWeek>}`,
-  dayOfMonth: `[el | este] [<next>] [{weekday <weekday>}] ([el] [dia] {day #th | #day} ([de | -] <someMonth> | de el {month #month} [<year>])
-      | {month <month>} <dayNumber> [<year>] | (el [dia] | dia) <dayNumber>)
-    | [el | este] [<next>] {weekday <weekday>} <dayNumber> | {nextMonth <nextMonth>} [el [dia] <dayNumber>] | (principios | primeros) de <someMonth>`,
+  dayOfMonth: `[el | este] [<next>] [{weekday <weekday>}]
+        ([el] [dia] {day #th | #day} ([de | -] <someMonth> | de el {month #month} [<year>])
+        | {month <month>} <dayNumber> [<year>] | (el [dia] | dia) <dayNumber>)
+    | [el | este] [<next>] {weekday <weekday>} <dayNumber>
+    | {nextMonth <nextMonth>} [el [dia] <dayNumber>]
+    | (principios | primeros) de <someMonth>`,
   weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th} | ultimo | ultima)
-    ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
+        ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
   endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth> | este mes`,
-  fromNow: `(en | dentro de | de aqui a) [unos | unas] <duration> | <duration> (a partir de | desde) ahora`,
+  fromNow: `(en | dentro de | de aqui a) [unos | unas] <duration>
+    | <duration> (a partir de | desde) ahora`,
   offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)`,
   earlierThan: `antes`,
 
-  amountOfTime: `({count 3} | un) {quarters (cuarto | cuartos) de hora} | ({halfOf media | medio} | un {couple par} de | {few unos | unas} [pocos | pocas] | {count #.# | #} | <un> | &((hora | dia | semana | mes) y (media | medio))) <unit> [y {half media | medio}]`,
+  amountOfTime: `({count 3} | un) {quarters (cuarto | cuartos) de hora}
+    | ({halfOf media | medio} | un {couple par} de | {few unos | unas} [pocos | pocas]
+        | {count #.# | #} | <un> | &((hora | dia | semana | mes) y (media | medio))) <unit>
+        [y {half media | medio}]`,
   duration: `<amountOfTime> [[y] <amountOfTime>]+`,
 
   clock: `<plainClock>`,
   hours: `entre {from <plainClock>} y {until <plainClock>}
-    | (de | desde) {from <plainClock>} (a | hasta | -) {until <plainClock>} !(<unit> | punto*) | {from <plainClock>} (- | a !(las) | hasta) {until <plainClock>} !(<unit> | punto*)`,
+    | (de | desde) {from <plainClock>} (a | hasta | -) {until <plainClock>} !(<unit> | punto*)
+    | {from <plainClock>} (- | a !(las) | hasta) {until <plainClock>} !(<unit> | punto*)`,
   startOfDay: `1th hora [de la manana] | temprano`,
-  endOfDay: `[el] ((fin | final) de | finalizar | acabar | terminar) (&(el dia de) | [el] dia | la jornada | &(hoy | manana | [el | este] <weekday>)) | ultima hora`,
+  endOfDay: `[el] ((fin | final) de | finalizar | acabar | terminar) (&(el dia de) | [el] dia
+        | la jornada | &(hoy | manana | [el | este] <weekday>))
+    | ultima hora`,
   partOfToday: `esta [misma] <dayPart>`,
   partOfDay: `<inDayPart> | (la | media) manana | tarde | noche | la (noche | tarde) &(de)`,
   morning: `(la | esta | misma | media | cada) manana | mananas | madrugada`,
   afternoon: `(la | esta | misma | de | cada | ^) tarde | tardes`,
   evening: `atardecer`,
   night: `noche | noches | nocturno`,
-  dateJoint: `a [el | eso de | partir de] | de | sobre | hacia | alrededor de | antes de | para | en | como a`,
+  dateJoint: `a [el | eso de | partir de] | de | sobre | hacia | alrededor de | antes de | para
+    | en | como a`,
 
-  bareTime: `[las | la] #hour [[y] #minutes | y #day] | [la] una | #hour (horas | h) | de #hour a #hour &(<countedThing>)`,
+  bareTime: `[las | la] #hour [[y] #minutes | y #day]
+    | [la] una | #hour (horas | h)
+    | de #hour a #hour &(<countedThing>)`,
   bareDay: `el (#day | #th) | [el] <weekday> #day | [el] (mar | dom | vie)`,
   bareDayPart: `tarde | noche`,
-  timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de | en (vez | lugar) de | para`,
+  timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de
+    | en (vez | lugar) de | para`,
   pointLead: `a | hasta`,
   amountLead: `para | de | con | turno*`,
-  numberedThing: `mesa | mesas | habitacion* | sala | numero | piso | planta | portal | puerta | local | pasillo | furgoneta | silla | cabina | factura | pedido | talla | bloque | nave | apartamento | parcela | horno`,
-  countedThing: `<unit> | punto* | personas | euros | grados | por 100 | % | mas !(o menos) | tarea* | turno* | foto* | cliente* | <numberedThing>`,
+  numberedThing: `mesa | mesas | habitacion* | sala | numero | piso | planta | portal | puerta
+    | local | pasillo | furgoneta | silla | cabina | factura | pedido | talla | bloque | nave
+    | apartamento | parcela | horno`,
+  countedThing: `<unit> | punto* | personas | euros | grados | por 100 | % | mas !(o menos)
+    | tarea* | turno* | foto* | cliente* | <numberedThing>`,
 
-  repeat: `(cada | todos los | todas las) [{count #}] ({workdays (dia | dias) (laborable* | habil* | entre semana)} | dia | dias | <dayPart> | mananas | tardes | noches
-      | {weekends (fin | fines) de semana} | {weeks semana | semanas} | {months mes | meses} | <weekdays> [[y] [los] <weekdays>]+)
-    | a diario | diaria | diario | diariamente | {weeks semanal* | una vez (a la | por) semana | {other quincenal*}} | {months mensual* | una vez (a el | por) mes}
+  repeat: `(cada | todos los | todas las) [{count #}]
+        ({workdays (dia | dias) (laborable* | habil* | entre semana)} | dia | dias | <dayPart>
+        | mananas | tardes | noches | {weekends (fin | fines) de semana}
+        | {weeks semana | semanas} | {months mes | meses} | <weekdays> [[y] [los] <weekdays>]+)
+    | a diario | diaria | diario | diariamente
+    | {weeks semanal* | una vez (a la | por) semana | {other quincenal*}}
+    | {months mensual* | una vez (a el | por) mes}
     | los <weekdays> [[y] [los] <weekdays>]+`,
 
-  dueDate: `[[y] ([con] [la] (fecha [limite | de entrega | tope] | plazo | vencimiento) [es | de] | [que] (vence | venza) | (lo | la | los | las) (quiere* | necesita*) | [que] es | (<must> estar | que este) [hech* | list*]) | empezando | comenzando | que empiece]
-    [[para] antes de | para | a [el] | a partir de | a eso de | a mas tardar | como muy tarde | sobre | hacia | hasta | desde | alrededor de] @when [como muy tarde | a mas tardar | sin falta]`,
+  dueDate: `[[y] ([con] [la] (fecha [limite | de entrega | tope] | plazo | vencimiento) [es | de]
+        | [que] (vence | venza) | (lo | la | los | las) (quiere* | necesita*) | [que] es
+        | (<must> estar | que este) [hech* | list*]) | empezando | comenzando | que empiece]
+        [[para] antes de | para | a [el] | a partir de | a eso de | a mas tardar | como muy tarde
+        | sobre | hacia | hasta | desde | alrededor de] @when [como muy tarde | a mas tardar
+        | sin falta]`,
   dueAfter: `[para] @duration (despues | mas tarde) | despues de @duration`,
   surelyDue: `fecha | plazo | vence | antes de | tardar | empezando`,
   perhapsDue: `hasta | desde`,
@@ -100,10 +142,19 @@ export const cues = {
   newDate: `(a [el] | para | hasta | antes de | (es | sea | vence) [ahora]) @when`,
   oldDate: `de @when &(… @when) | <ratherThan> | (@task | turno) de @when`,
   ratherThan: `(en (vez | lugar) de | [y] no) [a | de] @when`,
-  delay: `aplaz* | aplac* | pospon* | pospue* | retras* | atras* | posterg* | prorrog* | (puede | pueden | <must>) esperar | que espere* | deja~ &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))
+  delay: `aplaz* | aplac* | pospon* | pospue* | retras* | atras* | posterg* | prorrog*
+    | (puede | pueden | <must>) esperar
+    | que espere*
+    | deja~ &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))
     | amplia~ | alarga~ | @duration (mas | despues) | mas tiempo`,
   advance: `adelant* | anticipa~ | @duration antes`,
-  setDate: `fecha | plazo | vence* | venza | vencimiento | (<must> (estar | quedar | ser) | necesit* | quier*) … (para | antes de) &(@when) | <must> (terminar | acabar | hacer) … &(@when)
-    | (<change> | <put>) &(… (a | para) [el] @when) | (es | son) [ahora] (para &(@when) | &(@when))`,
-  move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~ | corre~ | prefiere | (@task | @request) [mejor] a &(@when) | (mejor | hacemos | hare | haremos | queda) &([para] @when)`,
+  setDate: `fecha | plazo | vence* | venza | vencimiento
+    | (<must> (estar | quedar | ser) | necesit* | quier*) … (para | antes de) &(@when)
+    | <must> (terminar | acabar | hacer) … &(@when)
+    | (<change> | <put>) &(… (a | para) [el] @when)
+    | (es | son) [ahora] (para &(@when) | &(@when))`,
+  move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~
+    | corre~ | prefiere
+    | (@task | @request) [mejor] a &(@when)
+    | (mejor | hacemos | hare | haremos | queda) &([para] @when)`,
 };

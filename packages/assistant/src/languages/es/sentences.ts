@@ -1,56 +1,101 @@
 export const terms = {
   el: `el | la | los | las`,
   un: `un | una | otro | otra`,
-  the: `<el> | un | una | unos | unas | este | esta &(!(hech* | list* | terminad* | en)) | ese | esa | mi | mis | su | sus | nuestro | nuestra`,
+  the: `<el> | un | una | unos | unas | este
+    | esta &(!(hech* | list* | terminad* | en))
+    | ese | esa | mi | mis | su | sus | nuestro | nuestra`,
   clitic: `me | te | se | le | les | nos | lo | la | los | las`,
   is: `es | son | esta | estan | estoy | estamos | sea | sera | era | queda | quedan`,
   have: `he | has | ha | hemos | han`,
-  must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendra | tendria | hay | habra | habria) que | (debe | deben | debo | debemos | deberia*) [de]`,
+  must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendra
+        | tendria | hay | habra | habria) que
+    | (debe | deben | debo | debemos | deberia*) [de]`,
   put: `pon~ | pone~ | ponga~`,
-  create: `crea~ | cree~ | anad* | agreg* | haz~ | hace~ | haga~ | <put> | apunt* | anot* | abre~ | abri~ | abra~ | registr* | mete~ | meta~
-    | programa~ | genera~ | monta~ | (da | dar | das) de alta | agenda~ | necesito | necesitamos | quiero | tengo | tenemos | hay | toma nota de`,
+  create: `crea~ | cree~ | anad* | agreg* | haz~ | hace~ | haga~ | <put> | apunt* | anot* | abre~
+    | abri~ | abra~ | registr* | mete~ | meta~ | programa~ | genera~ | monta~
+    | (da | dar | das) de alta | agenda~ | necesito | necesitamos | quiero | tengo | tenemos | hay
+    | toma nota de`,
   change: `cambia~ | cambie~ | actualiza~ | modifica~ | edita~ | corrige~ | corregir | ajusta~`,
-  delete: `elimina~ | elimine~ | borra~ | borre~ | cancela~ | cancele~ | anula~ | anule~ | quita~ | quite~ | suprime~ | suprimir | descarta~ | cargate | deshazte de`,
+  delete: `elimina~ | elimine~ | borra~ | borre~ | cancela~ | cancele~ | anula~ | anule~ | quita~
+    | quite~ | suprime~ | suprimir | descarta~ | cargate | deshazte de`,
 };
 
 export const cues = {
-  abbreviation: `sr | sra | srta | dr | dra | ene | feb | mar | abr | jun | jul | ago | sep | sept | oct | nov | dic
-    | lun | mie | jue | vie | sab | dom | tel | tfno | aprox`,
+  abbreviation: `sr | sra | srta | dr | dra | ene | feb | mar | abr | jun | jul | ago | sep | sept
+    | oct | nov | dic | lun | mie | jue | vie | sab | dom | tel | tfno | aprox`,
   hesitation: `eh | ehh | em | emm | ehm | mm | mmm | um | ah | eee`,
   stutter: `el | un | una | de | para | a | en | y | que | crea | tarea`,
-  courtesy: `por favor | porfa | porfi | porfavor | [muchas | mil] gracias | cuando (puedas | tengas un (momento | rato)) | si (puedes | puede ser | es posible | no te importa) | o sea`,
-  preamble: `<conjunction> | vale | ok | bueno | pues | oye | mira | hola | venga | a ver | anda | este &(!(@when)) | entonces | ahora | nada | perdona | buenas | buenos dias
-    | (una | 2 | 3 | otra) cosa* | [<clitic>] (puedes | podrias | puede | podria | podemos | podeis) | (quiero | quisiera | necesito | me gustaria | queria) [que &(!(<who> | alguien))]
-    | vamos a | hazme el favor de | te importa* | hay que | mejor | 1th | asi que | creo que | a el final | (me | le | nos | se lo | se la) &(<commandVerb>)`,
+  courtesy: `por favor | porfa | porfi | porfavor | [muchas | mil] gracias
+    | cuando (puedas | tengas un (momento | rato))
+    | si (puedes | puede ser | es posible | no te importa)
+    | o sea`,
+  preamble: `<conjunction> | vale | ok | bueno | pues | oye | mira | hola | venga | a ver | anda
+    | este &(!(@when)) | entonces | ahora | nada | perdona | buenas | buenos dias
+    | (una | 2 | 3 | otra) cosa*
+    | [<clitic>] (puedes | podrias | puede | podria | podemos | podeis)
+    | (quiero | quisiera | necesito | me gustaria | queria) [que &(!(<who> | alguien))]
+    | vamos a | hazme el favor de | te importa* | hay que | mejor | 1th | asi que | creo que
+    | a el final
+    | (me | le | nos | se lo | se la) &(<commandVerb>)`,
   conjunction: `y | e | tambien | ademas | luego | despues !(de) | pero | de paso`,
-  commandVerb: `crea~ | anade~ | anadir* | agrega~ | haz~ | <put> | apunta~ | anota~ | abre~ | registra~ | mete~ | programa~ | nueva | nuevo | recuerda~ | di~ | pide~ | encarga~
-    | marca~ | da~ | cierra~ | completa~ | termina~ | empieza~ | inicia~ | <delete> | aplaza~ | pospon~ | pospone~ | retrasa~ | atrasa~ | posterga~ | mueve~ | mover~ | pasa~ | adelanta~
-    | alarga~ | acorta~ | amplia~ | asigna~ | reasigna~ | <change> | renombra~ | saca~ | intercambia~ | rechaza~ | deja~ | sube~ | baja~ | solicita~ | busca~ &(… (alguien | cambio | quien)) | tarea &(para)`,
-  runOn: `recuerdame | (crea | anade) <un> (tarea | turno | grupo | solicitud) | aplaza | pospon | reasigna | dile a | rechaza | (cancela | borra | elimina | marca | asigna) (<el> | lo de) | (anade | mete | saca | quita) a @member`,
-  editVerb: `aplaza~ | pospon~ | retrasa~ | mueve~ | cancela~ | borra~ | elimina~ | rechaza~ | reasigna~`,
-  sharedVerb: `anade | agrega | mete | pon~ | quita~ | saca | pasa~ | mueve | dile | pidele | asigna~ | dale | aplaza | pospon | retrasa | marca | cancela | borra | elimina | apunta`,
+  commandVerb: `crea~ | anade~ | anadir* | agrega~ | haz~ | <put> | apunta~ | anota~ | abre~
+    | registra~ | mete~ | programa~ | nueva | nuevo | recuerda~ | di~ | pide~ | encarga~ | marca~
+    | da~ | cierra~ | completa~ | termina~ | empieza~ | inicia~ | <delete> | aplaza~ | pospon~
+    | pospone~ | retrasa~ | atrasa~ | posterga~ | mueve~ | mover~ | pasa~ | adelanta~ | alarga~
+    | acorta~ | amplia~ | asigna~ | reasigna~ | <change> | renombra~ | saca~ | intercambia~
+    | rechaza~ | deja~ | sube~ | baja~ | solicita~
+    | busca~ &(… (alguien | cambio | quien))
+    | tarea &(para)`,
+  runOn: `recuerdame
+    | (crea | anade) <un> (tarea | turno | grupo | solicitud)
+    | aplaza | pospon | reasigna | dile a | rechaza
+    | (cancela | borra | elimina | marca | asigna) (<el> | lo de)
+    | (anade | mete | saca | quita) a @member`,
+  editVerb: `aplaza~ | pospon~ | retrasa~ | mueve~ | cancela~ | borra~ | elimina~ | rechaza~
+    | reasigna~`,
+  sharedVerb: `anade | agrega | mete | pon~ | quita~ | saca | pasa~ | mueve | dile | pidele
+    | asigna~ | dale | aplaza | pospon | retrasa | marca | cancela | borra | elimina | apunta`,
   verbless: `!(… <statement>) ([a] @member | @group | <el> | lo de | mi)`,
   thatGroup: `(el | ese) <groupNoun>`,
   bareRemoval: `(saca | quita) a <people>`,
   another: `[crea | anade] (otra | otro) [mas] &(para | de | que | llamad* | <verb> | @when)`,
-  question: `que (hay !(que) | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene | pasa* | queda* | falta* | grupo* | solicitud*) | [a | de | para | con | hasta] (quien !(me (cubre | cambia) | puede) | quienes | cuando | cuanto* | cuanta* | cual | cuales | donde) | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena* | no se si | (comprueba | me pregunto) si | saber | si (esta | ha)`,
-  politeQuestion: `puede* | podria* | podemos | puedo | te importa* | alguien | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si`,
-  prohibition: `(no | nunca) [(hace falta | quiero | es necesario | hay) [que]] [<clitic>]+ (crees | anadas | agregues | hagas | pongas | apuntes | abras | metas | recuerdes | digas | pidas | marques | des | cierres | elimines | borres | canceles | anules | quites | aplaces | pospongas | retrases | muevas | pases | adelantes | alargues | asignes | cambies | renombres | saques | rechaces | toques
-    | crear | anadir | <delete> | aplazar | posponer | asignar | marcar | rechazar | cambiar &(… turno))`,
-  offTopic: `luces | musica | cancion* | radio | podcast | volumen | altavoz | noticias | trafico | receta* | pelicula* | chiste | (ver | decir | saber | reconocer) que`,
-  musing: `(iba | ibamos) a | espero que | ojala | (estoy | estaba | estamos) pensando | a lo mejor | quiza*`,
+  question: `que (hay !(que) | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene
+        | pasa* | queda* | falta* | grupo* | solicitud*)
+    | [a | de | para | con | hasta] (quien !(me (cubre | cambia) | puede) | quienes | cuando
+        | cuanto* | cuanta* | cual | cuales | donde)
+    | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena*
+    | no se si | (comprueba | me pregunto) si | saber | si (esta | ha)`,
+  politeQuestion: `puede* | podria* | podemos | puedo | te importa* | alguien
+    | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si`,
+  prohibition: `(no | nunca) [(hace falta | quiero | es necesario | hay) [que]] [<clitic>]+
+        (crees | anadas | agregues | hagas | pongas | apuntes | abras | metas | recuerdes | digas
+        | pidas | marques | des | cierres | elimines | borres | canceles | anules | quites
+        | aplaces | pospongas | retrases | muevas | pases | adelantes | alargues | asignes
+        | cambies | renombres | saques | rechaces | toques | crear | anadir | <delete> | aplazar
+        | posponer | asignar | marcar | rechazar | cambiar &(… turno))`,
+  offTopic: `luces | musica | cancion* | radio | podcast | volumen | altavoz | noticias | trafico
+    | receta* | pelicula* | chiste
+    | (ver | decir | saber | reconocer) que`,
+  musing: `(iba | ibamos) a | espero que | ojala
+    | (estoy | estaba | estamos) pensando
+    | a lo mejor | quiza*`,
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
-  negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido | hace falta | quiero | hay | que | voy a | va a | todavia | aun | puedo | puede | podido | de el todo | estar]+`,
-  correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno | que diga)+`,
+  negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido
+        | hace falta | quiero | hay | que | voy a | va a | todavia | aun | puedo | puede | podido
+        | de el todo | estar]+`,
+  correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno
+        | que diga)+`,
   apology: `perdon | perdona | digo | decir | dicho | espera | diga | no mejor`,
   correctionLead: `a | para | <el> | de | hasta | con | en | antes`,
   statement: `<is> | <have> | tiene | tienen | tengo | puede | va | viene | hay | hace | huele`,
   backReference: `*la &(como | a | para | urgente | $) | *lo &(como | a | para | $)`,
-  personPronoun: `ponle | dale | dile | pidele | quitale | asignale | metel* | anadel* | sacal* | (ponlo | ponla) &(en) | su`,
+  personPronoun: `ponle | dale | dile | pidele | quitale | asignale | metel* | anadel* | sacal*
+    | (ponlo | ponla) &(en) | su`,
   listJoint: `(y | e) [<el> | lo] [de] [<el>] | <el>`,
   domainNoun: `tarea* | solicitud* | turno* | grupo | cuadrante | (a | en | de) [el] @group`,
 
-  smallWord: `<el> | lo | un | una | unos | unas | de | del | a | al | en | para | por | con | y | e | o | que | mi | su | sus | the | of`,
+  smallWord: `<el> | lo | un | una | unos | unas | de | del | a | al | en | para | por | con | y
+    | e | o | que | mi | su | sus | the | of`,
   nameLink: `<el> | un | una | de | the | of | todos | todas`,
   article: `<the> | lo de`,
   definite: `<el>`,
@@ -59,21 +104,31 @@ export const cues = {
   possessive: `'s`,
   object: `<the> | como | a @member`,
 
-  person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo`,
-  people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
-  who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo | [(alguien | los | las | la gente) de] [<el>] [<groupNoun> [de]] @group`,
+  person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame
+    | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo`,
+  people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame
+        | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
+  who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo
+    | [(alguien | los | las | la gente) de] [<el>] [<groupNoun> [de]] @group`,
   beforeName: `a | para | de | con | que | y`,
   afterName: `tiene | debe | puede | hace | trabaja | entra | sale | ya | ha | esta | no`,
 
-  textLead: `para | de | que (se llame | diga | es | sea) | llamada | titulada | [con] [el] titulo | sobre | y | [que] <must> | que | lo de`,
-  reason: `porque | ya que | para que | es que | pues | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace | huele* | gotea | falta* | llega* | va | van | luego)`,
+  textLead: `para | de | que (se llame | diga | es | sea) | llamada | titulada | [con] [el] titulo
+    | sobre | y | [que] <must> | que | lo de`,
+  reason: `porque | ya que | para que | es que | pues
+    | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace
+        | huele* | gotea | falta* | llega* | va | van | luego)`,
   aside: `<reason> | pero | y (ponla | marcala | hazla | asignala | asignasela | dasela)`,
-  subordinator: `cuando | si | comprobar | asegurar* | verificar | confirmar | decir* | avisar* | mirar | revisar $`,
+  subordinator: `cuando | si | comprobar | asegurar* | verificar | confirmar | decir* | avisar*
+    | mirar | revisar $`,
   continuation: `sobre | para | con | de | a | en | y | por | antes | despues`,
-  dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante | ya`,
+  dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea
+    | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante
+    | ya`,
 
   phoneNoun: `telefono | movil | celular | numero | tel | tfno | contacto`,
-  phoneDigits: `[<plus>] ([<double> | <triple>] # [- &(#)])+ [[<double> | <triple>] #]+ !([de] <month>)`,
+  phoneDigits: `[<plus>] ([<double> | <triple>] # [- &(#)])+ [[<double> | <triple>] #]+
+        !([de] <month>)`,
   plus: `mas | \\+`,
   zero: `cero`,
   double: `doble`,
