@@ -9,6 +9,7 @@ type DayRule = (said: Captures, now: Now, lexicon: Lexicon) => Day | undefined;
 const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 /** Far enough to reach the next 29 February. */
 const MONTHS_AHEAD = 49;
+const MONTH_CODES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 export const onOrAfter = (day: Day, weekday: number): Day =>
   plusDays(day, (weekday - weekdayOf(day) + 7) % 7);
@@ -20,7 +21,7 @@ const lastOfMonth = (first: Day): Day => plusDays(plusMonths(first, 1), -1);
 
 function weekdayIn(said: Captures, lexicon: Lexicon): number {
   const implied = said.weekend ? SATURDAY : said.end ? FRIDAY : MONDAY;
-  return lexicon.weekdays.get(said.weekday ?? '') ?? implied;
+  return lexicon.findWeekday(said.weekday ?? '') ?? implied;
 }
 
 /** The first days of the months that the words allow, nearest first. */
@@ -45,6 +46,14 @@ const inSomeMonth =
     }
     return undefined;
   };
+
+/** The next occurrence of a holiday, whose capture is named for its date, such as `dec24`. */
+function findHoliday(captures: Captures, { today }: Now): Day {
+  const [name = ''] = Object.keys(captures);
+  const month = MONTH_CODES.indexOf(name.slice(0, 3)) + 1;
+  const day = `${today.slice(0, 4)}-${twoDigits(month)}-${twoDigits(Number(name.slice(3)))}`;
+  return day >= today ? day : plusMonths(day, 12);
+}
 
 /** How each list of day phrases is read. */
 export const dayRules = {
@@ -72,4 +81,6 @@ export const dayRules = {
     return onOrAfter(from, weekdayIn(said, lexicon));
   }),
   endOfMonth: inSomeMonth(lastOfMonth),
+  middleOfMonth: inSomeMonth((first) => plusDays(first, 14)),
+  holiday: findHoliday,
 } satisfies Partial<Record<Cue, DayRule>>;

@@ -23,6 +23,8 @@ export function isMeantAsDate(span: Span, sureDates: readonly Span[]): boolean {
   if (inside.find('bareDayPart', 'whole')) return follows || precedes;
   if (!precedes && countsSomething(span)) return false;
   if (inside.find('bareDay', 'whole')) return true;
+  // In "una mesa para ocho", the number is a quantity.
+  if (inside.find('bareNumber', 'whole') && leadIn.endsWith('quantityLead')) return false;
   return follows || leadIn.endsWith('timeLead') || (precedes && !leadIn.endsWith('amountLead'));
 }
 

@@ -28,14 +28,20 @@ const units: [name: string, measure: keyof Duration, size: number][] = [
   ['years', 'months', 12],
 ];
 
+const DAYS_PER_MONTH = 30;
+
 /** Adds up every amount of time in the words: "1 day 2 hours", "an hour and a half". */
 export function readDuration(words: string, lexicon: Lexicon): Duration {
   const duration: Duration = { minutes: 0, days: 0, workdays: 0, months: 0 };
-  for (const said of lexicon.matches('amountOfTime', ` ${words.trim()}`).map(capturesOf)) {
-    const unnumbered = said.couple ? 2 : said.few ? 3 : said.halfOf ? 0.5 : 1;
-    const count = Number(said.count?.replace(',', '.') ?? unnumbered) + (said.half ? 0.5 : 0);
+  for (const captures of lexicon.matches('amountOfTime', ` ${words.trim()}`).map(capturesOf)) {
+    const unnumbered = captures.couple ? 2 : captures.few ? 3 : captures.halfOf ? 0.5 : 1;
+    const count =
+      Number(captures.count?.replace(',', '.') ?? unnumbered) + (captures.half ? 0.5 : 0);
     for (const [name, measure, size] of units) {
-      if (said[name]) duration[measure] += Math.round(count * size);
+      if (!captures[name]) continue;
+      const amount = count * size;
+      if (measure === 'months') duration.days += Math.round((amount % 1) * DAYS_PER_MONTH);
+      duration[measure] += measure === 'months' ? Math.floor(amount) : Math.round(amount);
     }
   }
   return duration;

@@ -44,6 +44,7 @@ export function spokenParsers(now: Now, lexicon: Lexicon): Parser[] {
     parser('clock', (_, text) => ({ time: clock(text.trim()) })),
     parser('startOfDay', () => ({ time: { minutes: START_OF_WORK, exact: true } })),
     parser('endOfDay', () => ({ time: { minutes: MIDNIGHT - 1, exact: true } })),
+    parser('sameTime', () => ({ time: { minutes: minutesOf(now.instant, now), exact: true } })),
     parser('partOfToday', (_, text) => ({ day: now.today, part: dayPartIn(text, lexicon) })),
     parser('partOfDay', (_, text) => ({ part: dayPartIn(text, lexicon) })),
   ];

@@ -14,9 +14,7 @@ export interface Repeat {
 /** Reads words that the `repeat` list matches. */
 export function readRepeat({ text, tokens, lexicon }: Phrase): Repeat {
   const said = capturesOf(lexicon.pattern('repeat', 'whole').exec(text));
-  const named = tokens.flatMap(
-    ({ word }) => lexicon.weekdays.get(word) ?? lexicon.weekdays.get(word.slice(0, -1)) ?? [],
-  );
+  const named = tokens.flatMap(({ word }) => lexicon.findWeekday(word) ?? []);
   const days = said.workdays ? [1, 2, 3, 4, 5] : said.weekends ? [0, 6] : named;
   const weekdays = [...new Set(days)].sort() as Weekday[];
   const isWeekly = weekdays.length === 1 || (said.weeks && weekdays.length === 0);

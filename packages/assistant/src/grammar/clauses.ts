@@ -67,21 +67,29 @@ function standsApart(next: Clause, current: Clause): boolean {
   );
 }
 
-/** The clause that the first of these segments would start, read in the light of the last one. */
-function clauseFrom(segment: Phrase, later: Phrase[], current: Clause, scene: Scene): Clause {
-  const borrowed = completed(segment, current.phrase);
-  const gapped = borrowed && read(borrowed, scene);
-  if (gapped?.actions.some(({ missing }) => !missing)) return gapped;
+const isImperative = (phrase: Phrase): boolean =>
+  phrase.trimStart('preamble').startsWith('commandVerb');
 
+const isComplete = ({ actions }: Clause): boolean => actions.some(({ missing }) => !missing);
+
+/** The clause that `segment` would start, with its omitted words taken from `current`. */
+function readNextClause(segment: Phrase, later: Phrase[], current: Clause, scene: Scene): Clause {
   const phrase = withPerson(segment, current.phrase);
-  let ahead = read(phrase, scene);
-  const isOrder = (words: Phrase): boolean => words.trimStart('preamble').startsWith('commandVerb');
-  if (!isOrder(phrase) || phrase.has('backReference')) return ahead;
-  for (const more of later.slice(0, LOOKAHEAD)) {
-    if (isOrder(more) || ahead.actions.some(({ missing }) => !missing)) break;
-    ahead = read(ahead.phrase.concat(more), scene);
+  // In "postpone the towels and the floor to Friday", the segment completes the current clause.
+  const lacksDate = current.actions[0]?.type === 'task.postpone' && !isComplete(current);
+  if (lacksDate && !isImperative(phrase)) return { phrase, actions: [] };
+
+  const expanded = completed(phrase, current.phrase);
+  const elliptical = expanded && read(expanded, scene);
+  if (elliptical && isComplete(elliptical)) return elliptical;
+
+  let lookahead = read(phrase, scene);
+  if (!isImperative(phrase) || phrase.has('backReference')) return lookahead;
+  for (const nextSegment of later.slice(0, LOOKAHEAD)) {
+    if (isImperative(nextSegment) || isComplete(lookahead)) break;
+    lookahead = read(lookahead.phrase.concat(nextSegment), scene);
   }
-  return { phrase, actions: ahead.actions };
+  return { phrase, actions: lookahead.actions };
 }
 
 /** Joins each segment to the clause before it, unless it is a command of its own. */
@@ -93,7 +101,7 @@ export function readSegments(segments: Phrase[], scene: Scene): VoiceAction[] {
       clauses.push(read(segment, scene));
       continue;
     }
-    const next = clauseFrom(
+    const next = readNextClause(
       withDay(segment, current.phrase),
       segments.slice(at + 1),
       current,

@@ -2,7 +2,7 @@ import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 import type { Token } from '../text/token';
 
-const kindOf = ({ word }: Token): string | undefined =>
+const readShiftChangeType = ({ word }: Token): string | undefined =>
   word.startsWith('@') ? word : /^\d+$/.test(word) ? 'number' : undefined;
 
 /** "Friday at five, no, Saturday" keeps the five. */
@@ -14,8 +14,8 @@ function replacing(old: Token, token: Token): Token {
 function corrected({ before, inside, after }: Span): Phrase | undefined {
   const rest = after.trimStart('correctionLead');
   const [token] = rest.tokens;
-  const kind = token && kindOf(token);
-  const at = before.tokens.findLastIndex((earlier) => kindOf(earlier) === kind);
+  const kind = token && readShiftChangeType(token);
+  const at = before.tokens.findLastIndex((earlier) => readShiftChangeType(earlier) === kind);
   const old = before.tokens[at];
   if (!token || !kind || !old) return undefined;
 
@@ -37,11 +37,18 @@ function corrected({ before, inside, after }: Span): Phrase | undefined {
   return before.with([...before.tokens.with(at, fixed), ...rest.tokens.slice(1)]);
 }
 
+/** "Para mañana, no para el viernes" and "we can't today, make it Friday" correct no slip. */
+function isContrast({ before, inside }: Span): boolean {
+  if (inside.find('negation', 'whole'))
+    return !!before.tokens.at(-1)?.pause && !inside.tokens.at(-1)?.pause;
+  return before.has('negation') && !inside.has('apology');
+}
+
 /** Applies "by Friday, no sorry, by Saturday" and "for Tom, I mean Marco". */
-export function withCorrections(phrase: Phrase): Phrase {
+export function applyCorrections(phrase: Phrase): Phrase {
   for (const marker of phrase.findAll('correction')) {
-    const result = corrected(marker);
-    if (result) return withCorrections(result);
+    const result = isContrast(marker) ? undefined : corrected(marker);
+    if (result) return applyCorrections(result);
   }
   return phrase;
 }

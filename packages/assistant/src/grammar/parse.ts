@@ -7,7 +7,7 @@ import type { Phrase } from '../text/phrase';
 import { tagQuotes } from '../text/quotes';
 import { tokenize } from '../text/tokenize';
 import { readSegments } from './clauses';
-import { withCorrections } from './corrections';
+import { applyCorrections } from './corrections';
 import { withoutFillers } from './fillers';
 import { segmentsOf } from './segments';
 
@@ -18,7 +18,7 @@ export function annotate(transcript: string, scene: Scene): Phrase {
   const words = withoutFillers(tokenize(transcript.slice(0, limits.transcript), scene.lexicon));
   const named = tagQuotes(tagPeople(tagPhones(words), scene.directory));
   const monthFirst = scene.language === 'en' && /^(America|US)\//.test(scene.now.timezone);
-  return withCorrections(tagDates(named, scene.now, monthFirst));
+  return applyCorrections(tagDates(named, scene.now, monthFirst));
 }
 
 /** The actions that a transcript asks for, found with no model. */

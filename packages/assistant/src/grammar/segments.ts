@@ -5,11 +5,11 @@ import { endsSentence } from '../text/token';
 const MAX_SEGMENTS = 16;
 
 /** Splits wherever a new command could start. Most such places turn out to start none. */
-const splitAtJoints = (sentence: Phrase): Phrase[] =>
-  sentence.split(({ pause }, at) => {
+const splitAtBoundaries = (sentence: Phrase): Phrase[] =>
+  sentence.split(({ pause }, index) => {
     const [before, after] = [
-      sentence.slice(Math.max(0, at - 4), at + 1),
-      sentence.slice(at + 1, at + 6),
+      sentence.slice(Math.max(0, index - 4), index + 1),
+      sentence.slice(index + 1, index + 6),
     ];
     if (before.endsWith('conjunction')) return false;
     if (pause === ',' || after.startsWith('conjunction')) return true;
@@ -17,23 +17,25 @@ const splitAtJoints = (sentence: Phrase): Phrase[] =>
       after.startsWith('runOn') &&
       !before.endsWith('smallWord') &&
       !before.endsWith('preamble') &&
+      !before.endsWith('subordinator') &&
+      !before.has('musing') &&
       !before.endsWith('negation')
     );
   });
 
 /** The parts of a sentence that do not ask, forbid or only think aloud. */
 function ordersIn(sentence: Phrase): Phrase[] {
-  const segments = splitAtJoints(sentence);
+  const segments = splitAtBoundaries(sentence);
   const openings = segments.map((segment) => segment.trimStart('preamble'));
   const isPolite =
     sentence.has('politeQuestion') || openings.some((words) => words.startsWith('commandVerb'));
   if (sentence.tokens.at(-1)?.pause === '?' && !isPolite) return [];
   if (openings.find(({ length }) => length > 0)?.startsWith('question')) return [];
   return segments.filter(
-    (segment, at) =>
+    (segment, index) =>
       !segment.has('musing') &&
       !segment.startsWith('prohibition') &&
-      !openings[at]?.startsWith('prohibition'),
+      !openings[index]?.startsWith('prohibition'),
   );
 }
 

@@ -1,4 +1,4 @@
-import { compile, type Notation, vocabularyOf } from '../text/notation';
+import { compileList, type Notation, vocabularyOf } from '../text/notation';
 import { remembering } from '../text/remembering';
 import type { cues } from './en';
 
@@ -26,10 +26,14 @@ export interface Words {
   weekdays: string[];
   /** Verbs that the title of a task is likely to start with. */
   workVerbs: string[];
+  /** Sets of work verbs that stand for one another in a report. */
+  synonyms: string[][];
   /** What is left of a word when it is neither inflected nor derived. */
   stem: (word: string) => string;
   /** The form of a verb that a title starts with, given the one in "see that she sweeps". */
-  infinitive: (word: string) => string | undefined;
+  findInfinitive: (word: string) => string | undefined;
+  /** The same by spelling rules alone, for a verb that `workVerbs` lacks. */
+  guessInfinitive: (word: string) => string | undefined;
 }
 
 const anchored: Record<Anchor, (source: string) => RegExp> = {
@@ -50,6 +54,9 @@ const everydayLists: Cue[] = [
   'offTopic',
   'pastForm',
   'abbreviation',
+  'verb',
+  'holiday',
+  'quantityLead',
 ];
 
 const numbered = (names: string[], first: number): Map<string, number> =>
@@ -61,10 +68,11 @@ export class Lexicon {
   readonly numbers: ReadonlyMap<string, number>;
   readonly ordinals: ReadonlyMap<string, number>;
   readonly months: ReadonlyMap<string, number>;
-  readonly weekdays: ReadonlyMap<string, number>;
+  readonly #weekdays: ReadonlyMap<string, number>;
   readonly #notation: Notation;
   readonly #vocabulary: RegExp;
   readonly #workStems: ReadonlySet<string>;
+  readonly #synonymStems: readonly ReadonlySet<string>[];
   readonly #patternsOf = remembering<Cue, Partial<Record<Anchor, RegExp>>>(() => ({}));
 
   constructor(readonly words: Words) {
@@ -72,8 +80,9 @@ export class Lexicon {
     this.numbers = new Map(Object.entries(words.numbers));
     this.ordinals = new Map(Object.entries(words.ordinals));
     this.months = numbered(words.months, 1);
-    this.weekdays = numbered(words.weekdays, 0);
+    this.#weekdays = numbered(words.weekdays, 0);
     this.#workStems = new Set(words.workVerbs.map(words.stem));
+    this.#synonymStems = words.synonyms.map((verbs) => new Set(verbs.map(words.stem)));
 
     const { inflection } = words;
     const calendar = { month: words.months.join('|'), weekday: words.weekdays.join('|') };
@@ -84,7 +93,7 @@ export class Lexicon {
   }
 
   pattern(cue: Cue, anchor: Anchor): RegExp {
-    return (this.#patternsOf(cue)[anchor] ??= anchored[anchor](compile(cue, this.#notation)));
+    return (this.#patternsOf(cue)[anchor] ??= anchored[anchor](compileList(cue, this.#notation)));
   }
 
   matches(cue: Cue, text: string): RegExpExecArray[] {
@@ -95,6 +104,11 @@ export class Lexicon {
     for (let match = pattern.exec(text); match?.[0]; match = pattern.exec(text))
       matches.push(match);
     return matches;
+  }
+
+  /** The index, from Sunday, of a weekday's name in the singular or plural. */
+  findWeekday(word: string): number | undefined {
+    return this.#weekdays.get(word) ?? this.#weekdays.get(word.slice(0, -1));
   }
 
   lists(cue: Cue, word: string): boolean {
@@ -109,5 +123,14 @@ export class Lexicon {
   /** Whether the word is a form of a work verb, such as "repairs" or "inspection". */
   isWorkWord(word: string): boolean {
     return this.#workStems.has(this.words.stem(word));
+  }
+
+  /** Whether two words are forms of one verb or of synonyms, such as "mended" and "repair". */
+  isSameVerb(first: string, second: string): boolean {
+    const stems = [first, second].map(this.words.stem);
+    return (
+      stems[0] === stems[1] ||
+      this.#synonymStems.some((set) => stems.every((stem) => set.has(stem)))
+    );
   }
 }

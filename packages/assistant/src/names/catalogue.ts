@@ -1,7 +1,7 @@
 import { fold } from '@crewlark/core';
 import type { Lexicon } from '../languages/lexicon';
 import { remembering } from '../text/remembering';
-import { likeness, likenessOf, soundOf, WordForms } from './likeness';
+import { likeness, getSimilarity, soundOf, WordForms } from './likeness';
 
 export interface Entry {
   id: string;
@@ -16,7 +16,7 @@ class WrittenWord extends WordForms {
 }
 
 class HeardWord extends WordForms {
-  readonly fit = remembering((written: WordForms) => likenessOf(this, written));
+  readonly fit = remembering((written: WordForms) => getSimilarity(this, written));
 }
 
 const wordShape = /\p{L}+(?:'(?!s\b)\p{L}+)*|'s|\d+(?:st|nd|rd|th)?/gu;
@@ -34,7 +34,7 @@ export class Catalogue {
   /** The entries that hold this word, or one close to it. */
   readonly entriesWith = remembering((word: string) =>
     this.#startingLike(word.slice(0, 3))
-      .filter((written) => likenessOf(this.hear(word), written) >= likeness.close)
+      .filter((written) => getSimilarity(this.hear(word), written) >= likeness.close)
       .flatMap((written) => written.entries),
   );
 

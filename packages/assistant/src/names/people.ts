@@ -1,15 +1,26 @@
 import type { Phrase } from '../text/phrase';
+import type { Span } from '../text/span';
 import { isCapitalised } from '../text/token';
 import type { Directory } from './directory';
 import { likeness } from './likeness';
 import { type Mention, mentionsIn } from './mentions';
 
-/** A misheard name, or one such as Mark or Will, counts only where a name would stand. */
-function namesMember({ span, score }: Mention): boolean {
+/** "April" in "for April 2nd". */
+const isPartOfDate = ({ inside, leadIn, followOn }: Span): boolean =>
+  inside.has('calendarName') &&
+  leadIn.slice(-2).concat(inside, followOn.slice(0, 3)).has('calendarNameInDate');
+
+/** A misheard name, or one that is also a verb (Mark, Will), needs the position of a name. */
+function isMemberMention({ span, score }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
-  const isFree = inside.hasFreeWord;
-  if (score > likeness.same || (isFree && score >= likeness.soundsAlike)) return true;
-  if (!isFree && followOn.startsWith('object')) return false;
+  if (score > likeness.same) return true;
+  // "The bill", "la luz" and "el domingo" are common nouns.
+  if (leadIn.endsWith('beforeCommonNoun') || isPartOfDate(span)) return false;
+  const isKeyword = !inside.hasFreeWord && inside.concat(followOn).startsWith('nameOrKeyword');
+  if (score < likeness.inflected && inside.lexicon.isWorkWord(inside.text.trim())) return false;
+  if (!isKeyword && score >= likeness.soundsAlike) return true;
+  if (isKeyword && followOn.startsWith('object') && !leadIn.endsWith('beforeRecipient'))
+    return false;
   return (
     leadIn.endsWith('beforeName') ||
     followOn.startsWith('afterName') ||
@@ -18,20 +29,20 @@ function namesMember({ span, score }: Mention): boolean {
 }
 
 /** Part of a name, or a name such as Night Shift, counts only where a group is spoken of. */
-function namesGroup({ span, isWhole, score }: Mention): boolean {
+function isGroupMention({ span, isWhole, score }: Mention): boolean {
   const { inside, leadIn, followOn } = span;
   const isFree = inside.hasFreeWord;
   const isClear = isWhole && score >= likeness.inflected;
   if (isClear && (isFree || inside.has('groupNoun'))) return true;
-  if (!isWhole && !isFree) return false;
+  if ((!isWhole && !isFree) || (!isClear && inside.find('verb', 'whole'))) return false;
   if (followOn.startsWith('groupNoun')) return true;
   return leadIn.endsWith('beforeGroup') && !followOn.slice(0, 1).hasFreeWord;
 }
 
 /** Tags every `@member` and `@group`. "Tom's Crew" is the group, where there is one. */
 export function tagPeople(phrase: Phrase, directory: Directory): Phrase {
-  const members = phrase.tag('member', mentionsIn(phrase, directory('members'), namesMember));
-  const groups = mentionsIn(members, directory('groups'), namesGroup);
+  const members = phrase.tag('member', mentionsIn(phrase, directory('members'), isMemberMention));
+  const groups = mentionsIn(members, directory('groups'), isGroupMention);
   return members.tag(
     'group',
     groups.filter(({ span }) => span.inside.text !== ' @member'),

@@ -24,11 +24,30 @@ export function ownWords(phrase: Phrase): Phrase {
   return text.trimEnd('dangling');
 }
 
-/** "See that Tom sweeps the yard" and "que barra el patio" give "sweep…" and "barrer…". */
-export function inInfinitive(text: Phrase): Phrase {
-  const [verb, ...others] = text.tokens;
-  const raw = verb && text.lexicon.words.infinitive(verb.word);
-  return verb && raw ? text.with([{ ...verb, word: fold(raw), raw }, ...others]) : text;
+function replaceFirstWord(text: Phrase, replacement: string | undefined): Phrase {
+  const [first, ...others] = text.tokens;
+  if (!first || !replacement) return text;
+  return text.with([{ ...first, word: fold(replacement), raw: replacement }, ...others]);
+}
+
+/** "Sweeps the yard" and "le mande la factura" give "sweep…" and "mandarle…", for a known verb. */
+export function toInfinitive(text: Phrase): Phrase {
+  const clitic = text.find('leadingClitic', 'start');
+  const verbPhrase = clitic?.after ?? text;
+  const verb = text.lexicon.words.findInfinitive(verbPhrase.tokens[0]?.word ?? '');
+  return verb ? replaceFirstWord(verbPhrase, verb + (clitic?.inside.raw ?? '')) : text;
+}
+
+/** Whether the text starts like an order: a listed verb, or an unknown word before an article. */
+export const startsWithVerb = (text: Phrase): boolean =>
+  text.startsWith('verb') ||
+  (text.slice(0, 1).freeWords.length > 0 && text.slice(1).startsWith('article'));
+
+/** Like `toInfinitive`, but also converts a verb that the language does not list. */
+export function forceInfinitive(text: Phrase): Phrase {
+  const converted = toInfinitive(text);
+  if (converted !== text || !startsWithVerb(text)) return converted;
+  return replaceFirstWord(text, text.lexicon.words.guessInfinitive(text.tokens[0]?.word ?? ''));
 }
 
 const capitalised = (text: string): string =>

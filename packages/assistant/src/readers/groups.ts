@@ -6,7 +6,7 @@ import type { Scene } from '../proposals/scene';
 import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 import { peopleIn } from './assignees';
-import { asName, ownWords } from './freeText';
+import { asName, beforeAside, ownWords } from './freeText';
 
 function groupNameIn(phrase: Phrase): string | undefined {
   const [name] = phrase.trimStart('groupNameLead').split(({ pause }) => pause);
@@ -28,13 +28,17 @@ export function readNewGroup(clause: Phrase): VoiceAction[] {
   return propose('group.create', { name, ...(memberIds.length > 0 && { memberIds }) });
 }
 
-/** Whether the words up to a group put someone in it or take them out. */
-function membershipAt({ phrase, to }: Span): 'group.addMember' | 'group.removeMember' | undefined {
-  const lead = phrase.slice(0, to);
-  const affirmed = (cue: 'leaves' | 'joins'): boolean =>
-    lead.find(cue, 'end')?.leadIn.endsWith('negation') === false;
-  if (affirmed('leaves')) return 'group.removeMember';
-  return affirmed('joins') ? 'group.addMember' : undefined;
+/** Whether the words around a group add a member to it or remove one. */
+function readMembershipType({
+  phrase,
+  to,
+  after,
+}: Span): 'group.addMember' | 'group.removeMember' | undefined {
+  const prefix = phrase.slice(0, to);
+  const isAffirmed = (cue: 'leaves' | 'joins'): boolean =>
+    prefix.find(cue, 'end')?.leadIn.endsWith('negation') === false;
+  if (isAffirmed('leaves') || after.find('bareRemoval', 'whole')) return 'group.removeMember';
+  return isAffirmed('joins') || after.find('bareAddition', 'whole') ? 'group.addMember' : undefined;
 }
 
 function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
@@ -43,11 +47,15 @@ function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
   const lists = clause.findAll('people');
   const named = lists.filter(({ inside }) => inside.first('member'));
   return groups.flatMap((span) => {
-    const type = membershipAt(span);
+    const type = readMembershipType(span);
     const list =
       (named.length > 0 ? named : lists).findLast(({ to }) => to <= span.from) ?? named[0];
     const groupIds = span.inside.first('group') ?? [];
-    if (!type || !list) return [];
+    // "Kate left the kitchen in a mess" is about the place.
+    const isRemark =
+      !span.before.has('commandVerb') &&
+      beforeAside(span.inside.concat(span.followOn)).freeWords.length > 0;
+    if (!type || !list || isRemark) return [];
     const inGroup = new Set(withIds(scene.groups, groupIds).flatMap(({ memberIds }) => memberIds));
     return peopleIn(list.inside, scene).flatMap((ids) => {
       // Of two Annas, only one may be there to remove.

@@ -8,7 +8,8 @@
  *     &(a)      only before a       !(a)     not before a       ^  $   start and end
  *     {name a}  a, captured         #        a number (more shapes below)
  *
- * It compiles to a regular expression over words that each follow one space.
+ * It compiles to a regular expression over words that each follow one space. An empty list
+ * matches nothing.
  */
 const symbols = new Map([
   ['(', '(?:'],
@@ -40,6 +41,8 @@ const numberShapes = new Map([
   ['#year', '20\\d\\d'],
 ]);
 
+const NEVER_MATCHES = '(?!)';
+
 const piece = /<\w+>|\{\w+|[&!]\(|[)\]]\+?|[([|}]|[^\s()[\]|{}]+/g;
 
 export interface Notation {
@@ -56,15 +59,15 @@ const wordChoices = /(?<=\(\?[:=!]|\|)(?: [\w@']+\(\?!\\S\)\|)+ [\w@']+\(\?!\\S\
 const factored = (choices: string): string => ` (?:${choices.replace(/ |\(\?!\\S\)/g, '')})(?!\\S)`;
 
 /** The source of the regular expression for one of the lists. */
-export function compile(list: string, notation: Notation): string {
+export function compileList(list: string, notation: Notation): string {
   let captures = 0;
   const translate = (part: string): string => {
     // A name may be captured in several branches, so each gets a number.
     if (part.startsWith('{')) return `(?<${part.slice(1)}_${captures++}>`;
     if (!part.startsWith('<')) return symbols.get(part) ?? ` ${wordSource(part, notation)}(?!\\S)`;
-    const parts = notation.lists[part.slice(1, -1)]?.match(piece);
-    if (!parts) throw new Error(`No list is named ${part}`);
-    return `(?:${parts.map(translate).join('')})`;
+    const source = notation.lists[part.slice(1, -1)];
+    if (source === undefined) throw new Error(`Undefined phrase list ${part} in <${list}>`);
+    return `(?:${source.match(piece)?.map(translate).join('') ?? NEVER_MATCHES})`;
   };
   return translate(`<${list}>`).replace(wordChoices, factored);
 }

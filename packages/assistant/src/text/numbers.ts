@@ -11,19 +11,31 @@ function extended(total: number, next: number): number | undefined {
 /** Turns "twenty five" into `25` and "twenty fifth" into `25th`. "Seven thirty" stays two. */
 export function joinNumbers(tokens: readonly Token[], lexicon: Lexicon): Token[] {
   const result: Token[] = [];
-  let open: { at: number; total: number } | undefined;
-  for (const token of tokens) {
+  let pending: { startIndex: number; total: number } | undefined;
+  for (const [index, token] of tokens.entries()) {
     const ordinal = lexicon.ordinals.get(token.word);
     const value = ordinal ?? lexicon.numbers.get(token.word);
     if (value === undefined) {
       result.push(token);
-      if (!open || !lexicon.words.joinsNumber(token.word, open.total)) open = undefined;
+      if (!pending || !lexicon.words.joinsNumber(token.word, pending.total)) pending = undefined;
       continue;
     }
-    const total = open && extended(open.total, value);
-    open = open && total ? { at: open.at, total } : { at: result.length, total: value };
-    result.push(merged([...result.splice(open.at), token], `${open.total}${ordinal ? 'th' : ''}`));
-    if (ordinal || token.pause) open = undefined;
+    // "Nine hundred one two three" is dictated digits, so the "one" starts a new number.
+    const nextValue = lexicon.numbers.get(tokens[index + 1]?.word ?? '') ?? Infinity;
+    const isDictatedDigit =
+      value < 10 && nextValue < 10 && !token.pause && (pending?.total ?? 0) % 100 === 0;
+    const total = pending && !isDictatedDigit && extended(pending.total, value);
+    pending =
+      pending && total
+        ? { startIndex: pending.startIndex, total }
+        : { startIndex: result.length, total: value };
+    result.push(
+      merged(
+        [...result.splice(pending.startIndex), token],
+        `${pending.total}${ordinal ? 'th' : ''}`,
+      ),
+    );
+    if (ordinal || token.pause) pending = undefined;
   }
   return result;
 }

@@ -6,7 +6,7 @@ import type { Pause, Token } from './token';
 
 const ordinal = /\d+(?:st|nd|rd|th|\.?[ºª°]|\.?er|ro|do|to)(?!\p{L})/u;
 const shapes = [
-  /\d{4}-\d\d?-\d\d?(?!\d)|\d\d?[-.]\d\d?[-.]20\d\d|\d+(?:\/\d+)+/u,
+  /\d{4}[-.]\d\d?[-.]\d\d?(?!\d)|\d\d?[-.]\d\d?[-.]20\d\d|\d+(?:\/\d+)+/u,
   /\d\d?[:.]\d\d(?::\d\d)?(?!\d)|\d+[.,]\d(?!\d)/u,
   ordinal,
   /\d+/u,

@@ -49,15 +49,16 @@ export const terms = {
         {before to | till | before | of} {hour #hour} | {minute #minutes | #day} past {hour #hour}
         | {half half} {hour #hour} | [12 [oclock]]
         ({noon noon | noonish | noontime | midday | mid day | lunchtime | lunch time}
-        | {midnight midnight}) | {digits #:# | #hhmm &(am | pm | hours | to | - | $)}
-        | {hour #hour} [oh {minute #day} | 100 [hours] | {minute #minutes}
-        !(point~ | bonus | <month>)] [oclock]) [<meridiem>] [<inDayPart>] [sharp | ish]`,
+        | {midnight midnight}) | {digits #:# | #hhmm &(am | pm | hours | hrs | to | - | $)}
+        [hours | hrs] | oh {digits #hhmm} [hours] | [oh &(#hour #minutes)] {hour #hour}
+        [oh {minute #day} | 100 [hours] | {minute #minutes} !(point~ | bonus | <month>)] [oclock])
+        [<meridiem>] [<inDayPart>] [sharp | ish]`,
 };
 
 export const cues = {
   today: `[later] today | this day`,
-  tomorrow: `tomorrow | [the] <next> day | the day after $`,
-  dayAfterTomorrow: `[the] day after tomorrow`,
+  tomorrow: `tomorrow | [the] <next> day`,
+  dayAfterTomorrow: `[the] day after tomorrow | the day after next`,
   comingWeekday: `[this week [on] | this [coming | upcoming] | [the] (coming | upcoming)]
         {weekday <weekday>} [[of] this week]
     | (this | the) {weekend weekend}
@@ -73,7 +74,8 @@ export const cues = {
     | [the] <next> week ['s | on] {weekday <weekday>}
     | <next> {weekend weekend}
     | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next>
-        week}`,
+        week}
+    | {afterNext 2} {weekday <weekdays>} from now`,
   dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -]
         <someMonth> | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th}
         | the <dayNumber>)
@@ -81,13 +83,26 @@ export const cues = {
     | {year #year} {month <month>} <dayNumber>
     | {nextMonth next month} [on] the <dayNumber>
     | [the] (start | beginning) of <someMonth>
-    | {nextMonth next month} | on <dayNumber> &($ | at)`,
+    | {nextMonth next month} | on <dayNumber> &($ | at) | !(may | mar) {month <month>}`,
+  calendarName: `<month>`,
+  calendarNameInDate: `(# | #th | end | start | middle | beginning) [of] <month>
+    | (in | until | till | mid) <month>
+    | <month> ([the] #th | #day !(<afterHour> | <unit> | point~ | more))`,
   weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last) ({weekday <weekday>} (of | in)
         <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
   endOfMonth: `[the] (end | last day) of (<someMonth> | month) | month end | [later] this month`,
-  fromNow: `(in | within) [about | around | the next | the] <duration> ['s] [time]
+  middleOfMonth: `(mid | [the] middle of) <someMonth> | mid month`,
+  holiday: `{dec24 christmas eve} | {dec25 christmas day} | {dec26 boxing day}
+    | {dec31 new (year 's | years) eve}
+    | {jan1 new (year 's | years) day}
+    | {feb14 (valentine 's | valentines) day}
+    | {oct31 halloween $}
+    | {dec31 [the] end of (the | this) year}`,
+  fromNow: `(in | within) [about | around | the next | the] <duration> !(later | earlier | early
+        | late | and a half) ['s] [time]
     | <duration> from now
-    | [the] next (working | business) day`,
+    | [the] next (working | business) day
+    | within the hour`,
   offset: `(<duration> | the day) (after | from | before)
     | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
   earlierThan: `before`,
@@ -96,8 +111,8 @@ export const cues = {
     | [a] {quarters quarter of an hour}
     | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more]
         | [a | another] {few few} [more] | [another] {count #.# | #} [{half and a half}]
-        [more | extra] | next &(working | business | hour) | (a | an | another)
-        [extra | whole | full | further]) <unit> [{half and a half}]`,
+        [more | extra] | next &(working | business | hour) | the &(hour $ | day after $)
+        | (a | an | another) [extra | whole | full | further]) <unit> [{half and a half}]`,
   duration: `<amountOfTime> [[and] <amountOfTime>]+`,
 
   clock: `<plainClock> !(to #hour)
@@ -109,6 +124,7 @@ export const cues = {
   startOfDay: `1th thing [in the morning]`,
   endOfDay: `[the] (end of [the] (day | play | business) | eod | close of (business | play)
         | end of [the] &(today | tomorrow | [this | next] <weekday>))`,
+  sameTime: `this time &(tomorrow | next | on <weekday>)`,
   partOfToday: `[early | late | later] (tonight | this [early | late] <dayPart>)`,
   partOfDay: `<inDayPart> | [early | late] <dayPart>`,
   morning: `morning~ | early shift`,
@@ -119,7 +135,9 @@ export const cues = {
     | starting [at] | no later than | in | 's`,
 
   bareTime: `#hour [#minutes] | #hhmm | #:# &(<countedThing>) | half #hour
-    | #hour (to | -) #hour &(<countedThing>)`,
+    | #hour (to | -) #hour &(<countedThing>)
+    | <month>`,
+  bareNumber: `#`,
   bareDay: `[the] #th | the #day | <weekday> #day | sun | sat | wed | mon`,
   bareDayPart: `[early | late] <dayPart>`,
   timeLead: `at | by | around | until | till | before | at about | instead of | rather than | due
@@ -129,6 +147,7 @@ export const cues = {
     | reminder for | (at | by) #hour <correction>`,
   pointLead: `at | by | until | till | before`,
   amountLead: `for | to | of | than | with`,
+  quantityLead: `(table | booking | dinner | lunch | party) (for | of)`,
   numberedThing: `table~ | room~ | number | unit | flat | apartment | floor | level | chair | bay
     | van | aisle | plot | station | suite | lane | site | line | invoice | order | buy | size
     | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
@@ -145,7 +164,7 @@ export const cues = {
     | daily | nightly | everyday | once a day
     | {weeks weekly | once a week | {other fortnightly | biweekly}}
     | {months monthly | once a month} | on {workdays weekdays}
-    | [on] (<weekdays> [and &(<weekdays>)])+ !(<shiftNoun>)`,
+    | [on] (<weekdays> [and &(<weekdays>)])+ !(<shiftNoun> | from now)`,
 
   dueDate: `[[and] [(it | that | which) (<is> | <must> be) | <must> be | to be
         | (he | she | they | i | we) (need~ | want~) <it> | needed | [with] [a | the | its] ]
@@ -173,13 +192,15 @@ export const cues = {
     | hold off
     | leave &(… (until | till | for) @when)
     | extend | extension
-    | (give | need~ | allow) … (more time | &(@duration))
+    | (give | need~ | allow | get | add | want~ | have) … (more time | &(@duration))
     | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till))
     | kick &(… to @when)
     | (hold | save | keep) &(… (until | till | for) @when)
     | wait &((until | till) @when | [for] @duration)
     | down the road | not until | more time
-    | give (<who> | him | her | them) &((until | till) @when)`,
+    | give (<who> | him | her | them) &((until | till) @when)
+    | (want~ | need~ | has | have | gets) &((until | till) @when)
+    | leave &(… for @duration)`,
   advance: `(bring | brought | pull | move | push | bump) …
         (forward | up &(to @when | by | @duration))
     | earlier | sooner`,
@@ -187,12 +208,15 @@ export const cues = {
     | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished)
         &(@when)
     | (finish | complete | do) … (by | before) &(@when)
-    | (set | change | update) &(… (to | for) @when)
+    | <change> &(… (to | for) @when)
     | <is> now [on | for | at] &(@when)
     | (want~ | need~) (<it> | [the] @task) &(@when)
     | (<must> be | need~) [<thing>] (<pastForm> | *ing) &([by | on | before] @when)`,
   move: `move~ | moving | reschedul* | shift | switch | rebook | rearrange | put | schedule
     | (@task | @request) [<workNoun>] to &(@when)
     | @when instead
-    | (do | make | <will> [have to] be | can be | happen~) &([<thing> | <it>] [on | for] @when)`,
+    | (do | make [it] | <will> [have to] be | can be | happen~)
+        &([<thing> | <it>] [on | for] @when)
+    | ^ <thing> [for | on] &(@when ($ | <ratherThan>))
+    | prefer~ | rather !(than) &(… @when)`,
 };

@@ -14,11 +14,13 @@ export const cues = {
         !(<gathering>)
     | (add | create | set up) … as a [new] (group | team)
     | create the (!(<smallWord>) _)+ (group | team)
-    | create @when [_] (group | team)`,
+    | create @when [_] (group | team)
+    | (a | another) [new] (group | team) &(called | named)`,
   beforeGroupName: `<create> | form | build | together | me | us | a | an | another | new
     | separate | the`,
   called: `called | named | (call | name) (it | them) | [with] the name [of | is] | name is`,
-  whereabouts: `@member <is> (in | on | with) [the] @group !(<groupNoun> | now | too | from now)`,
+  whereabouts: `@member (<is> [working] | works) (in | on | with) [the] @group !(<groupNoun> | now
+        | too | from now)`,
   gathering: `meeting | chat | lunch | booking | game`,
   afterNameInFrame: `[as a [new]] <groupNoun>`,
   groupNameLead: `for [the | our] | of | just`,
@@ -36,7 +38,9 @@ export const cues = {
     | @group <groupNoun> (becomes | is now !(<smallWord>))
     | @group … (rename | call) it [to | as]
     | change @group to !(@member | @when)
-    | @group [<groupNoun>] (<must> | <will>) now be !(<smallWord> | *ing | *ed)`,
+    | @group [<groupNoun>] (<must> | <will>) now be !(<smallWord> | *ing | *ed)
+    | @group [<groupNoun>] (<must> | <will>) be &(… from now on)
+    | @group … name (to | should be)`,
   deleteGroup: `(<delete> | disband | dissolve | close [down] | shut down | break up
         | (do not | no longer) need) ([<the>] <groupNoun> [called | named] @group
         [and <theGroup>]+ | <theGroup> [[<groupNoun>] and <theGroup>]+ <groupNoun>)
@@ -49,9 +53,9 @@ export const cues = {
   joins: `((add~ | put | move~ | moving | stick | pop | place | include | transfer* | switch*
         | assign | bring | get | want | need | go | goes | going | sign | chuck | enrol*) …
         (to | in | into | on | onto | for | with) | join~ | (make | <is> now | <is> going to be
-        | (<must> | <will>) be | belongs) [<people>] [now | also] ([a] (part | member~) of | in
-        | on | with) | @member <is> (part of | (in | on | with))) <theGroup>
-        [[<groupNoun>] and [to | in] <theGroup>]+`,
+        | (<must> | <will>) be | belongs) [<people>] [now | also] ([a] (part | member~ | 1) of
+        | in | on | with) | @member <is> (part of | (in | on | with)) | work~ (in | on | with))
+        <theGroup> [[<groupNoun>] and [to | in] <theGroup>]+`,
   leaves: `((<delete> | removed | take~ | kick | pull | move~ | moving | transfer* | switch* | get
         | boot | want | come~ | <is>) … (from | out of | off [of]) | <bareRemoval> | leave~
         | leaving | left | quit~ | (no longer | should not be | <is> not | does not)

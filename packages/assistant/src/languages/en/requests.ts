@@ -3,22 +3,29 @@ export const cues = {
   surelyRequest: `request~ | booking | enquiry | inquiry`,
   clientNoun: `client | customer`,
   newRequest: `(<create> | take | book | file) [in] (a | an | another) [new] [<clientNoun> | job
-        | work | service] (request | enquiry | inquiry)
-    | (create | add | log | new | another | record | register) [a | an] [new] [<clientNoun> | job]
-        (request | enquiry | inquiry | booking | order &(from | for)) [(came | come | just) in
-        | in]
+        | work | service] (request | enquiry | inquiry | booking | reservation)
+    | (create | add | log | new | another | record | register | enter | take | note | open | got)
+        [a | an] [new] [<clientNoun> | job] (request | enquiry | inquiry | booking
+        | order &(from | for)) [(came | come | just) in | in]
     | [(create | add | log | got | have) a] new <clientNoun> [job]
     | ^ [<preamble>]+ (<clientNoun> request
-        | request &((from | for) !(… (<statement> | <shiftNoun> | swap | cover))))
+        | request &((from | for) !(_ [_] [_] <is> | … (<shiftNoun> | swap | cover))))
     | (as | into) a [new] [<clientNoun>] request
     | (a | an) [new] (request | enquiry | inquiry | booking) [(came | come) in] &(from)
-    | book [in] (a | an) [new] (job | appointment) &(for !(<who>))`,
+    | book [in] (a | an) [new] (job | appointment) &(for !(<who>))
+    | book &(!(<who> | <the> | <it>) _ [_] [_] in for)
+    | book in &(!(<who> | <the>) _ [_] [_] for)
+    | [a] walk in &(named | called)
+    | (<create> | new) [a] [new] job &(for [a | the] [new] <clientNoun>)`,
   clientLabel: `[the] [<clientNoun> ['s] | his | her | their] name [is | 's]
     | (under | in) the name [of] | on behalf of
-    | [from | for] [a | the] [new] (<clientNoun> | lady | man | woman | guy | gentleman | someone)
-        (called | named)
-    | [from | for] [a | the] <clientNoun> [is]
-    | (call | email | message | text) from`,
+    | [from | for] [a | the] [new] (<clientNoun> | lady | man | woman | guy | bloke | chap | fella
+        | girl | couple | person | company | gentleman | someone) (called | named)
+    | [from | for] [a | the] <clientNoun> [is | here | on the (phone | line)
+        | at the (desk | counter | door)]
+    | (call | email | message | text) from
+    | walk in (named | called) | ^ (named | called) | (off | on) the phone (with | to)
+    | (spoke | talked | speaking) (to | with)`,
   clientLead: `from | for | by | under`,
   beforeClient: `the
     | (log | note | record | put down | write down) that
@@ -26,10 +33,14 @@ export const cues = {
   gotInTouch: `[just | has | has just | 's] (called | rang | phoned | emailed | texted | messaged
         | (came | popped | walked | dropped | stopped) (in | by) | (got | been) in touch
         | <is> on the phone) [up | in | back]
-    | on the phone`,
+    | on the phone | off the phone
+    | (had | got | took | received) (a | an) &((call | email | message | text) from)`,
   wants: `want~ | need~ | would like
     | [<is> | has] (ask~ | looking) (for | about | if)
     | [has] requested | <is> (after | requesting) | requests | [has] ordered`,
+  obligation: `need~ to !(book | order | have | get)`,
+  namedPersonWants: `^ [<preamble>]+ !(<the>) _ _ [_] (wants | would like | [<is> | has]
+        (ask~ | looking) (for | about) | [has] requested | <is> after)`,
   enquires: `<gotInTouch> (about | for | to (book | order | ask) | regarding | with)
     | (call | email | message | text) from`,
   nameTitle: `mr | mrs | ms | miss | dr | doctor | mister | missus | <business>`,
@@ -41,17 +52,17 @@ export const cues = {
     | <verb> (<the> | #) | who | whose | about | regarding | re | me | us | # | @when | @phone
     | @duration | @repeat | <requestNoun> | <clientNoun> | name | named | phone | number | due
     | description | someone | somebody | everyone | nobody | there | just | has | please | not
-    | do | does`,
+    | do | does | bloke | chap | fella | guy | lady &(called | named | rang)`,
   afterClient: `<wants> | <gotInTouch> | <subject> | who | about | regarding | to
     | <verb> (<the> | #)`,
   phoneGiven: `[and] [with] [his | her | their | the] [you can]
         [(call | reach | contact) (him | her | them) [back]] [phone | telephone | tel | mobile
         | cell | contact]+ [number] [is | 's | on | at] @phone`,
   descriptionLabel: `description [is] | details [are]`,
-  descriptionLead: `<gotInTouch>
+  descriptionLead: `to (book | order) | <gotInTouch>
     | <wants> [us | someone | you] [to (book | order | have | get)]
     | <subject> | <is> | who | and | about | regarding | re | for | to | [the] (job | request) is
-    | says | said | saying | that`,
+    | says | said | saying | that | in for`,
   newClientName: `(name | rename) … @request … (to | should be | is [actually]) !(@phone)
     | @request … name (to | should be | is [actually | now])
     | @request … <is> actually (called | for)`,
@@ -60,5 +71,6 @@ export const cues = {
     | @request … (to (say | read) | should (say | read) | now wants !(it | … @when))
     | (change | update) <thing> to [say | read] !(@when | @phone | [the] @when | <done>
         | <started> | cancel* | new $)
-    | @request … (it <is> now | wants … now) !(… (@when | @phone | <done> | <started> | cancel*))`,
+    | @request … (it <is> now | wants … now) !(… (@when | @phone | <done> | <started> | cancel*))
+    | @request … it <is> &(… now $) !(… (@when | @phone | <done> | <started> | cancel*))`,
 };

@@ -10,11 +10,11 @@ export const terms = {
   create: `create | add | make | set up | set | put in | put down | put | open | start | log
     | schedule | write down | write | note down | note | jot down | record | enter | raise
     | register | stick in | pop in | take down | need | want | would like | have | got
-    | there <is> | there <must> be`,
+    | there <is> | there <must> be | throw [in] | chuck [in] | stick | pop | drop in | has`,
   change: `change~ | changing | update~ | set | switch | edit | amend | correct | adjust | alter
     | make | modify`,
   delete: `delete | remove | cancel | scrap | drop | bin | ditch | kill | axe | erase | scratch
-    | trash | get rid of | call off | wipe`,
+    | trash | get rid of | call off | wipe | nix | do away with`,
 };
 
 export const cues = {
@@ -42,7 +42,11 @@ export const cues = {
     | (1 more | another | 2 | 3) thing~
     | quick 1 | 1th | is it possible to
     | any chance (you | we | i) (can | could)
-    | i was wondering if you could`,
+    | i was wondering if you could | i am sorry | unfortunately | by the way | oh yeah | guys
+    | do you think (you | we | i) (could | can)
+    | do you mind | i am afraid
+    | is it (ok | okay | alright) (if (i | we) | to)
+    | try (to | and) | help me | i am going to &(<commandVerb>)`,
   conjunction: `and | also | then | plus | but | after that | as well as | while you are at it`,
   commandVerb: `create | add | make | set | put | open | log | schedule | book | new | remind
     | ask | tell | get | have &(<who>) | mark | tick | cross | check off | close | complete
@@ -54,7 +58,15 @@ export const cues = {
     | (create | add) (a | another) [new] (task | shift | group | request)
     | (cancel | delete | mark | assign | push | rename) (the | @member)
     | (add | put | remove | take) @member !('s)
-    | postpone | reassign | (ask | tell) @member to | (decline | swap) my`,
+    | postpone | reassign | (ask | tell) @member to | (decline | swap) my
+    | the _ [_] [_] (can wait | <is> (done | finished | urgent | cancelled))
+    | (move | give | make | set | change | rename | extend | tick off) (the | my | @member)
+    | (have | get) @member [to] <verb>
+    | (new | create | add) (task | request | shift | group)
+    | i (can not | have (finished | started))
+    | i am starting
+    | (take | remove | put | add | give | move) (him | her)
+    | (now | so | ok | okay | oh | next) <commandVerb> (<the> | @member)`,
   editVerb: `postpone | delay | push | move | cancel | delete | decline | reassign | swap`,
   sharedVerb: `(add | put | remove | take | drop | move | ask | tell | get | remind | give
         | assign | reassign | postpone | push | delay | mark | cancel | delete | schedule | book
@@ -62,12 +74,14 @@ export const cues = {
   verbless: `!(… <statement> !(… <shiftNoun>)) (@member | @group | the | my)`,
   thatGroup: `it | (that | the) <groupNoun>`,
   bareRemoval: `(remove | drop) <people> | take <people> (out | off)`,
+  bareAddition: `(add | include) <people> [too | as well] | put <people> in | [so] add (him | her)`,
   another: `[create | add | make] (another [1] | 1 more | a 2th 1 | 1) &(to | for | called | named
         | from | on)`,
   question: `(what | how) !(about) | who | whose | which | why | where
     | when (<is> | do | does | did | will | can | should)
-    | (is | are | was | were | am | does | did | has)
-    | (do | have | should) (i | we | you | they)
+    | (is !(there (anyone | anybody | someone) | (anyone | anybody) (able | free)
+        | it (ok | okay | alright) (if | to)) | are | was | were | am | does | did | has)
+    | (do | have | should) (i | we | you !(think … (could | can) | mind) | they)
     | (tell | show | give | read) me (if | whether | what | when | who | how | about)
     | show | check (if | whether) | i wonder | wonder | know | let me know | list | find out
     | play | search`,
@@ -75,7 +89,9 @@ export const cues = {
         | anybody | <who>)
     | will (you | someone | somebody) | (how | what) about | why do not | any chance | possible to
     | mind | who can (cover | take | swap) | (ok | okay | alright | yeah) $
-    | (can | could) … (be | wait | go | move)`,
+    | (can | could) … (be | wait | go | move)
+    | (anyone | anybody | someone) (who can | able | free)
+    | is it (ok | okay | alright) | think … (could | can)`,
   prohibition: `[no] (do not | never | no need to | (i | we) do not want [you] to | let 's not
         | (i | we | you) (should | must) not) [ever | actually] !(need | require) <commandVerb>`,
   offTopic: `lights | light | lighting | lamp | music | song~ | playlist | album | radio | podcast
@@ -85,7 +101,10 @@ export const cues = {
     | what`,
   musing: `(was | were) going to
     | (i | we) (hope | wish | might | almost | nearly)
-    | hopefully | (am | are | was | been) thinking | should think about | i thought`,
+    | hopefully | (am | are | was | been) thinking | should think about | i thought
+    | (do not | not) (think | know | sure)
+    | doubt | supposed to | meant to be | usually | normally | always | used to
+    | (<is> | has | does | did) not (it | he | she | they) $`,
   retraction: `never mind
     | (forget | scratch | ignore) (all that | i said)
     | (no | wait | actually) [wait] (forget | scratch | ignore) (it | that)
@@ -99,11 +118,16 @@ export const cues = {
   correctionLead: `by | on | at | for | to | until | till | from | the | due | with | in`,
   statement: `is | are | 's | am | was | were | has | have | will | can | should | must | does
     | did | keeps | looks | needs`,
+  predicate: `<statement> | done | finished | sorted`,
   backReference: `it | them | that 1`,
   personPronoun: `him | his | her`,
+  leadingClitic: ``,
   listJoint: `[<workNoun>] (and [the | my] | the)`,
   domainNoun: `task~ | request~ | shift~ | group | rota | deadline
     | (to | from | in | into) [the] @group`,
+  fieldNoun: `task~ | job~ | thing | request | order | booking | shift~ | <groupNoun> | priority
+    | deadline | date | time | name | title | number | point~ | <photoNoun> | <clientNoun>
+    | <unit> | <dayPart> | new | next | last | start | end | list | # | #th | more | back`,
 
   smallWord: `<the> | of | to | in | on | at | for | from | with | by | and | or | 's | up | out
     | off | into | some | all | is | it`,
@@ -114,6 +138,7 @@ export const cues = {
   indefinite: `a | an | some | any | another`,
   possessive: `'s`,
   object: `<the> | it | them | as | task | you | @member | be`,
+  directObject: `[out | up | down | off | in] (the | a | an | some | # | @duration)`,
 
   person: `@member | me | myself | i | my | mine`,
   people: `(@member | me | myself | i) [[and] (@member | me | myself | i &(<is>))]+`,
@@ -122,14 +147,22 @@ export const cues = {
     | [(someone | somebody | everyone | anyone) (in | from | on)] [the] [<groupNoun>] @group
         [<groupNoun> | staff | guys | lot | people]`,
   beforeName: `for | to | ask | tell | get | have | give | put | add | remind | remove | take
-    | with | from | and | book | schedule | assign | move | drop | let`,
-  afterName: `'s | has | needs | should | must | is | can | will | works | shift | @when`,
+    | with | from | and | book | schedule | assign | move | drop | let | want | need | if | sure
+    | (can | could | would) | @member`,
+  beforeRecipient: `give | hand | assign | send | offer | to | for | with | from`,
+  beforeCommonNoun: `the | a | an | next | last | every`,
+  afterName: `'s | has | needs | should | must | is | can | will | works | shift | @when | *ed
+    | did | does | to <verb> | and @member`,
+  nameOrKeyword: `may | !(<month>) _`,
 
   textLead: `to | and | called | named | titled | entitled | saying | that (says | reads)
     | (which | that | it) <is> | about | for | towards | of | that [(i | we) <must>]
     | [with] [the] title [is] | call it | it 's | like | just
     | (he | she | they | we | i | someone | somebody) <must>
-    | (someone | somebody) to | remember to | remind me`,
+    | (someone | somebody) to | remember to | remind me
+    | with no (deadline | due date | date)
+    | without a (deadline | due date | date)
+    | unassigned | so [that]`,
   reason: `because | cause | cos | since | so (that | <subject>) | as (<subject> | the)
     | otherwise`,
   aside: `<reason>
@@ -143,7 +176,8 @@ export const cues = {
     | after`,
   dangling: `and | or | but | for | to | by | at | with | the | a | an | of | as | is | 's | be
     | due | also | too | as well | then | so | ok | okay | yeah | instead | from now on
-    | going forward | for me | for us | that | which | <must> | make it | mate | starting | now`,
+    | going forward | for me | for us | that | which | <must> | make it | mate | starting | now
+    | (put | add | log | note) (that | it) [in | down]`,
 
   phoneNoun: `phone | telephone | tel | mobile | cell | number | contact | reach | call~ … on`,
   phoneDigits: `[<plus>] ([<double> | <triple>] (# | <zero>) [- &(#)])+

@@ -6,7 +6,8 @@ export const terms = {
 
 export const cues = {
   shiftNoun: `shift~ !(the | <it> (to | back)) | rota | roster
-    | (on | off | from | to) the schedule`,
+    | (on | off | from | to) the schedule
+    | (the | my) @when 1`,
   newShift: `(<create> | give | book | plan | assign | <takesOn> | work~ | needs) …
         (a | an | another) [new | extra | @duration | @when | <dayPart> | early | late | double
         | @group]+ shift !(swap | change | trade)
@@ -31,36 +32,52 @@ export const cues = {
     | (instead of | in place of | cover~ [for] | replace~ | replacing | (over | away | shift) from
         | fill in for | (swap | switch) &(@member (for | with) @member)) (@member | me) !('s)
     | from @member &(to)`,
-  strangersShift: `!(@when) _ 's | shift (for | of) !(@when)`,
+  strangersShift: `!(@when) _ 's | shift (for | of) !(@when) | the <rota>`,
   toSpeaker: `to me | give me | i (<will> | can) (take | do | cover | work)`,
   shiftDays: `@when ['s] [and [my] @when]+ shift~ | shift~ [on | for] @when [and [on] @when]+`,
   nextShift: `next shift`,
   newShiftDay: `(to | onto) @when !(['s] shift)`,
 
-  declineShift: `declin* | reject | refuse | turn~ … down | say no | pass on | opt out`,
+  declineShift: `declin* | reject | refuse | turn~ … down | say no | pass on | opt out
+    | (do not | no longer) want [to (work | do)] (the | my) <whichShift>
+    | knock back`,
   cannotWork: `(i | me) … ((can | will) not [be able to] | (unable | not able | not going) to
-        [be able to]) (work | make | do | come | be (in | there))
+        [be able to]) (work | make | do | take | accept | cover | come | be (in | there))
     | ^ can not (work | make | do | come)
     | i am (not available | unavailable)
-    | count me out | i am not (coming | working) | (will | can) not make (it | my)`,
+    | count me out | i am not (coming | working) | (will | can) not make (it | my)
+    | call~ (out | in sick) &([on | for] @when)
+    | (will | going to | have to) miss (my | the | @when)
+    | no way i can (work | do | make | come)
+    | i am (sick | ill | away | off sick) &(… shift)
+    | @when [shift] (does not work | <is> no good) for me`,
   swapShift: `swap* | swop | trade | exchange | switch* &(… (with | shifts))
     | (need | find | get | request | arrange | for | want) [me] [some | a] (cover | replacement)
     | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill)
     | (cover | fill in) [for] (me | my)
     | covered | up for grabs | offer
-    | (someone | somebody | anyone | anybody) wants my`,
+    | (someone | somebody | anyone | anybody) want~ my
+    | give away | give my <whichShift> away
+    | @member [be able to | can | could | will | wants to] (take | do | work | cover) my
+    | (someone | somebody) else`,
   coverWanted: `(cover | fill in) [for] me | not (work | come in)`,
-  deleteShift: `<delete> | clear | unschedule
-    | (take | pull | knock) … (off | out)
-    | give @member … off | @member … (day | @when) off
+  deleteShift: `<delete> | clear | unschedule | (take | pull) … (off | out)
+    | knock (@member | me) … off | give @member … off | @member … (day | @when) off
     | @member (<is> | does) (not | no longer) (needed | working | need to (come | work)
         | have to (come | work))
-    | do not need @member | cancelled`,
+    | (do | will) not (need | be needing) @member
+    | cancelled
+    | (scrub | strike | lose | cut | pull) &((@member ['s] | my | the) <whichShift>
+        !(… (@duration | short | to @when)))
+    | @member <is> off [sick] [on] @when
+    | @member <is> (not | no longer) (on the <rota> | coming [in] | in @when | on @when)
+    | take away
+    | @member (will | can) not (be (in | working | coming) | work | come in)`,
   changeShift: `<change> !(it $ | it [in] [on] @when $ | [it to] (my | the) <whichShift> [on]
         [@when] $)
     | <wholeShift> | <shiftStart> | <shiftEnd> | give | hand | reassign | assign | transfer
     | instead | replac* | cover~
-    | (take~ | taking | do | doing) [over] @member 's
+    | (take~ | taking | do | doing | work~) [over] (@member 's | @member <whichShift>)
     | should (be | run | go) | <is> now | now (work~ | run~) | put @member on @member | goes to`,
   changeOrSwap: `switch`,
   wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)`,

@@ -26,8 +26,8 @@ export const weekdays = [
 export const terms = {
   next: `proximo | proxima | siguiente`,
   weekdays: `<weekday> | sabados | domingos`,
-  coming: `que (viene | entra) | <next>`,
-  nextWeek: `[la] (<next> semana | semana <coming>)`,
+  coming: `que (viene | entra) | <next> | entrante`,
+  nextWeek: `[la] ((<next> | otra) semana | semana <coming>)`,
   nextMonth: `[el] (<next> mes | mes <coming>)`,
   year: `[de | en] [el] [ano] {year #year}
     | de [el] {nextYear <next> ano | ano <coming>}
@@ -45,11 +45,12 @@ export const terms = {
     | {days dia | dias} | {weeks semana | semanas} | {fortnights quincena*} | {months mes | meses}
     | {years ano | anos}`,
   plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche})
-        | ([un] {quarter cuarto} | {minute #day} minutos) {before para} (las | la) {hour #hour}
+        | ([un] {quarter cuarto} | {minute #day} minutos | {minute 5 | 10 | 20 | 25})
+        {before para} (las | la) {hour #hour}
         | ([las | la] {digits #:#} | ([las | la] {hour #hour} | la una | una &(a | y | de la | $))
         [[horas] (y | con | {before menos}) ({half media} | [un] {quarter cuarto}
         | {minute #minutes | #day} [minutos] !(punto*)) | [h] {minute #minutes}
-        !(punto* | de <month>)]) [horas | h | hs | hrs] [en punto])
+        !(punto* | de <month>)]) [horas | h | hs | hrs] [en punto | y pico | y algo])
         [{am am} | {pm pm | de el mediodia}] [<inDayPart>]`,
 };
 
@@ -65,16 +66,29 @@ export const cues = {
         ([de] <nextWeek> | <coming> | (dentro de | en) {span <duration>}))
     | <nextWeek> [el] {weekday <weekday>}
     | el {weekend <next> fin de semana | fin de semana <coming>}
-    | {vague [({end [el] final | finales} | principios | primeros) de] <nextWeek>}`,
+    | {vague [({end [el] final | finales} | principios | primeros) de] <nextWeek>}
+    | [de] [el | este] {weekday <weekday>} en (8 | {afterNext 15}) [dias]`,
   dayOfMonth: `[el | este] [<next>] [{weekday <weekday>}]
         ([el] [dia] {day #th | #day} ([de | -] <someMonth> | de el {month #month} [<year>])
         | {month <month>} <dayNumber> [<year>] | (el [dia] | dia) <dayNumber>)
     | [el | este] [<next>] {weekday <weekday>} <dayNumber>
     | {nextMonth <nextMonth>} [el [dia] <dayNumber>]
-    | (principios | primeros) de <someMonth>`,
+    | (principios | primeros) de <someMonth>
+    | !(mar | may) {month <month>}`,
+  calendarName: `<month> | <weekday>`,
+  calendarNameInDate: `(# | #th | fin | final* | principios | mediados | mes) de <month>
+    | (en | hasta) <month> | <weekday> (a | y) <weekday>
+    | <weekday> #day !(<unit> | punto*)`,
   weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th} | ultimo | ultima)
         ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
-  endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth> | este mes`,
+  endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth>
+    | este mes
+    | que (termine | acabe) (el | este) mes`,
+  middleOfMonth: `(mediados | mitad) de <someMonth>`,
+  holiday: `{dec24 nochebuena}
+    | {dec25 el dia de navidad | navidad $}
+    | {dec31 nochevieja | fin de ano $}
+    | {jan1 ano nuevo} | {jan6 el dia de reyes} | {feb14 san valentin}`,
   fromNow: `(en | dentro de | de aqui a) [unos | unas] <duration>
     | <duration> (a partir de | desde) ahora`,
   offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)`,
@@ -94,6 +108,7 @@ export const cues = {
   endOfDay: `[el] ((fin | final) de | finalizar | acabar | terminar) (&(el dia de) | [el] dia
         | la jornada | &(hoy | manana | [el | este] <weekday>))
     | ultima hora`,
+  sameTime: `(esta | estas) [misma] (hora | horas)`,
   partOfToday: `esta [misma] <dayPart>`,
   partOfDay: `<inDayPart> | (la | media) manana | tarde | noche | la (noche | tarde) &(de)`,
   morning: `(la | esta | misma | media | cada) manana | mananas | madrugada`,
@@ -105,13 +120,16 @@ export const cues = {
 
   bareTime: `[las | la] #hour [[y] #minutes | y #day]
     | [la] una | #hour (horas | h)
-    | de #hour a #hour &(<countedThing>)`,
+    | de #hour a #hour &(<countedThing>)
+    | <month>`,
+  bareNumber: `#`,
   bareDay: `el (#day | #th) | [el] <weekday> #day | [el] (mar | dom | vie)`,
   bareDayPart: `tarde | noche`,
   timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de
     | en (vez | lugar) de | para`,
   pointLead: `a | hasta`,
   amountLead: `para | de | con | turno*`,
+  quantityLead: `para`,
   numberedThing: `mesa | mesas | habitacion* | sala | numero | piso | planta | portal | puerta
     | local | pasillo | furgoneta | silla | cabina | factura | pedido | talla | bloque | nave
     | apartamento | parcela | horno`,
@@ -129,10 +147,10 @@ export const cues = {
 
   dueDate: `[[y] ([con] [la] (fecha [limite | de entrega | tope] | plazo | vencimiento) [es | de]
         | [que] (vence | venza) | (lo | la | los | las) (quiere* | necesita*) | [que] es
-        | (<must> estar | que este) [hech* | list*]) | empezando | comenzando | que empiece]
-        [[para] antes de | para | a [el] | a partir de | a eso de | a mas tardar | como muy tarde
-        | sobre | hacia | hasta | desde | alrededor de] @when [como muy tarde | a mas tardar
-        | sin falta]`,
+        | (tiene | tienen) &(hasta) | (<must> estar | que este) [hech* | list*]) | empezando
+        | comenzando | que empiece] [[para] antes de | para | a [el] | a partir de | a eso de
+        | a mas tardar | como muy tarde | sobre | hacia | hasta | desde | alrededor de] @when
+        [como muy tarde | a mas tardar | sin falta]`,
   dueAfter: `[para] @duration (despues | mas tarde) | despues de @duration`,
   surelyDue: `fecha | plazo | vence | antes de | tardar | empezando`,
   perhapsDue: `hasta | desde`,
@@ -141,20 +159,28 @@ export const cues = {
   beforeNoun: `<el>`,
   newDate: `(a [el] | para | hasta | antes de | (es | sea | vence) [ahora]) @when`,
   oldDate: `de @when &(… @when) | <ratherThan> | (@task | turno) de @when`,
-  ratherThan: `(en (vez | lugar) de | [y] no) [a | de] @when`,
+  ratherThan: `(en (vez | lugar) de | [y] no) [a | de | para] @when`,
   delay: `aplaz* | aplac* | pospon* | pospue* | retras* | atras* | posterg* | prorrog*
     | (puede | pueden | <must>) esperar
     | que espere*
-    | deja~ &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))
-    | amplia~ | alarga~ | @duration (mas | despues) | mas tiempo`,
+    | (deja~ | deje~) &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))
+    | amplia~ | alarga~ | @duration (mas | despues) | mas tiempo
+    | (da~ | deja~) [chance | tiempo | margen] [a <who>] hasta
+    | recorre~`,
   advance: `adelant* | anticipa~ | @duration antes`,
   setDate: `fecha | plazo | vence* | venza | vencimiento
     | (<must> (estar | quedar | ser) | necesit* | quier*) … (para | antes de) &(@when)
     | <must> (terminar | acabar | hacer) … &(@when)
-    | (<change> | <put>) &(… (a | para) [el] @when)
-    | (es | son) [ahora] (para &(@when) | &(@when))`,
+    | (<change> | cambio | <have> cambiado | <put>) &(… (a | para) [el] @when)
+    | (es | son) [ahora] (para &(@when) | &(@when))
+    | <must> (estar | quedar | ser) [list* | hech*] &(@when)
+    | (cambialo | cambiala) $
+    | hay que <backReference> &([para] @when)`,
   move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~
-    | corre~ | prefiere
-    | (@task | @request) [mejor] a &(@when)
-    | (mejor | hacemos | hare | haremos | queda) &([para] @when)`,
+    | corre~ | prefiere | ^ <thing> [mejor] a &(@when)
+    | (mejor | <clitic> hago | hacemos | hare | haremos | queda) &([para] @when)
+    | ^ <thing> [para] &(@when ($ | <ratherThan>))
+    | prefier* | pasemos | movamos | cambiemos | hagamos | movio | paso &(<thing>)
+    | <have> (movido | pasado) &(… a @when)
+    | reagend*`,
 };

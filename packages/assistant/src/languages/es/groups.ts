@@ -7,12 +7,14 @@ export const cues = {
   beforeGroup: `<groupNoun> [de | llamado] [<el>] | @member … (a | de | en) [<el>] | renombra~`,
   newGroup: `!(… <gathering>) ((crea~ | cree~ | monta~ | forma~ | arma~ | (da | dar) de alta)
         [<un> | el | la] [nuevo | nueva] <groupNoun> [nuevo | nueva] | <create> <un>
-        [nuevo | nueva] <groupNoun> [nuevo | nueva] | (nuevo | nueva) <groupNoun> | grupo nuevo
-        | (anade | agrega) [el] grupo !([de] @group))`,
+        [nuevo | nueva] <groupNoun> [nuevo | nueva] | (nuevo | nueva) <groupNoun> | <groupNoun>
+        (nuevo | nueva) | <un> <groupNoun> &(<called>) | (anade | agrega) [el] grupo
+        !([de] @group))`,
   beforeGroupName: `_`,
   called: `llamado | llamada
     | [que] se (llame | llama | llamara)
-    | llamalo | [con] [el] nombre [de] | ponle [de nombre]`,
+    | llamalo | [con] [el] nombre [de] | ponle [de nombre]
+    | (lo | le) (llamas | llamamos | pones)`,
   whereabouts: `@member esta en [<el>] @group !(ahora | tambien)`,
   gathering: `de (whatsapp | musica)`,
   afterNameInFrame: `<groupNoun>`,
@@ -22,21 +24,23 @@ export const cues = {
   renameGroup: `renombra~ [a] <theGroup> [como | a | por]
     | (nombre (de | a) | <change>) <theGroup> (a | por | [y] (ponle | llamalo) | [y] que se llame)
         !(@member)
-    | @group … (se (llame | llama | llamara) | llamarse | se va a llamar | llamalo | llamale
+    | @group … (se (llame* | llama*) | llamarse | se va a llamar | llamalo | llamale
         | ponle de nombre | nombre (a | por) | renombralo (a | como))
-    | llama~ a [el] <groupNoun> [de] @group`,
-  deleteGroup: `(<delete> | disuelve~ | disolver | deshaz | deshacer
-        | no (necesitamos | necesito | hace falta)) ([<el>] <groupNoun> [de | llamado] [<el>]
-        @group [y <theGroup>]+ | @group $)
+    | llama~ a [el] <groupNoun> [de] @group
+    | a <theGroup> (ponle | llamale | llamalo) [de nombre]`,
+  deleteGroup: `(<delete> | disuelve~ | disolver | deshaz | deshacer | (da | dar) de baja
+        | no (necesitamos | necesito | hace falta)) [de el todo | por completo | ya | tambien]
+        ([<el>] <groupNoun> [de | llamado] [<el>] @group [y <theGroup>]+ | [<el>] @group $)
     | @group … (eliminalo | borralo | quitalo | disuelvelo | sobra | ya no (hace falta | existe))`,
-  joins: `((anad* | agreg* | mete~ | meta~ | <put> | incluy* | incluir* | incorpor* | suma~
-        | apunta~ | pasa~ | mueve~ | mover | cambia~ | traslada~ | asigna~ | entra | entre | une
-        | va | quiero) … (a | en | con) | (forma* | es | sea | ser) [ahora] parte de
+  joins: `((anad* | agreg* | mete~ | meta~ | <put> | incluy* | incluir* | incorpor* | integr*
+        | suma~ | apunta~ | pasa~ | mueve~ | mover | cambia~ | traslada~ | asigna~ | entra | entre
+        | une | va | quiero) … (a | en | con) | (forma* | es | sea | ser) [ahora] parte de
         | (esta | este | estar | trabaja) [ahora | tambien] en | ahora es de) <theGroup>
         [y [a | en] <theGroup>]+`,
   leaves: `((<delete> | saca~ | saque~ | echa~ | retira~ | excluye~ | pasa~ !(a (formar | ser))
         | mueve~ | mover | cambia~ | traslada~ | sale | salga | se va | fuera | de baja) … de
         | <bareRemoval> | deja | ha dejado | abandona | ya no ((forma | es) [parte] de
-        | (esta | trabaja | sigue) en | pertenece a) | deja de (ser | formar) parte de) <theGroup>
-        [y [de] <theGroup>]+`,
+        | (esta | trabaja | sigue) en | pertenece a | (va | esta | trabaja | anda) con)
+        | deja de (ser | formar) parte de) <theGroup> [y [de] <theGroup>]+
+    | no <must> (estar | seguir) en <theGroup>`,
 };

@@ -2,26 +2,38 @@ export const cues = {
   requestNoun: `solicitud* | peticion | pedido | encargo | reserva | cita | aviso`,
   surelyRequest: `solicitud* | peticion | encargo`,
   clientNoun: `cliente | clienta`,
-  newRequest: `(<create> | toma~ | ha (entrado | llegado)) [<un>] [nueva | nuevo]
-        (solicitud | peticion | encargo | aviso) [nueva | nuevo] [de cliente]
-    | (crea~ | anade | apunta~ | anota~ | registra~ | abre) <un> [nuevo | nueva]
-        (pedido | reserva) [nuevo | nueva]
+  newRequest: `(<create> | toma~ | levanta~ | ha (entrado | llegado) | llego | entro) [<un>]
+        [nueva | nuevo] (solicitud | peticion | encargo | aviso) [nueva | nuevo] [de cliente]
+    | (!(haz~ | hace~ | haga~ | necesit* | quiero) <create> | toma | levanta
+        | ha (entrado | llegado) | llego | entro) <un> [nuevo | nueva]
+        (pedido | reserva | cita &(para | de | a)) [nuevo | nueva]
     | (nueva | nuevo | otra | otro) (<requestNoun> [de cliente] | <clientNoun>)
     | <clientNoun> (nuevo | nueva)
     | ^ [<preamble>]+ (solicitud | peticion | encargo)
-        (nueva | nuevo | &((de | para) !(… (<statement> | <done> | cancelad* | turno))))`,
+        (nueva | nuevo | &((de | para) !(… (<statement> | <done> | cancelad* | turno))))
+    | (agenda~ | cita | da~ (cita | hora)) a &(!(<who>) _ [_]+ para)
+    | <un> [nueva | nuevo] (solicitud | peticion | encargo) [nueva | nuevo] &(de !(cambio) | para
+        | a nombre)`,
   clientLabel: `[que] se llama | a nombre de | de parte de | [su | el] nombre [es]
-    | [de | para] [<the>] (<clientNoun> [llamado | llamada | es]
-        | (senor | senora | chico | chica) (llamado | llamada))
+    | [de | para] [<the>] (<clientNoun> [llamado | llamada | es] | (senor | senora | chico | chica
+        | hombre | mujer) (llamado | llamada) | empresa [llamada])
     | <gotInTouch> | llamada de`,
   clientLead: `de | para`,
   beforeClient: `<el> | (apunta | anota | registra) que`,
-  gotInTouch: `[me | nos] (<have> (llamado | escrito | venido | pasado) | llamo | llamaron
-        | escribio | vino | acaba de (llamar | escribir | venir)) [de]`,
+  gotInTouch: `[me | nos] (<have> (llamado | escrito | venido | pasado) | llamo | hablo | hablaron
+        | marco &(<el> | un | una | don | dona) | contacto | llamaron | escribio | vino
+        | acaba de (llamar | entrar | pasar | escribir | venir))
+        [por (whatsapp | correo | telefono | email)] [de]`,
   wants: `quiere | quieren | queria | querian | necesita | necesitan | pide | piden | pidiendo
-    | solicita | busca | <have> (pedido | encargado) | pidio | encarga | pregunta* por
-    | le gustaria`,
-  enquires: `<gotInTouch> … (para | por | porque)`,
+    | solicita | busca
+    | [me | nos] <have> (pedido | encargado)
+    | pidio | encarga | pregunta* por | le gustaria
+    | (me | nos) (pide | pidio | encargo)`,
+  obligation: `(necesita | necesitan) (*arse | *erse | *irse)`,
+  namedPersonWants: `^ [<preamble>]+ !(<the>) _ _ [_] (quiere | queria | pide | solicita
+        | ha (pedido | encargado) | pidio | pregunta por)
+    | (apunta | anota | registra) que`,
+  enquires: `<gotInTouch> … (para | por | porque | que)`,
   nameTitle: `sr | sra | srta | senor | senora | don | dona | dr | dra | doctor | doctora
     | <business>`,
   business: `hotel | hostal | bar | cafe | cafeteria | restaurante | panaderia | clinica | colegio
@@ -35,7 +47,7 @@ export const cues = {
   phoneGiven: `[y] [con] [su | el] [numero de] [<phoneNoun>] [de contacto] [es] [el] @phone`,
   descriptionLabel: `descripcion [es]`,
   descriptionLead: `<gotInTouch>
-    | <wants> [que [<clitic>] | encargar | reservar]
+    | <wants> [que [<clitic>] | (encargar | reservar) &(<un> | #)]
     | que | y | para | por | porque | sobre | de | dice | es | pedir | encargar`,
   newClientName: `(nombre | renombra~) … @request … (a | por | como | es) !(@phone)
     | @request … (en realidad se llama | se llama [en realidad])`,

@@ -14,10 +14,11 @@ export const terms = {
   create: `crea~ | cree~ | anad* | agreg* | haz~ | hace~ | haga~ | <put> | apunt* | anot* | abre~
     | abri~ | abra~ | registr* | mete~ | meta~ | programa~ | genera~ | monta~
     | (da | dar | das) de alta | agenda~ | necesito | necesitamos | quiero | tengo | tenemos | hay
-    | toma nota de`,
+    | toma nota de | hace falta | ocupo | ocupamos | ingresa~ | introduce~ | introducir | incluye~
+    | hagamos | arma~`,
   change: `cambia~ | cambie~ | actualiza~ | modifica~ | edita~ | corrige~ | corregir | ajusta~`,
   delete: `elimina~ | elimine~ | borra~ | borre~ | cancela~ | cancele~ | anula~ | anule~ | quita~
-    | quite~ | suprime~ | suprimir | descarta~ | cargate | deshazte de`,
+    | quite~ | suprime~ | suprimir | descarta~ | cargate | deshazte de | suspende~`,
 };
 
 export const cues = {
@@ -36,7 +37,8 @@ export const cues = {
     | (quiero | quisiera | necesito | me gustaria | queria) [que &(!(<who> | alguien))]
     | vamos a | hazme el favor de | te importa* | hay que | mejor | 1th | asi que | creo que
     | a el final
-    | (me | le | nos | se lo | se la) &(<commandVerb>)`,
+    | (me | le | nos | se lo | se la) &(<commandVerb>)
+    | lo siento | disculpa | por cierto | ah | oiga | buenas tardes | ahorita`,
   conjunction: `y | e | tambien | ademas | luego | despues !(de) | pero | de paso`,
   commandVerb: `crea~ | anade~ | anadir* | agrega~ | haz~ | <put> | apunta~ | anota~ | abre~
     | registra~ | mete~ | programa~ | nueva | nuevo | recuerda~ | di~ | pide~ | encarga~ | marca~
@@ -50,7 +52,12 @@ export const cues = {
     | (crea | anade) <un> (tarea | turno | grupo | solicitud)
     | aplaza | pospon | reasigna | dile a | rechaza
     | (cancela | borra | elimina | marca | asigna) (<el> | lo de)
-    | (anade | mete | saca | quita) a @member`,
+    | (anade | mete | saca | quita) a @member
+    | (mueve | pasa | cambia | retrasa | adelanta | quita | renombra | alarga) (<el> | lo de | mi)
+    | (pidele | dale | pon | ponle | agrega) a @member
+    | (nueva | nuevo) (tarea | solicitud | turno | grupo)
+    | crea el grupo
+    | (ahora | asi que | vale | ah) <commandVerb> (<the> | a @member | lo de)`,
   editVerb: `aplaza~ | pospon~ | retrasa~ | mueve~ | cancela~ | borra~ | elimina~ | rechaza~
     | reasigna~`,
   sharedVerb: `anade | agrega | mete | pon~ | quita~ | saca | pasa~ | mueve | dile | pidele
@@ -58,41 +65,52 @@ export const cues = {
   verbless: `!(… <statement>) ([a] @member | @group | <el> | lo de | mi)`,
   thatGroup: `(el | ese) <groupNoun>`,
   bareRemoval: `(saca | quita) a <people>`,
+  bareAddition: `(anade~ | agrega~ | mete~ | suma~) [tambien] a <people> [tambien]`,
   another: `[crea | anade] (otra | otro) [mas] &(para | de | que | llamad* | <verb> | @when)`,
   question: `que (hay !(que) | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene
         | pasa* | queda* | falta* | grupo* | solicitud*)
-    | [a | de | para | con | hasta] (quien !(me (cubre | cambia) | puede) | quienes | cuando
-        | cuanto* | cuanta* | cual | cuales | donde)
+    | [a | de | para | con | hasta] (quien !(me | puede | pueda) | quienes | cuando | cuanto*
+        | cuanta* | cual | cuales | donde)
     | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena*
-    | no se si | (comprueba | me pregunto) si | saber | si (esta | ha)`,
+    | no se si | (comprueba | me pregunto) si | saber | si (esta | ha) | como se !(<have>)`,
   politeQuestion: `puede* | podria* | podemos | puedo | te importa* | alguien
-    | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si`,
-  prohibition: `(no | nunca) [(hace falta | quiero | es necesario | hay) [que]] [<clitic>]+
-        (crees | anadas | agregues | hagas | pongas | apuntes | abras | metas | recuerdes | digas
-        | pidas | marques | des | cierres | elimines | borres | canceles | anules | quites
-        | aplaces | pospongas | retrases | muevas | pases | adelantes | alargues | asignes
-        | cambies | renombres | saques | rechaces | toques | crear | anadir | <delete> | aplazar
-        | posponer | asignar | marcar | rechazar | cambiar &(… turno))`,
+    | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si
+    | ^ [<preamble>]+ [@member] (me | le | les | nos | se) [lo | la] (*as | *es)`,
+  prohibition: `(no | nunca) [(vayas a | hace falta | quiero | es necesario | hay) [que]]
+        [<clitic>]+ (crees | anadas | agregues | hagas | pongas | apuntes | abras | metas
+        | recuerdes | digas | pidas | marques | des | cierres | elimines | borres | canceles
+        | anules | quites | aplaces | pospongas | retrases | muevas | pases | adelantes | alargues
+        | asignes | cambies | renombres | saques | rechaces | toques | crear | anadir | <delete>
+        | aplazar | posponer | asignar | marcar | rechazar | cambiar &(… turno))`,
   offTopic: `luces | musica | cancion* | radio | podcast | volumen | altavoz | noticias | trafico
     | receta* | pelicula* | chiste
     | (ver | decir | saber | reconocer) que`,
   musing: `(iba | ibamos) a | espero que | ojala
     | (estoy | estaba | estamos) pensando
-    | a lo mejor | quiza*`,
+    | a lo mejor | quiza*
+    | igual (hay que | tenemos que | toca)
+    | tal vez | puede que
+    | ya (te | os) (dire | digo | aviso)
+    | no (creo | se si | estoy segur*) | dudo | suele* | normalmente | siempre !(no) | verdad $`,
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
   negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido
-        | hace falta | quiero | hay | que | voy a | va a | todavia | aun | puedo | puede | podido
-        | de el todo | estar]+`,
+        | hace falta | quiero | hay | <must> | que | voy a | va a | vayas a | todavia | aun
+        | puedo | puede | podido | de el todo | estar]+`,
   correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno
         | que diga)+`,
   apology: `perdon | perdona | digo | decir | dicho | espera | diga | no mejor`,
   correctionLead: `a | para | <el> | de | hasta | con | en | antes`,
   statement: `<is> | <have> | tiene | tienen | tengo | puede | va | viene | hay | hace | huele`,
-  backReference: `*la &(como | a | para | urgente | $) | *lo &(como | a | para | $)`,
+  predicate: `<statement> | ya | list* | hech* | terminad*`,
+  backReference: `(*la | *lo | *rlas | *rlos) &(como | a | para | urgente | @when | $)`,
   personPronoun: `ponle | dale | dile | pidele | quitale | asignale | metel* | anadel* | sacal*
     | (ponlo | ponla) &(en) | su`,
+  leadingClitic: `(se | le | les | lo | la | los | las) &(_ (<the> | a | de | en | $))`,
   listJoint: `(y | e) [<el> | lo] [de] [<el>] | <el>`,
   domainNoun: `tarea* | solicitud* | turno* | grupo | cuadrante | (a | en | de) [el] @group`,
+  fieldNoun: `tarea* | solicitud | pedido | turno* | <groupNoun> | prioridad | fecha | plazo
+    | nombre | titulo | numero | telefono | punto* | foto | <clientNoun> | <unit> | <dayPart>
+    | nuev* | <next> | lista | # | #th | mas`,
 
   smallWord: `<el> | lo | un | una | unos | unas | de | del | a | al | en | para | por | con | y
     | e | o | que | mi | su | sus | the | of`,
@@ -103,6 +121,7 @@ export const cues = {
   indefinite: `<un>`,
   possessive: `'s`,
   object: `<the> | como | a @member`,
+  directObject: `<el> | <un>`,
 
   person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame
     | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo`,
@@ -110,11 +129,17 @@ export const cues = {
         | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
   who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo
     | [(alguien | los | las | la gente) de] [<el>] [<groupNoun> [de]] @group`,
-  beforeName: `a | para | de | con | que | y`,
-  afterName: `tiene | debe | puede | hace | trabaja | entra | sale | ya | ha | esta | no`,
+  beforeName: `a | para | de | con | que | y | <clitic> (haga | hace | hara) | responsable | si`,
+  beforeRecipient: `a | de | para | con`,
+  beforeCommonNoun: `el | la | los | un | una | <next> | cada | (para | de | hasta | a) este`,
+  afterName: `tiene | debe | puede | hace | trabaja | entra | sale | ya | ha | esta | no | ahora
+    | se | va | que | viene | libra | descansa | cubre | y @member`,
+  nameOrKeyword: `marco &((el | la | un | una) (senor* | client*) | don | dona)
+    | !(<calendarName> | marco) _`,
 
   textLead: `para | de | que (se llame | diga | es | sea) | llamada | titulada | [con] [el] titulo
-    | sobre | y | [que] <must> | que | lo de`,
+    | sobre | y | [que] <must> | que | lo de | es
+    | sin (fecha [limite] | plazo | asignar)`,
   reason: `porque | ya que | para que | es que | pues
     | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace
         | huele* | gotea | falta* | llega* | va | van | luego)`,
@@ -124,9 +149,9 @@ export const cues = {
   continuation: `sobre | para | con | de | a | en | y | por | antes | despues`,
   dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea
     | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante
-    | ya`,
+    | ya | anotalo | apuntalo | apuntamelo`,
 
-  phoneNoun: `telefono | movil | celular | numero | tel | tfno | contacto`,
+  phoneNoun: `telefono | movil | celular | numero | tel | tfno | contacto | cel | whatsapp`,
   phoneDigits: `[<plus>] ([<double> | <triple>] # [- &(#)])+ [[<double> | <triple>] #]+
         !([de] <month>)`,
   plus: `mas | \\+`,

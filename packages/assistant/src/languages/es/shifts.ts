@@ -1,5 +1,5 @@
 export const terms = {
-  turno: `turno | turnos | horario | jornada`,
+  turno: `turno | turnos | horario | jornada | hora de (entrada | salida)`,
 };
 
 export const cues = {
@@ -12,7 +12,7 @@ export const cues = {
     | <swapShift> | <delete>`,
   ownShift: `ponme | apuntame | anademe | meteme | creame | dame | asigname | quitame | para mi
     | yo | trabajo &(@when | de) | entro | salgo | me quedo | hago | puedo | cambiar el turno
-    | cambiarme | cambiame`,
+    | cambiarme | cambiame | tengo que | voy a`,
   notWorking: `no | nunca | ayer | pasado | pasada | estuvo | hizo`,
   days: `@when [[y | <through>] @when]+`,
   through: `a | hasta`,
@@ -22,44 +22,61 @@ export const cues = {
     | (<turno> | entrada | salida | el) [de @when | de (noche | tarde)]+ (de | que (tiene | hace))
         @member
     | <turno> que tengo
-    | (en (vez | lugar) de | (cubr* | sustitu*) a) @member
+    | (en (vez | lugar) de | (cubr* | sustitu* | reemplaz*) a) @member
     | quita~ &(… <turno>) a @member | me &(cubr* | cambi* | sustitu*)`,
-  strangersShift: `<turno> de !(@when)`,
+  strangersShift: `<turno> de !(@when) | el cuadrante`,
   toSpeaker: `a mi !(<turno>) | damelo | dame | pasamelo | yo`,
   shiftDays: `<turno> de @when [y [el] [de] @when]+`,
   nextShift: `<next> turno`,
   newShiftDay: `(a | para) @when`,
 
-  declineShift: `rechaz* | rechac* | declin* | renuncia~ | di que no | no acepto | renuncio`,
-  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir | venir | hacer~ | @when | $
+  declineShift: `rechaz* | rechac* | declin* | renuncia~ | di que no | no acepto | renuncio
+    | no quiero [hacer | trabajar] (el | mi) <turno>`,
+  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir | llegar | coger | tomar | aceptar
+        | cubrir | asistir | tengo | porque | estoy | es que | venir | hacer~ | @when | $
         | con el turno)
-    | no estoy disponible | no voy a (ir | trabajar) | no cuentes conmigo
+    | no estoy disponible | no voy a (ir | trabajar)
+    | no (cuentes | conteis | cuenten | cuente) conmigo
     | me (es | resulta | va a ser) imposible
-    | no me (viene bien | es posible)`,
+    | no me (viene bien | es posible) | (voy a | tengo que) faltar | falto
+    | no (puedo | podre | voy a poder) &(<reason>)`,
   swapShift: `intercambi* | permut*
     | (un | el | pide | pedir | solicita~ | busco) cambio
     | cambio de turno
     | (cambi*) &(… con (alguien | @member | un companer* | una companer* | otr*))
     | (alguien | quien) … (cubr* | cambi* | haga | hacer* | sustitu*)
-    | me (cubr* | sustitu*) | cubrirme | sustituto | sustituta | relevo`,
-  coverWanted: `me cubr* | cubrirme | trabajar`,
+    | me (cubr* | sustitu*) | cubrirme | sustituto | sustituta | relevo | si … me (cambi* | hace)
+    | reemplazo | suplente | me (reemplac* | reemplaz*) | ofrece~
+    | me (puede | podria) (hacer | cubrir | cambiar)
+    | otra persona
+    | (puedo | quiero | necesito) cambiarle
+    | @member me (cambia | cambie | hace | haga)
+    | alguien quiere mi`,
+  coverWanted: `me cubr* | cubrirme | trabajar | no (puedo | podre | voy a poder) | rechazalo`,
   deleteShift: `<delete> | saca~
     | (dale | da | tiene | tenga) … libre
     | libra | libera~
-    | @member [ya] no (trabaja | viene | tiene que venir)
-    | no (hace falta | necesito | necesitamos) (que (venga | trabaje) | a) @member`,
+    | @member [ya] no ([va a | tiene que | puede] (trabaj* | viene | venir | vendra) | tiene turno
+        | entra)
+    | no (hace falta | necesito | necesitamos) (que (venga | trabaje) | a) @member
+    | descansa | descanse | libre $ | que @member no (venga | trabaje)
+    | que no (venga | trabaje) @member`,
   changeShift: `<change> | <wholeShift> | <shiftStart> | <shiftEnd> | da~ | asigna~ | reasigna~
     | <instead> | sustitu* | cubr* | [que] lo (haga | hace | hara)
-    | (hace | haga | hara) el turno de | ahora (es | trabaja) | (sea | sera | ser)
-    | <put> &(el <turno> | mi | a @member en el turno de)`,
+    | (hace | haga | hara | va a hacer | coge | toma | se queda [con]) el turno de
+    | ahora (es | trabaja) | (sea | sera | ser)
+    | <put> &(el <turno> | mi | a @member en el turno de)
+    | reemplaz* | ponselo | entra por | va por`,
   changeOrSwap: `<change>`,
   wholeShift: `mueve~ | mover~ | pasa~ | retras* | atras* | adelant* | aplaz* | pospon*
     | traslada~`,
   shiftStart: `entra | entre !(@when) | entrar* | entro | entrada | entrando | empiez* | empiece
-    | empez* | comienz* | comience | inicio | venga | viene | llega | llegue`,
+    | empez* | comienz* | comience | inicio | venga | viene | llega | llegue | llegar* | venir
+    | vendra`,
   shiftEnd: `sale | salga | salir | saldra | salgo | salida | termin* | acab* | hasta | alarg*
     | acort* | recort* | amplia~ | extiende~ | prolonga~ | (se | me) (qued* | vaya | va) | fin
-    | final*`,
+    | final* | irse | irme | marcharse | quedarse | quedarme
+    | (anade~ | suma~ | agrega~) &(@duration)`,
   edgeNoun: `entrada | salida | inicio | fin | final`,
   sooner: `antes | adelant* | acort* | recort* | menos | mas (pronto | temprano)`,
 };

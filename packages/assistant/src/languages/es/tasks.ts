@@ -4,8 +4,8 @@ export const terms = {
         | a]`,
   needs: `requier* | quiero | ver | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve
     | lleva | anade~ | <put> | activa~ | hace falta
-    | (<must> | que) [<clitic>] (mand* | envi* | sub* | hacer | haga* | saque* | sacar | adjunt*
-        | llevar)`,
+    | (<must> | que) [<clitic>] (mandar | mande~ | enviar | envie~ | subir | suba~ | hacer | haga*
+        | saque* | sacar | adjunt* | llevar)`,
   proof: `(prueba | comprobacion | verificacion) (fotografica | (con | de | por) <photoNoun>)
     | <photoNoun> [(de | como) (prueba | comprobacion | comprobante | verificacion)]`,
   takesOn: `se (encarg* | ocup* | qued*)
@@ -18,6 +18,7 @@ export const cues = {
         | hogar | par | pilar | javier | oscar | cesar | omar | ester | esther | aguilar | ferrer
         | soler | salazar | escobar) (*ar | *er | *ir | *arle | *arla | *arlo | *arse | *erle
         | *irle)`,
+  gerund: `(*ando | *iendo) &(<the>)`,
   taskNoun: `tarea | pendiente`,
   surelyTask: `tarea*`,
   someTask: `tarea`,
@@ -30,68 +31,97 @@ export const cues = {
         (tarea* | trabajo | pendiente) [nueva | nuevo | recurrente]
     | nuevo trabajo
     | ^ [<preamble>]+ [una] tarea &(para <who>)
-    | <ontoList>`,
-  ontoList: `(a | en) (la lista de (tareas | pendientes) | las tareas) | como [una] [nueva] tarea`,
+    | <ontoList>
+    | <un> [nueva] tarea [nueva] &((a | para) <who> | [de | para] <verb> | llamada)`,
+  afterNewTask: `!(<verb> | para | de | a | que | llamada | <who>) _ [!(<verb>) _]+
+        &((para | a) <who> (que | [de] <verb>))`,
+  ontoList: `(a | en) (la lista [de (tareas | pendientes)] !(de !(@member)) | las tareas)
+    | como [una] [nueva] tarea`,
+  anyList: `(a | en) la lista`,
   listing: `<create>`,
   severalTasks: `(2 | 3 | estas) tareas`,
   nextTitle: `y <verb>`,
   reminder: `(recuerdame | recordarme | recordame | me (recuerdas | recuerdes) | acuerdame
-        | avisame &(de | para | que)) !(quien | cual | donde | como)
+        | me (puedes | podrias) recordar | hazme acordar | avisame &(de | para | que))
+        !(quien | cual | donde | como)
     | que no se me olvide | no me dejes olvidar
     | (<create> | nuevo) [un] recordatorio
     | ^ recordatorio
     | (a | en) mi lista de (tareas | pendientes)
     | (apuntame | anotame | agendame) &(<verb> | que)`,
+  ownRemark: `<must> | tengo | tenemos | hay`,
   recipient: `(a | para) <who> | ponme | asigname | apuntame`,
-  leadingAssignee: `[y] (para | a | asignada a) <who> | [que] <who> <must> | @member &(<verb>)`,
-  statedAssignee: `[y] ((asigna~ | asignada | dasela | daselo | encargasel*
-        | se la (das | asignas)) a <who> | que [<clitic>] (haga* | encargue* | ocupe*) <who>
-        | responsable <who> | (lo | la) (hace | hara) <who> | se encarga <who> | es para <who>
-        | asignamela)`,
+  leadingAssignee: `[y] (para | a | asignada a) <who>
+    | [que] <who> <must> | @member &(<verb>) | [para] que <who>`,
+  statedAssignee: `[y] ((asigna~ | asignada | dasela | daselo | diselo | pideselo | dejaselo
+        | encargasel* | se la (das | asignas)) a <who> | que [<clitic>] (haga* | encargue*
+        | ocupe*) <who> | responsable <who> | (lo | la) (hace | hara) <who> | se encarga <who>
+        | es para <who> | asignamela)`,
   trailingAssignee: `para <who> | @member`,
-  delegation: `(di~ | decir~ | dices | digas | pide~ | pedir~ | pidas | encarga~ | recuerda~
-        | recordar~ | manda~ | avisa~) a <who> ([de] que [<must>] | &(<verb>))
+  delegation: `a <who> (dile | diles | pidele | pideles | encargale | recuerdale) que
+    | (di~ | decir~ | dices | digas | pide~ | pedir~ | pidas | encarga~ | recuerda~ | recordar~
+        | manda~ | avisa~) a <who> ([de] que [<must>] | &(<verb>))
     | @member [[y] @member]+ ((tiene | tienen | tendra) que | debe | deben)
     | a <who> (le | les) toca &(<verb>)
     | (asigna~ | dale | ponle) a <who> la tarea de &(<verb>)
     | pon a <who> a &(<verb>)`,
-  duty: `[<who> | alguien] [tambien] <must>
-    | (necesito | necesitamos | hace falta | toca)
-    | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a)
-    | ^ [<preamble>]+ (@member | apunta | anota)
-    | <who> que`,
-  beforeFiniteVerb: `<who> [de] que | que (<who> | alguien) | ^ @member | <wants> que [<clitic>]`,
+  duty: `me toca
+    | ^ [<preamble>]+ @member (me | nos) &(*as | *es)
+    | @member a &(<verb>)
+    | [<who> | alguien] [tambien] <must>
+    | (necesito | necesitamos | [hace] falta | toca | queda por)
+    | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a) | <who> que
+    | [a ver] si (alguien | <who>) (puede | pueden)
+    | alguien (puede | podria | que)
+    | <who> se (encarga | encargan | encargara | ocupa | ocupan) de
+    | se (necesita | tiene que | debe)
+    | (estaria | seria) (bien | bueno) que <who>
+    | ^ [<preamble>]+ (@member | apunta | anota)`,
+  beforeFiniteVerb: `<who> [de] que | que (<who> | alguien) | ^ @member | <wants> que [<clitic>]
+    | (recuerdame | acuerdame) que
+    | (dile | diles | pidele | pideles | encargale | recuerdale) que
+    | @member (me | nos)`,
   notWork: `trabaj* | venir | venga | estar | ser | quedarse | se quede
     | (entrar | entre | salir | salga | empezar | empiece | terminar | termine | acabar | acabe
         | librar) ($ | @duration | @when | en | y | antes | mas | de [el] [grupo] @group)
     | (cambi* | cubr* | hacer | haga | rechaz*) … turno*
     | me cubra | saber | escuchar | oir | hacer (la <dayPart> | @when) | pasar a | formar parte
     | dejar (de | [el] [<groupNoun>] [de] @group)
-    | hacerlo | hacerla`,
+    | hacerlo | hacerla
+    | (llegar | llegue | faltar | descansar | irse | se vaya) ($ | @duration | tarde)
+    | (cubr* | sustitu* | reempla*) a @member
+    | tener | admitir | reconocer | pensar | creer | dormir | comer | esperar | decirte | irme
+    | ver $ | hacer $ | haga $ | llamarse | tomarse | cogerse
+    | ir [todos] a (cenar | comer | dormir | casa)
+    | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar $`,
   handling: `hacer | haga* | encargarse | se encargue* | ocuparse | se ocupe* | termin* | acab*
     | empezar | empiece*`,
   assigning: `asigna~ | encarga~`,
   modal: `(puede | podria) @member`,
   complaint: `<el> (!(<statement>) _)+ &(<statement>)`,
   needing: `<is> (sin | por) | hay que`,
-  needsDoing: `<el> (!(<statement>) _)+ (<is> (sin | por) | hay que) <verb>`,
+  needsDoing: `<el> (!(<statement>) _)+ (<is> (sin | por) | hay que) !(<backReference>) <verb>`,
   beforeWork: `<taskNoun> [de | es] | (para | a) <who> [a] | <must> | <assigning>`,
   doing: `<who> (tiene | coge) &(<thing>)`,
   instead: `en (vez | lugar) de | en su lugar`,
 
   highPriority: `(<change> | <put> | sube~) la prioridad [(de | a) <thing>] (a | en)
         (alta | urgente | maxima)
-    | (sube~ | aumenta~) la prioridad | prioriza~
+    | (sube~ | subir~ | aumenta~) la prioridad
+    | prioriza~
     | <setAs> [muy | super] (prioridad [es] (alta | maxima | urgente) | (alta | maxima) prioridad
-        | urgente* | importante | prioritari* | urge* | corre [mucha] prisa | cuanto antes
-        | lo antes posible)`,
+        | urgente* | importante | prioritari* | urge* | corre* [mucha] prisa | cuanto antes
+        | lo antes posible)
+    | (a | en | como) alta $`,
   lowPriority: `la prioridad [(de | a) <thing>] (a | en) baja
     | baja~ la prioridad
     | <setAs> (prioridad [es] baja | (baja | poca) prioridad | [ya] no [es | son] [tan | muy]
         (urgente* | importante* | prioritari*) | sin prisa* | [que] no (corre* | hay) prisa
-        | no urge | poco urgente)`,
+        | no urge | poco urgente)
+    | (a | en | como) baja $`,
   normalPriority: `[baja~ | sube~] la prioridad [(de | a) <thing>] (a | en) (normal | media)
-    | <setAs> prioridad [es] (normal | media)`,
+    | <setAs> prioridad [es] (normal | media)
+    | (a | en | como) (normal | media) $`,
   setPriority: `prioridad | (<put> | marca~ | haz~) … urgente`,
   photoNoun: `foto | fotos | fotografia*`,
   proofWord: `prueba | requier* | obligatori* | con`,
@@ -125,8 +155,10 @@ export const cues = {
         | mueve~ | transfiere~ | delega~) … (a | para | en) <who>
     | asigname~ | pasame~ &(!(… @when)) | dame~ | <who> <takesOn> | <takesOn> [mejor] <who>
     | me (encargo | ocupo | quedo) | <clitic> hago yo
-    | (es | son | pasa | pasan) [ahora] (para | a | de) <who>
-    | le toca* a <who> | responsable … <who> | <clitic> _ yo`,
+    | (es | son | pasa | pasan) [ahora] (para | a | [cosa | tarea | responsabilidad] de) <who>
+    | le toca* a <who> | responsable … <who> | <clitic> _ yo
+    | (lo | la | los | las) [va a] !(de) _ [mejor] @member $
+    | que @task @member | que @member @task`,
   unassign: `desasigna~ | sin (asignar | responsable) | quita~ … a @member`,
 
   cancelled: `(<delete> | olvida~ [de]) <thing>
@@ -134,24 +166,34 @@ export const cues = {
     | no (hace falta | hay que | es necesari* | necesitamos) [hacer] <thing>
     | ya no [<clitic>] (hace* falta | quiere* | necesita* | es necesari*)
     | se (ha echado | echa) atras
-    | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)`,
+    | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)
+    | no (vamos | voy | se va) a (hacer <thing> | <thing>) !(… @when)
+    | se (suspende | cae | descarta) | sobra $ | retira~ &(<thing>) | ha retirado | desiste
+    | ya no (va | se hace) $ | ya no le* interesa`,
   done: `hecho | hecha | hechos | hechas | terminad* | acabad* | completad* | finalizad* | listo
     | listos | listas
     | (esta | como | @task | @request) lista
     | termine | acabe | termino | acabo !(de empezar) | terminaron | terminamos
     | acaba* de (terminar | hacer)
-    | (completa~ | termina | finaliza~ | cierra~ | cerrar | tacha~) &(<thing>)
-    | cerrad* | entregad* | resuelt* | hice | hizo
-    | ya (esta | estan) &($ | <thing> $)`,
+    | (completa~ | termina | finaliza~ | cierra~ | cerrar | tacha~ | palomea~) &(<thing>)
+    | (como | por | @request <is> | tarea … <is>) (cerrado | cerrada)
+    | entregad* | resuelt* | hice | hizo
+    | ya (esta | estan) &($ | <thing> $)
+    | ya (quedo | quedaron) !(… @when) | se puede (cerrar | dar por) | realizad* | cumplid*
+    | concluid* | solucionad* | entregamos | entregue | finalice | finalizamos | complete
+    | hicimos | hicieron | acabamos !(de) | acabaron | atendid*`,
   started: `en (curso | marcha | proceso | progreso | ello)
-    | voy a (empezar | ponerme con) | empez* | empiez* | empece | comenz* | comienz* | comence
-    | inicia* | arranc*
+    | (voy | va | vamos | van) a (empezar | comenzar | poner* con)
+    | empez* | empiez* | empece | comenz* | comienz* | comence | inicia* | arranc*
     | <is> [ya | ahora] (con | haciendo | trabajando | liad*)
-    | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)`,
+    | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)
+    | por la mitad | a medias`,
   unrealised: `(<must> | necesito | quiero | va a | voy a | cuando | si | casi | hasta que
         | antes de | que este* | estara* | medio | a medio) [!(marca~ | y | pero | como | por) _]+`,
   pastForm: `*ado | *ada | *ados | *adas | *ido | *ida | *idos | *idas | *aron | *ieron
-    | ya (*e | *o | *i | *amos) | acab* de _
-    | (esta | estan) [ya] (*o | *a | *os | *as)`,
+    | ya [<clitic>]+ (*e | *o | *i | *amos)
+    | acab* de _
+    | (esta | estan) [ya] (*o | *a | *os | *as)
+    | ^ (*e | *i) | @member *o`,
   ongoingForm: `*ando | *iendo`,
 };

@@ -2,23 +2,47 @@ import { fold } from '@crewlark/core';
 import { wordsIn } from '../wordLists';
 
 export const workVerbs = wordsIn(`
-  abrillantar abrir acabar actualizar afilar ajustar alicatar añadir apagar archivar arreglar aspirar
-  atender avisar bajar barnizar barrer buscar cambiar cargar cerrar cobrar cocer cocinar coger colgar
-  colocar comprar comprobar confirmar contar contestar cortar coser cuadrar cubrir decorar dejar
-  desatascar descalcificar descargar descongelar desengrasar desinfectar desmontar devolver doblar
-  encargar encender engrasar entregar enviar escribir esterilizar etiquetar firmar formar fregar freír
-  guardar hacer hornear imprimir inspeccionar instalar ir lavar lijar limpiar llamar llenar llevar mandar
-  medir meter mirar montar mover ordenar organizar pagar pasar pedir pelar pintar planchar podar poner
-  preparar probar publicar pulir quitar recibir recoger regar rellenar renovar reparar repartir repasar
-  reponer reservar responder retirar revisar sacar sacudir secar sellar servir subir sustituir tapar
-  tender terminar tirar traer vaciar ventilar
+  abonar abrillantar abrir acabar acomodar acompañar actualizar afilar agendar aislar ajustar
+  alicatar alimentar alinear amarrar amasar anotar añadir apagar aplicar apretar archivar armar
+  arreglar asear aspirar atender atornillar avisar bajar barnizar barrer batir blanquear botar
+  buscar calentar calibrar cambiar cargar cepillar cerrar checar chequear clasificar clavar cobrar
+  cocer cocinar coger colar colgar colocar comprar comprobar conectar confirmar congelar conseguir
+  contactar contar contestar contratar cortar coser cotizar cuadrar cubrir dar decorar dejar
+  depositar derribar desatascar desbrozar descalcificar descargar desconectar descongelar desembalar
+  desempacar desempolvar desenchufar desengrasar desinfectar desmontar despejar devolver diseñar
+  doblar echar embalar empacar empapelar empaquetar encargar encender encerar encintar enfoscar
+  engrasar enjuagar enlucir enmasillar enseñar entregar entrevistar envasar enviar envolver enyesar
+  escanear escribir escurrir esterilizar estirar etiquetar excavar exprimir facturar firmar formar
+  fotografiar fregar freír fumigar gestionar guardar hacer hervir hornear impermeabilizar imprimir
+  inflar inspeccionar instalar inventariar ir juntar lavar levantar lijar limpiar llamar llenar
+  llevar lubricar lustrar mandar marinar medir meter mezclar mirar moler montar mover nivelar
+  ordenar organizar pagar pasar pedir pegar pelar pesar picar pintar planchar plantar plastificar
+  podar poner preparar presupuestar probar programar publicar pulir purgar quitar rallar rascar
+  rebanar recargar recibir reciclar reclamar recoger recolocar recortar redactar reemplazar reforzar
+  regar rehacer rellenar remojar renovar reordenar reorganizar reparar repartir repasar repintar
+  reponer resanar reservar responder restaurar resurtir retirar retocar revisar rotar rotular sacar
+  sacudir secar sellar separar servir soldar subir surtir sustituir taladrar tallar tapar tapizar
+  tender  terminar tirar tomar tostar traer tramitar trapear trocear vaciar vender ventilar
+  verificar vigilar
 `);
+
+export const synonyms = [
+  'arreglar reparar',
+  'pedir encargar comprar',
+  'limpiar fregar lavar trapear',
+  'revisar comprobar checar inspeccionar',
+  'enviar mandar',
+  'reponer rellenar surtir',
+  'cambiar sustituir reemplazar',
+  'instalar colocar montar poner',
+  'sacar tirar',
+].map(wordsIn);
 
 export const stem = (word: string): string =>
   word
     .replace(/(?<=...)(?:es|s)$/, '')
     .replace(
-      /(?<=...)(?:acion|ionar|ion|amiento|eza|ura|ando|iendo|aron|ieron|amo|[ai]d[oa]|[aei]r|[aeo])$/,
+      /(?<=...)(?:acion|ionar|ion|amiento|eza|ura|ando|iendo|aron|ieron|[ai]mo|[ai]d[oa]|[aei]r|io|[aeio])$/,
       '',
     )
     .replace(/gu$/, 'g')
@@ -29,6 +53,12 @@ const irregular = new Map(
   Object.entries({
     hag: 'hacer',
     haz: 'hacer',
+    den: 'dar',
+    ve: 'ver',
+    le: 'leer',
+    dig: 'decir',
+    consig: 'conseguir',
+    hierv: 'hervir',
     pong: 'poner',
     repong: 'reponer',
     traig: 'traer',
@@ -46,16 +76,30 @@ const irregular = new Map(
 
 const byRoot = new Map(workVerbs.map((verb) => [fold(verb).slice(0, -2), verb]));
 
-/** "Barra", "frieguen" and "saque" give "barrer", "fregar" and "sacar". */
-export function infinitive(word: string): string | undefined {
-  const root = /^(.{2,})[ae](?:n|mos)?$/.exec(word)?.[1];
-  if (!root) return irregular.get(word);
-  const plain = root.replace(/qu$/, 'c').replace(/gu$/, 'g');
-  const spellings = [
-    plain,
-    plain.replace(/c$/, 'z'),
-    plain.replace('ie', 'e'),
-    plain.replace('ue', 'o'),
-  ];
-  return irregular.get(root) ?? spellings.map((each) => byRoot.get(each)).find(Boolean);
+/** Reverts the spelling changes before a final e, as in "saque" and "pague". */
+const normalizeRoot = (root: string): string => root.replace(/qu$/, 'c').replace(/gu$/, 'g');
+
+/** "Barra", "frieguen" and "sacara" give "barrer", "fregar" and "sacar". */
+export function findInfinitive(word: string): string | undefined {
+  const roots = [/^(.{2,})[ae](?:n|s|mos)?$/, /^(.{2,})(?:ara|iera|ase|iese)n?$/].flatMap(
+    (pattern) => pattern.exec(word)?.[1] ?? [],
+  );
+  const spellings = roots.flatMap((root) => {
+    const normalized = normalizeRoot(root);
+    return [
+      root,
+      normalized,
+      normalized.replace(/c$/, 'z'),
+      normalized.replace('ie', 'e'),
+      normalized.replace('ue', 'o'),
+    ];
+  });
+  const verbs = spellings.map((root) => irregular.get(root) ?? byRoot.get(root));
+  return irregular.get(word) ?? verbs.find(Boolean);
+}
+
+/** A subjunctive in -e belongs to an -ar verb. One in -a is ambiguous, so it gives `undefined`. */
+export function guessInfinitive(word: string): string | undefined {
+  const root = /^(.{3,})en?$/.exec(word)?.[1];
+  return root && `${normalizeRoot(root.replace(/c$/, 'z'))}ar`;
 }

@@ -1,12 +1,12 @@
 import { limits, type VoiceAction } from '@crewlark/core';
 import type { Mention } from '../../names/mentions';
 import { clientsIn, workIn } from '../../names/work';
-import { anyRequest } from '../../proposals/candidates';
+import { anyRequest, withIds } from '../../proposals/candidates';
 import { type Draft, propose, saysAnything } from '../../proposals/propose';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { asName, asSentence, ownWords } from '../freeText';
-import { progressIn } from '../progress';
+import { inferStatusFromTense, readStatus } from '../progress';
 import { rescheduleIn } from '../reschedule';
 import { subjectsAmong } from '../subjects';
 
@@ -58,9 +58,11 @@ export function readRequestChange(clause: Phrase, scene: Scene): VoiceAction[] {
   const phrase = clause.tag('request', subjects).trimStart('preamble');
   const textEdit = textEditIn(phrase);
   const to = textEdit ? undefined : rescheduleIn(phrase, scene.now)?.to;
+  const [request] = withIds(scene.requests, subjects[0]?.meaning ?? []);
+  const status = readStatus(phrase) ?? inferStatusFromTense(phrase, request?.description ?? '');
   const edits = textEdit ?? {
     clientPhone: phrase.all('phone').at(-1),
-    status: to ? undefined : progressIn(phrase),
+    status: to ? undefined : status,
   };
   if (!to && !saysAnything(edits)) return [];
   return subjects.flatMap(({ meaning }) => {

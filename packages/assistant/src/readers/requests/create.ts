@@ -6,17 +6,20 @@ import type { Phrase } from '../../text/phrase';
 import { isCapitalised } from '../../text/token';
 import { clientNameIn } from './clientName';
 import { takeDueDate } from '../dueDate';
-import { asName, asSentence, inInfinitive, ownWords } from '../freeText';
+import { asName, asSentence, toInfinitive, ownWords } from '../freeText';
 
 /** What the client wants: the first words that say anything, once the rest is taken out. */
-function descriptionIn(rest: Phrase): string | undefined {
+function readDescription(rest: Phrase): string | undefined {
   const starts = rest.tokens.flatMap(({ pause }, at) => (pause ? at + 1 : [])).slice(0, 8);
   const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) => {
     const text = rest.slice(from).trimStart('descriptionLead');
     const lead = rest.slice(0, rest.length - text.length);
-    return lead.endsWith('beforeFiniteVerb') ? inInfinitive(ownWords(text)) : ownWords(text);
+    return lead.endsWith('beforeFiniteVerb') ? toInfinitive(ownWords(text)) : ownWords(text);
   });
-  return asSentence(texts.find((text) => text.hasFreeWord)?.raw ?? '', limits.requestDescription);
+  const description =
+    texts.find((text) => text.hasFreeWord || text.startsWith('verb')) ??
+    texts.find((text) => text.startsWith('indefinite'));
+  return asSentence(description?.raw ?? '', limits.requestDescription);
 }
 
 function readRequest(
@@ -34,7 +37,7 @@ function readRequest(
   const draft = {
     clientName: client && asName(client.name, limits.clientName),
     clientPhone: clause.first('phone'),
-    description: descriptionIn(said.slice(opening)),
+    description: readDescription(said.slice(opening)),
     dueAt: when && newDeadline(when, scene.now),
   };
   return (frame ?? draft.description) ? propose('request.create', draft) : [];
@@ -48,10 +51,16 @@ export const readStatedRequest = (clause: Phrase, scene: Scene): VoiceAction[] =
 export function readReportedRequest(clause: Phrase, scene: Scene): VoiceAction[] {
   const isSure = clause.has('gotInTouch') || clause.has('clientNoun') || clause.first('phone');
   if (!clause.affirms('wants') && !(isSure && clause.has('enquires'))) return [];
+  if (!isSure && clause.has('obligation')) return [];
   return readRequest(clause, scene, (name) => {
     if (!name || name.find('who', 'whole')) return false;
     const looksLikeName =
-      name.length > 1 && (name.tokens.every(isCapitalised) || clause.first('when'));
-    return isSure || ((looksLikeName || name.has('nameTitle')) && !clause.has('offTopic'));
+      name.length > 1 &&
+      (name.tokens.every(isCapitalised) || clause.first('when') || clause.has('namedPersonWants'));
+    return (
+      isSure ||
+      ((looksLikeName || name.has('nameTitle') || clause.has('clientLabel')) &&
+        !clause.has('offTopic'))
+    );
   });
 }

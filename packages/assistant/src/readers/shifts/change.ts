@@ -9,11 +9,13 @@ import { peopleIn } from '../assignees';
 import { newTimes } from './times';
 
 /** Which of a clause's dates tell the shift, and which is the day that it moves to. */
-function datesIn(clause: Phrase, moves: boolean): { current: When[]; newDay: When } {
+function readShiftDates(clause: Phrase, moves: boolean): { current: When[]; newDay: When } {
   const days = clause.all('when').filter(({ day }) => day);
   const old = clause.find('oldDate')?.inside.first('when');
   const led = clause
     .findAll('newShiftDay')
+    // In "empieza a las ocho el viernes", the day identifies the shift.
+    .filter(({ leadIn }) => !leadIn.has('shiftStart') && !leadIn.has('shiftEnd'))
     .map(({ inside }) => inside.first('when'))
     .findLast((when) => when?.day);
   const newDay = moves
@@ -46,23 +48,26 @@ function peopleOf(
   return { owner: first ?? (clause.has('ownShift') ? speaker : undefined), other: second };
 }
 
-function kindOf(
+function readShiftChangeType(
   clause: Phrase,
 ): 'shift.swap' | 'shift.decline' | 'shift.delete' | 'shift.update' | undefined {
   if (clause.affirms('declineShift')) return 'shift.decline';
   if (clause.affirms('swapShift')) return 'shift.swap';
-  const changes = clause.affirms('changeShift');
+  // The verb of "no voy a poder venir" changes no start time.
+  const changes = clause.cut(clause.find('cannotWork')).affirms('changeShift');
   // "Take an hour off it" and "take it off Tom and give it to Anna" delete nothing.
   const keepsShift =
     clause.first('duration') ?? (clause.has('handover') && clause.all('member').length > 1);
   if (clause.affirms('deleteShift') && !(changes && keepsShift)) return 'shift.delete';
   if (changes) return 'shift.update';
-  return clause.has('cannotWork') ? 'shift.decline' : undefined;
+  if (clause.has('cannotWork')) return 'shift.decline';
+  const hasNewHours = clause.has('existingShift') && clause.all('when').some(({ until }) => until);
+  return hasNewHours && !clause.has('notWorking') ? 'shift.update' : undefined;
 }
 
 /** Moves, hands over, deletes, declines or asks to swap the shifts that a clause names. */
 export function readShiftChange(clause: Phrase, scene: Scene): VoiceAction[] {
-  const kind = kindOf(clause);
+  const kind = readShiftChangeType(clause);
   if (!kind) return [];
   const { owner, other } = peopleOf(
     clause,
@@ -75,7 +80,7 @@ export function readShiftChange(clause: Phrase, scene: Scene): VoiceAction[] {
   const isOwn = owner?.includes(scene.speakerId);
   // To swap someone else's shift with a named colleague is to hand it over.
   const type = kind === 'shift.swap' && memberId && !isOwn ? 'shift.update' : kind;
-  const { current, newDay } = datesIn(clause, kind === 'shift.update');
+  const { current, newDay } = readShiftDates(clause, kind === 'shift.update');
 
   return current.flatMap((when) => {
     const found = shiftsOf(memberIds, when, scene);

@@ -18,7 +18,9 @@ export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
     ...workIn(clause, scene.directory('tasks')),
     ...clients.filter(({ span }) => !span.inside.first('member')),
   ];
-  const saysShift = clause.cut(...others.map(({ span }) => span)).has('shiftNoun');
+  // A shift noun inside a longer title, as in "print the rota", refers to the task.
+  const titles = others.map(({ span }) => span).filter(({ inside }) => inside.length > 1);
+  const saysShift = clause.cut(...titles).has('shiftNoun');
   if (saysShift) return actions;
   // Without the word, it takes a date with little else beside it: "play the news from 9 to 10".
   const dated = clause.split(({ pause }) => pause).filter((piece) => piece.first('when'));

@@ -1,12 +1,15 @@
-import { dayOf, fold, limits, type TaskStatus, type VoiceAction } from '@crewlark/core';
+import { dayOf, limits, type VoiceAction } from '@crewlark/core';
+import type { Mention } from '../../names/mentions';
 import { workIn } from '../../names/work';
 import { anyTask, type KnownTask, withIds } from '../../proposals/candidates';
 import { type Draft, propose, saysAnything } from '../../proposals/propose';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
+import { Span } from '../../text/span';
+
 import { type Assignee, assigneesIn, peopleIn } from '../assignees';
 import { asSentence, ownWords } from '../freeText';
-import { progressIn } from '../progress';
+import { inferStatusFromTense, readStatus } from '../progress';
 import { rescheduleIn } from '../reschedule';
 import { subjectsAmong } from '../subjects';
 import { takeSettings } from './settings';
@@ -22,34 +25,24 @@ function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[]
   return tests.reduce((left, fits) => (left.some(fits) ? left.filter(fits) : left), tasks);
 }
 
-/** "I've washed the towels" and "I'm washing them" report with the title's own verb. */
-function statusByTense(phrase: Phrase, { title }: KnownTask): TaskStatus | undefined {
-  const { stem } = phrase.lexicon.words;
-  const verb = fold(title).split(' ')[0] ?? '';
-  const plain = phrase.untagged;
-  const usesVerb = (cue: 'pastForm' | 'ongoingForm'): boolean =>
-    plain
-      .findAll(cue)
-      .some(
-        ({ inside, leadIn }) =>
-          inside.tokens.some(({ word }) => stem(word) === stem(verb)) &&
-          !leadIn.endsWith('negation') &&
-          !leadIn.endsWith('unrealised'),
-      );
-  if (usesVerb('ongoingForm')) return 'in_progress';
-  return usesVerb('pastForm') ? 'done' : undefined;
+/** The other member in "Tom isn't doing the towels, Anna is", where Tom is the assignee. */
+function findReplacement(phrase: Phrase, task: KnownTask): Span | undefined {
+  const [first, second, third] = phrase.spansOf('member');
+  const isAssignee = first?.inside.first('member')?.includes(task.assigneeId ?? '');
+  const isContrasted = second?.before.has('negation') && !second.after.hasFreeWord;
+  return isAssignee && isContrasted && !third ? second : undefined;
 }
 
-/** "Tom is doing the towels" hands them over, unless they are his already. */
-function handoverIn(phrase: Phrase, task: KnownTask, scene: Scene): Assignee | undefined {
-  const stated = phrase.affirms('handover');
-  const said = (stated ?? phrase.affirms('doing'))?.inside;
-  if (!said) return undefined;
-  const isTheirs = peopleIn(said, scene)
+/** The new assignee. "Tom is doing the towels" reassigns them, unless they are his already. */
+function readNewAssignee(phrase: Phrase, task: KnownTask, scene: Scene): Assignee | undefined {
+  const explicit = phrase.affirms('handover') ?? findReplacement(phrase, task);
+  const words = (explicit ?? phrase.affirms('doing'))?.inside;
+  if (!words) return undefined;
+  const isCurrentAssignee = peopleIn(words, scene)
     .at(-1)
     ?.includes(task.assigneeId ?? '');
-  const saysMore = phrase.first('when') ?? phrase.first('duration');
-  return isTheirs && (!stated || saysMore) ? undefined : assigneesIn(said, scene).at(-1);
+  const hasDate = phrase.first('when') ?? phrase.first('duration');
+  return isCurrentAssignee && (!explicit || hasDate) ? undefined : assigneesIn(words, scene).at(-1);
 }
 
 function editsIn(
@@ -63,24 +56,28 @@ function editsIn(
     return { edits: { title }, rest: phrase.slice(0, 0) };
   }
   const { settings, rest } = takeSettings(phrase);
-  const assignee = handoverIn(phrase, task, scene);
+  const assignee = readNewAssignee(phrase, task, scene);
   const unassigned = !assignee && phrase.affirms('unassign') && { assigneeId: null };
   return { edits: { ...settings, ...assignee, ...unassigned }, rest };
 }
 
-function changesTo(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceAction[] {
+function proposeChanges(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceAction[] {
   const [task] = tasks;
   if (!task) return [];
   const ids = tasks.map(({ id }) => id);
   const { edits, rest } = editsIn(phrase, task, scene);
-  const { kind, to } = rescheduleIn(rest, scene.now) ?? {};
+  const tenseStatus = inferStatusFromTense(rest, task.title);
+  // The date in "ordered the milk this morning" is no new deadline.
+  const isPastDate =
+    tenseStatus === 'done' && rest.first('when')?.day === scene.now.today && !rest.has('setDate');
+  const { kind, to } = (!isPastDate && rescheduleIn(rest, scene.now)) || {};
   const dated = anyTask(ids, scene, to && (({ deadline }) => ({ deadline: to(deadline) })));
 
   // A postponement has to be to a later time, whatever it was called.
   const isLater = !to || (task.deadline ? to(task.deadline) > task.deadline : kind === 'delay');
   const postpones = (kind === 'delay' || kind === 'move') && isLater;
   const isReport = !kind && !saysAnything(edits);
-  const progress = progressIn(rest) ?? (isReport ? statusByTense(rest, task) : undefined);
+  const progress = readStatus(rest) ?? (isReport ? tenseStatus : undefined);
   // Nobody edits a task and closes it in one breath: "drop it to low" cancels nothing.
   const status =
     to || (saysAnything(edits) && (progress !== 'in_progress' || !rest.has('conjunction')))
@@ -104,12 +101,25 @@ function changesTo(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceActio
     : [...others, ...updates];
 }
 
-/** Edits, postpones, starts, finishes or cancels the tasks that a clause names. */
-export function readTaskChange(clause: Phrase, scene: Scene): VoiceAction[] {
-  const subjects = subjectsAmong(workIn(clause, scene.directory('tasks')));
+function readChanges(clause: Phrase, subjects: Mention[], scene: Scene): VoiceAction[] {
   const phrase = clause.tag('task', subjects).trimStart('preamble');
   return subjects.flatMap(({ meaning }) =>
-    changesTo(narrowed(withIds(scene.tasks, meaning), phrase, scene), phrase, scene),
+    proposeChanges(narrowed(withIds(scene.tasks, meaning), phrase, scene), phrase, scene),
+  );
+}
+
+/** Edits, postpones, starts, finishes or cancels the tasks that a clause names. */
+export function readTaskChange(clause: Phrase, scene: Scene): VoiceAction[] {
+  const [first, ...others] = subjectsAmong(workIn(clause, scene.directory('tasks')));
+  if (!first) return [];
+  const actions = readChanges(clause, [first, ...others], scene);
+  const { from, to, inside } = first.span;
+  if (actions.length > 0 || inside.length < 2 || !inside.startsWith('commandVerb')) return actions;
+  // In "put the decorations back", the command's verb also matched "Put up decorations".
+  return readChanges(
+    clause,
+    [{ ...first, span: new Span(clause, from + 1, to) }, ...others],
+    scene,
   );
 }
 
@@ -118,5 +128,5 @@ export function readUnnamedTaskChange(clause: Phrase, scene: Scene): VoiceAction
   const span = clause.find('someTask');
   if (!span || clause.tokens.some(({ word }) => clause.lexicon.isFreeWord(word))) return [];
   const phrase = clause.tag('task', [{ span, meaning: [] }]);
-  return changesTo(narrowed([...scene.tasks], phrase, scene), phrase, scene);
+  return proposeChanges(narrowed([...scene.tasks], phrase, scene), phrase, scene);
 }

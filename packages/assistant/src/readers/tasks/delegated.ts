@@ -5,17 +5,26 @@ import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import type { Span } from '../../text/span';
 import { assigneesIn } from '../assignees';
-import { inInfinitive, ownWords } from '../freeText';
+import { forceInfinitive, ownWords, startsWithVerb, toInfinitive } from '../freeText';
 import { proposeTasks, takeAssignees, takeDetails } from './draft';
+import { resolvePronoun } from './titles';
 
-const titleAfter = ({ inside, after }: Span): Phrase =>
-  inside.endsWith('beforeFiniteVerb') ? inInfinitive(ownWords(after)) : ownWords(after);
+function readTitleAfter({ before, inside, after }: Span): Phrase {
+  const words = ownWords(after);
+  const isInflected = inside.endsWith('beforeFiniteVerb') || words.startsWith('gerund');
+  // After a name alone, an unknown word may not be a verb.
+  const convert = inside.trimStart('preamble').length > 1 ? forceInfinitive : toInfinitive;
+  return resolvePronoun(isInflected ? convert(words) : words, before);
+}
 
 /** "Get Tom to do the towels" and "I need to move my shift" are about what already exists. */
 function isAboutExisting(frame: Span, scene: Scene): boolean {
   const { inside, after } = frame;
-  if (after.startsWith('notWork') || titleAfter(frame).startsWith('notWork')) return true;
-  const isHandedOver = after.startsWith('handling') || after.has('instead');
+  if (after.startsWith('notWork') || readTitleAfter(frame).startsWith('notWork')) return true;
+  const isHandedOver =
+    after.startsWith('handling') ||
+    after.startsWith('backReference') ||
+    frame.phrase.has('instead');
   const isOrder =
     !inside.first('member') && !inside.first('group') && after.startsWith('commandVerb');
   if (!isHandedOver && !isOrder) return false;
@@ -26,16 +35,17 @@ function isAboutExisting(frame: Span, scene: Scene): boolean {
 }
 
 /** Words such as "Tom should" ask for a task only if work follows. */
-function leadsToWork(frame: Span, isDated: boolean): boolean {
+function introducesWork(frame: Span, isDated: boolean): boolean {
   const { inside, leadIn, followOn } = frame;
   if (leadIn.endsWith('negation')) return false;
   // With a person and a date, even a verb that no list has will do: "can Tom nip to the bank".
   if (isDated && inside.has('modal') && followOn.slice(0, 1).hasFreeWord) return true;
-  const title = titleAfter(frame);
+  const title = readTitleAfter(frame);
   // "Carmen limpia muy bien" is a remark, and "Carmen, limpia la sala" an order.
   const isNameAlone = inside.trimStart('preamble').text === ' @member';
-  const isOrder = !isNameAlone || (title.length > 1 && (isDated || followOn.length === 0));
-  return isOrder && title.startsWith('verb');
+  if (isNameAlone)
+    return title.length > 1 && title.startsWith('verb') && (isDated || followOn.length === 0);
+  return inside.first('member') ? startsWithVerb(title) : title.startsWith('verb');
 }
 
 /** "Ask Tom to…", "Priya has to…" and "we need to…". */
@@ -43,7 +53,7 @@ export function readDelegatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
   const { details, rest } = takeDetails(clause, scene);
   const frame =
     rest.affirms('delegation') ??
-    rest.findAll('duty').find((span) => leadsToWork(span, !!details.deadline));
+    rest.findAll('duty').find((span) => introducesWork(span, !!details.deadline));
   // In "postpone the towels, Anna has to see a client", the duty is only a reason.
   const isReason = frame?.before.trimStart('preamble').startsWith('editVerb');
   if (!frame || isReason || isAboutExisting(frame, scene)) return [];
@@ -55,10 +65,10 @@ export function readDelegatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
     if (isIdle || (rest.has('offTopic') && !rest.first('member'))) return [];
   }
   if (named.length > 0) {
-    const title = titleAfter(frame);
+    const title = readTitleAfter(frame);
     return title.length > 0 ? proposeTasks(title, details, named) : [];
   }
   const { assignees, rest: body } = takeAssignees(frame.after, scene);
-  const title = assignees.length > 0 ? ownWords(body) : titleAfter(frame);
+  const title = assignees.length > 0 ? ownWords(body) : readTitleAfter(frame);
   return title.length > 1 ? proposeTasks(title, details, assignees) : [];
 }

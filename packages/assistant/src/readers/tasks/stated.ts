@@ -3,23 +3,32 @@ import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import type { Span } from '../../text/span';
 import { assigneesIn } from '../assignees';
-import { ownWords } from '../freeText';
+import { ownWords, toInfinitive } from '../freeText';
 import { proposeTasks, takeAssignees, takeDetails } from './draft';
-import { titleAround } from './titles';
+import { findTitleAround, resolvePronoun } from './titles';
 
-function titlesOf(frame: Span, body: Phrase): Phrase[] {
+/** The title in "I have a delivery at three, remind me". */
+const readRemark = (phrase: Phrase): Phrase =>
+  ownWords(phrase.find('ownRemark')?.after ?? phrase.slice(0, 0));
+
+function readTitles(frame: Span, body: Phrase): Phrase[] {
   const listed = ownWords(frame.before.trimStart('preamble').trimStart('listing'));
   if (frame.inside.startsWith('ontoList') && listed.hasFreeWord && !listed.has('statement'))
     return [listed];
 
-  const said = titleAround(frame.before, body);
-  // "Set a meeting reminder" has its title within.
-  const title = said.length > 0 ? said : frame.inside.freeWords;
+  const spoken = findTitleAround(frame.before, body);
+  const titleIndex = frame.phrase.tokens.findIndex((token) => token === spoken.tokens[0]);
+  const isConjugated =
+    titleIndex > 0 && frame.phrase.slice(0, titleIndex).endsWith('beforeFiniteVerb');
+  const stated = resolvePronoun(isConjugated ? toInfinitive(spoken) : spoken, frame.before);
+  // The title is inside the frame in "set a meeting reminder".
+  const title =
+    [stated, frame.inside.freeWords].find(({ length }) => length > 0) ?? readRemark(frame.before);
   if (title.length === 0 || !frame.inside.has('severalTasks')) return [title];
-  const startsNext = (at: number): boolean =>
-    title.slice(at).startsWith(title.tokens[at - 1]?.pause ? 'verb' : 'nextTitle') ||
-    title.slice(at).startsWith('nextTitle');
-  return title.split((_, at) => startsNext(at + 1)).map(ownWords);
+  const startsNextTitle = (index: number): boolean =>
+    title.slice(index).startsWith('nextTitle') ||
+    (!!title.tokens[index - 1]?.pause && title.slice(index).startsWith('verb'));
+  return title.split((_, index) => startsNextTitle(index + 1)).map(ownWords);
 }
 
 /** "Add a task…" and "remind me to…". */
@@ -28,16 +37,18 @@ export function readStatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
   const reminder = rest.affirms('reminder');
   const frame = reminder ?? rest.affirms('newTask');
   if (!frame || frame.before.has('newRequest')) return [];
-  if (frame.inside.startsWith('ontoList') && !frame.inside.has('taskNoun') && rest.has('offTopic'))
+  // "Add eggs to the list" may mean any list.
+  const isAnyList = frame.inside.find('anyList', 'whole');
+  if (isAnyList && !frame.before.trimStart('preamble').slice(1).concat(frame.after).has('verb'))
     return [];
 
   const isOwn =
     reminder && (reminder.inside.has('person') || !reminder.after.startsWith('leadingAssignee'));
   const { assignees, rest: body } = isOwn
     ? { assignees: [{ assigneeId: scene.speakerId }], rest: frame.after }
-    : takeAssignees(frame.after, scene);
+    : takeAssignees(frame.after.trimStart('afterNewTask'), scene);
   const recipient = frame.inside.find('recipient') ?? frame.before.find('recipient', 'end');
   const doers =
     assignees.length === 0 && recipient ? assigneesIn(recipient.inside, scene) : assignees;
-  return titlesOf(frame, body).flatMap((title) => proposeTasks(title, details, doers));
+  return readTitles(frame, body).flatMap((title) => proposeTasks(title, details, doers));
 }
