@@ -73,6 +73,7 @@ CREATE TABLE task (
 );
 CREATE INDEX ON task (workspace_id, stamp);
 CREATE INDEX ON task (workspace_id, closed_at);
+CREATE INDEX ON task (workspace_id, finished_at) WHERE status = 'done';
 CREATE INDEX ON task (workspace_id, parent_task_id) WHERE parent_task_id IS NOT NULL;
 CREATE INDEX ON task (workspace_id, request_id) WHERE request_id IS NOT NULL;
 CREATE INDEX ON task (workspace_id, group_id) WHERE group_id IS NOT NULL;

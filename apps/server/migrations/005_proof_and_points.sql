@@ -25,6 +25,7 @@ CREATE TABLE verification (
 );
 CREATE INDEX ON verification (workspace_id, stamp);
 CREATE INDEX ON verification (workspace_id, task_id);
+CREATE INDEX ON verification (workspace_id, decided_at) WHERE final_decision = 'rejected';
 CREATE INDEX ON verification (workspace_id, created_at) WHERE check_state = 'pending';
 
 CREATE TABLE proof_photo (

@@ -7,6 +7,7 @@ import { accountRoutes } from './routes/accounts';
 import { recordRoutes } from './routes/records';
 import { createPointsRouter } from './routes/points';
 import { proofRoutes } from './routes/proof';
+import { createReportRoutes } from './routes/reports';
 import { rotaRoutes } from './routes/rota';
 import { statusRoutes } from './routes/status';
 import { syncRoutes } from './routes/sync';
@@ -34,6 +35,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(createPointsRouter(runtime));
   app.use(rotaRoutes(runtime));
   app.use(createVoiceRoutes(runtime));
+  app.use(createReportRoutes(runtime));
   app.use(statusRoutes(runtime));
 
   app.use(webAppRoutes());

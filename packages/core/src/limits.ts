@@ -22,6 +22,7 @@ export const limits = {
   monthlyTarget: 100_000,
   shiftHours: 16,
   daysOff: 366,
+  reportDays: 366,
   transcript: 2000,
   recordingSeconds: 60,
   recordingMegabytes: 5,

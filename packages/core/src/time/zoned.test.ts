@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { dayOf, instantAt, isTimeZone, moveToDay, timeOf, weekOf } from '../index';
+import { dayOf, formatWithOffset, instantAt, isTimeZone, moveToDay, timeOf, weekOf } from '../index';
 
 const zone = 'Europe/Berlin';
 
@@ -38,4 +38,12 @@ it('knows zones by name only', () => {
     false,
     false,
   ]);
+});
+
+it.each([
+  ['2027-10-31T00:30:00.000Z', 'Europe/Berlin', '2027-10-31T02:30+02:00'],
+  ['2027-10-31T01:30:00.000Z', 'Europe/Berlin', '2027-10-31T02:30+01:00'],
+  ['2027-01-01T02:00:00.000Z', 'America/St_Johns', '2026-12-31T22:30-03:30'],
+])('formats %s in %s as %s', (instant, timezone, expected) => {
+  expect(formatWithOffset(instant, timezone)).toBe(expected);
 });

@@ -31,6 +31,14 @@ export const dayOf = (instant: Instant, zone: string): Day => wallClock(instant,
 export const timeOf = (instant: Instant, zone: string): WallTime =>
   wallClock(instant, zone).slice(11, 16);
 
+/** ISO 8601 to the minute, with the UTC offset of `zone`: `2027-07-05T09:00+02:00`. */
+export function formatWithOffset(instant: Instant, zone: string): string {
+  const time = Date.parse(instant);
+  const offset = offsetAt(time, zone);
+  const localTime = toInstant(time + offset).slice(0, 16);
+  return `${localTime}${offset < 0 ? '-' : '+'}${toInstant(Math.abs(offset)).slice(11, 16)}`;
+}
+
 /** `YYYY-MM`. */
 export const monthOf = (instant: Instant, zone: string): string =>
   wallClock(instant, zone).slice(0, 7);
