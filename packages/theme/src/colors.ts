@@ -45,6 +45,14 @@ export const brand = {
   ],
 } as const;
 
+/** Chart fills. Each has a contrast of at least 3 on a card, in light and dark. */
+export const chartColors = {
+  green: '#00a085',
+  blue: brand.blue,
+  amber: '#d97f06',
+  red: '#e0393e',
+} as const;
+
 export const palettes: Record<Scheme, Palette> = {
   light: {
     page: '#f7f9fc',
