@@ -1,7 +1,24 @@
 import type { Cafe } from './cafe';
 import { assign, type Assignment, finish } from './work';
 
-const DAYS = 20;
+const HISTORY_DAYS = 42;
+
+// The lengths of these cycles are coprime, so no two weeks are alike.
+const dailyTaskCounts = [4, 3, 5, 4, 6, 2, 4, 5];
+const finishTimes = [
+  '10:40',
+  '12:15',
+  '16:20',
+  '11:05',
+  '14:30',
+  '09:50',
+  '13:10',
+  '12:45',
+  '15:35',
+  '10:20',
+  '14:05',
+];
+const UNDATED_TASK_INTERVAL = 13;
 
 const chores: Assignment[] = [
   { title: 'Polish the glassware', to: 'jonas', group: 'Bar', bonusPoints: 15 },
@@ -13,16 +30,20 @@ const chores: Assignment[] = [
   { title: 'Label the fridge containers', to: 'anna', group: 'Kitchen', bonusPoints: 5 },
 ];
 
-/** Three chores a day, most of them on time, so that points and reports have a past. */
-export async function pastWork(cafe: Cafe): Promise<void> {
-  for (let turn = 0; turn < DAYS * 3; turn++) {
-    const day = Math.floor(turn / 3) - DAYS;
-    const chore = chores[turn % chores.length] as Assignment;
+const getCyclic = <Item>(items: Item[], index: number): Item =>
+  items.at(index % items.length) as Item;
+
+/** Six weeks of chores, most of them on time, so that points and reports have a history. */
+export async function seedPastWork(cafe: Cafe): Promise<void> {
+  const taskDays = Array.from({ length: HISTORY_DAYS }, (_, index) => index - HISTORY_DAYS).flatMap(
+    (day) => Array<number>(getCyclic(dailyTaskCounts, day)).fill(day),
+  );
+  for (const [index, day] of taskDays.entries()) {
     const task = await assign(cafe, {
-      ...chore,
+      ...getCyclic(chores, index),
       at: cafe.on(day, '08:00'),
-      deadline: cafe.on(day, '15:00'),
+      deadline: index % UNDATED_TASK_INTERVAL === 0 ? null : cafe.on(day, '15:00'),
     });
-    await finish(cafe, task, cafe.on(day, turn % 5 === 3 ? '16:20' : `1${turn % 4}:40`));
+    await finish(cafe, task, cafe.on(day, getCyclic(finishTimes, index)));
   }
 }

@@ -1,11 +1,11 @@
 import type { Runtime } from '@crewlark/server/runtime';
 import { Cafe } from './cafe';
 import { seedNotices } from './notices';
-import { pastWork } from './pastWork';
 import { seedPoints } from './points';
+import { seedPastWork } from './pastWork';
 import { proof } from './proof';
 import { requests } from './requests';
-import { shifts } from './shifts';
+import { seedShifts } from './shifts';
 import { seedStaffing } from './staffing';
 import { tasks } from './tasks';
 import { teamwork } from './teamwork';
@@ -15,17 +15,17 @@ import { seedVoiceCommands } from './voice';
 const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
   templates,
-  pastWork,
+  seedPastWork,
   seedStaffing,
   seedPoints,
   requests,
   teamwork,
   tasks,
   proof,
-  shifts,
   seedVoiceCommands,
   // Must run last: it processes the notices that the other seeds create.
   seedNotices,
+  seedShifts,
 ];
 
 /** Fills a database that nobody has signed in to with the demo café, dated from today. */

@@ -40,11 +40,11 @@ interface Planned extends Span {
   offset: number;
 }
 
-/** From Monday of last week to the end of this one, and at least three days ahead. */
-function plan(cafe: Cafe): Planned[] {
+/** From the Monday five weeks ago to the end of this week, and at least three days ahead. */
+function planShifts(cafe: Cafe): Planned[] {
   const monday = daysBetween(cafe.day(0), weekStartOf(cafe.day(0), 1));
   const planned: Planned[] = [];
-  for (let offset = monday - 7; offset <= Math.max(monday + 6, 3); offset++) {
+  for (let offset = monday - 35; offset <= Math.max(monday + 6, 3); offset++) {
     for (const [person, group, week] of usualWeeks) {
       for (const { note, ...times } of week.at(offset % 7) ?? []) {
         const span = shiftSpan(cafe.day(offset), times, cafe.zone);
@@ -68,12 +68,12 @@ async function daysOff(cafe: Cafe): Promise<void> {
   await ask('anna', [8, 10], 'My sister’s wedding');
 }
 
-/** Two weeks of shifts, with a swap that has an offer, a declined shift and some days off. */
-export async function shifts(cafe: Cafe): Promise<void> {
-  const planned = plan(cafe);
+/** Six weeks of shifts, with a swap that has an offer, a declined shift and some days off. */
+export async function seedShifts(cafe: Cafe): Promise<void> {
+  const planned = planShifts(cafe);
   await cafe.act(
     'maya',
-    cafe.on(-15, '10:00'),
+    cafe.on(-43, '10:00'),
     planned.map(({ id, person, offset, ...fields }) =>
       createRow('shift', id, { ...fields, memberId: cafe.members[person] }),
     ),
@@ -82,7 +82,7 @@ export async function shifts(cafe: Cafe): Promise<void> {
     const confirmations = planned
       .filter((shift) => shift.person === person && shift.offset <= 1)
       .map(({ id }) => editRow('shift', id, { status: 'confirmed' }));
-    await cafe.act(person, cafe.on(-15, '18:00'), confirmations);
+    await cafe.act(person, cafe.on(-43, '18:00'), confirmations);
   }
   await daysOff(cafe);
 
