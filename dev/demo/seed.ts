@@ -22,10 +22,10 @@ const scenes: ((cafe: Cafe) => Promise<void>)[] = [
   teamwork,
   tasks,
   proof,
+  seedShifts,
   seedVoiceCommands,
   // Must run last: it processes the notices that the other seeds create.
   seedNotices,
-  seedShifts,
 ];
 
 /** Fills a database that nobody has signed in to with the demo café, dated from today. */
