@@ -28,7 +28,7 @@ it('rejects an unsupported language', async () => {
 
 it.each([
   ['en', ' new  YORK', 'America/New_York'],
-  ['en', 'madr', 'Europe/Madrid'],
+  ['en', 'mex', 'America/Mexico_City'],
   ['en', 'barcelona spain', 'Europe/Madrid'],
   ['en', 'San Francisco', 'America/Los_Angeles'],
   ['en', 'india', 'Asia/Kolkata'],

@@ -7,28 +7,29 @@ export const getZoneCity = (zoneName: string): string =>
 
 /**
  * Indexes `zones` and returns a function that searches them by word prefix. Whole-word matches
- * rank above prefix matches, and within each, a match in the zone's own city or country leads.
+ * rank above prefix matches. Within each, the order is city, country, then any other field.
  */
 export function createZoneSearch(
   zones: readonly TimeZoneInfo[],
 ): (query: string) => TimeZoneInfo[] {
   const entries = zones.map((zone) => ({
     zone,
-    primaryWords: splitWords(`${getZoneCity(zone.name)} ${zone.country}`),
-    allWords: splitWords([zone.country, zone.aliases, zone.cities, zone.keywords].flat().join(' ')),
+    city: splitWords(getZoneCity(zone.name)),
+    country: splitWords(zone.country),
+    all: splitWords([zone.country, zone.aliases, zone.cities, zone.keywords].flat().join(' ')),
   }));
+
+  const findZones = (isMatch: (words: string[]) => boolean): TimeZoneInfo[] =>
+    (['city', 'country', 'all'] as const)
+      .flatMap((field) => entries.filter((entry) => isMatch(entry[field])))
+      .map(({ zone }) => zone);
 
   return (query) => {
     const terms = splitWords(query);
-    const matchesWords = (words: string[]): boolean => terms.every((term) => words.includes(term));
-    const matchesPrefixes = (words: string[]): boolean =>
-      terms.every((term) => words.some((word) => word.startsWith(term)));
-    const rankedEntries = new Set([
-      ...entries.filter(({ primaryWords }) => matchesWords(primaryWords)),
-      ...entries.filter(({ allWords }) => matchesWords(allWords)),
-      ...entries.filter(({ primaryWords }) => matchesPrefixes(primaryWords)),
-      ...entries.filter(({ allWords }) => matchesPrefixes(allWords)),
-    ]);
-    return [...rankedEntries].map(({ zone }) => zone);
+    const wordMatches = findZones((words) => terms.every((term) => words.includes(term)));
+    const prefixMatches = findZones((words) =>
+      terms.every((term) => words.some((word) => word.startsWith(term))),
+    );
+    return [...new Set([...wordMatches, ...prefixMatches])];
   };
 }

@@ -6,6 +6,8 @@ import { useTranslation } from '@/i18n';
 interface Props {
   title: string;
   consequences: { icon: IconName; text: string }[];
+  /** Pinned above the button, so that it stays visible while the keyboard is open. */
+  confirmationField?: ReactNode;
   confirmLabel: string;
   disabled?: boolean;
   onDelete: () => Promise<void>;
@@ -15,8 +17,16 @@ interface Props {
 }
 
 /** Confirms an irreversible deletion on the server, and shows the error if `onDelete` fails. */
-export function DeletionSheet(props: Props): ReactNode {
-  const { title, consequences, confirmLabel, disabled, onDelete, onClose, children } = props;
+export function DeletionSheet({
+  title,
+  consequences,
+  confirmationField,
+  confirmLabel,
+  disabled,
+  onDelete,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { run, busy, error } = useServerCall();
   return (
@@ -26,6 +36,7 @@ export function DeletionSheet(props: Props): ReactNode {
       onClose={onClose}
       footer={
         <>
+          {confirmationField}
           {error && <Banner tone="red" title={error} />}
           <Button
             variant="destructive"

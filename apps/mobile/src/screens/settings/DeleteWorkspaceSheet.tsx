@@ -21,14 +21,15 @@ export function DeleteWorkspaceSheet({ onClose }: { onClose: () => void }): Reac
       disabled={fold(typedName) !== fold(name)}
       onDelete={() => client.deleteWorkspace(id)}
       onClose={onClose}
-    >
-      <TextField
-        label={t('settings.deleteWorkspace.typeName', { name })}
-        value={typedName}
-        onChangeText={setTypedName}
-        autoComplete="off"
-        autoCorrect={false}
-      />
-    </DeletionSheet>
+      confirmationField={
+        <TextField
+          label={t('settings.deleteWorkspace.typeName', { name })}
+          value={typedName}
+          onChangeText={setTypedName}
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      }
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { createZoneSearch, getZoneCity, type TimeZoneInfo } from '@crewlark/core';
+import { createZoneSearch, fold, getZoneCity, type TimeZoneInfo } from '@crewlark/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { dotted } from '@/components/shifts/wording';
@@ -86,7 +86,7 @@ function ZoneResults({ zones, query, value, onSelect }: ResultsProps): ReactNode
       <View role="radiogroup" aria-label={t('settings.timeZone.title')}>
         {results.slice(0, MAX_RESULTS).map((zone) => {
           const city = getZoneCity(zone.name);
-          const otherCities = zone.cities.filter((name) => name !== city);
+          const otherCities = zone.cities.filter((name) => fold(name) !== fold(city));
           return (
             <OptionRow
               key={zone.name}

@@ -6,10 +6,9 @@ import { splitWords } from '../../text/words';
 /** Finds every member's stored voice commands that contain `member`'s id or a word of their name. */
 export function findCommandsMentioning(tx: Transaction, member: Member): VoiceCommand[] {
   const nameWords = new Set(splitWords(member.displayName));
-  const mentionsMember = ({ transcript, actions }: VoiceCommand): boolean => {
-    const content = `${transcript} ${JSON.stringify(actions)}`;
-    return content.includes(member.id) || splitWords(content).some((word) => nameWords.has(word));
-  };
+  const mentionsMember = ({ transcript, actions }: VoiceCommand): boolean =>
+    JSON.stringify(actions).includes(member.id) ||
+    splitWords(transcript).some((word) => nameWords.has(word));
 
   return tx
     .list('members', tx.workspaceId)
