@@ -29,6 +29,17 @@ const units: [name: string, measure: keyof Duration, size: number][] = [
 ];
 
 const DAYS_PER_MONTH = 30;
+const MINUTES_PER_DAY = 24 * 60;
+/** Far longer durations overflow the date arithmetic. */
+const MAX_DURATION_DAYS = 20 * 366;
+
+export class DurationRangeError extends RangeError {}
+
+function validateDuration({ minutes, days, workdays, months }: Duration): void {
+  const dayCount = minutes / MINUTES_PER_DAY + days + workdays + months * DAYS_PER_MONTH;
+  if (Number.isNaN(dayCount) || dayCount > MAX_DURATION_DAYS)
+    throw new DurationRangeError(`A duration of ${dayCount} days exceeds ${MAX_DURATION_DAYS}.`);
+}
 
 /** Adds up every amount of time in the words: "1 day 2 hours", "an hour and a half". */
 export function readDuration(words: string, lexicon: Lexicon): Duration {
@@ -48,6 +59,7 @@ export function readDuration(words: string, lexicon: Lexicon): Duration {
 }
 
 export function dayAfter(day: Day, duration: Duration, sign: 1 | -1 = 1): Day {
+  validateDuration(duration);
   let result = plusDays(plusMonths(day, sign * duration.months), sign * duration.days);
   for (let left = duration.workdays; left > 0;) {
     const isWholeWeek = left > 5;

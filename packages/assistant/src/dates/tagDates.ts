@@ -1,3 +1,4 @@
+import { field } from '@crewlark/core';
 import { Chrono, en } from 'chrono-node';
 import type { Phrase } from '../text/phrase';
 import { whenOf } from './components';
@@ -21,13 +22,10 @@ function tagWhens(phrase: Phrase, now: Now, monthFirst: boolean): Phrase {
   });
   // Chrono reads its reference in the zone of the process, so it is given in that zone too.
   const results = chrono.parse(phrase.text, new Date(`${now.today}T12:00`));
-  return phrase.tag(
-    'when',
-    results.map((result) => ({
-      span: phrase.spanAt(result.index, result.text),
-      meaning: whenOf(result),
-    })),
-  );
+  const tags = results
+    .map((result) => ({ span: phrase.spanAt(result.index, result.text), meaning: whenOf(result) }))
+    .filter(({ meaning }) => !meaning.day || field.day.safeParse(meaning.day).success);
+  return phrase.tag('when', tags);
 }
 
 const tagDurations = (phrase: Phrase): Phrase =>

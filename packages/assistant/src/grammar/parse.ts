@@ -1,4 +1,5 @@
 import { type CommandContext, type CommandParser, limits, type VoiceAction } from '@crewlark/core';
+import { DurationRangeError } from '../dates/duration';
 import { tagDates } from '../dates/tagDates';
 import { tagPeople } from '../names/people';
 import { type Scene, sceneOf } from '../proposals/scene';
@@ -24,7 +25,12 @@ export function annotate(transcript: string, scene: Scene): Phrase {
 /** The actions that a transcript asks for, found with no model. */
 export function parse(transcript: string, context: CommandContext): VoiceAction[] {
   const scene = sceneOf(context);
-  return readSegments(segmentsOf(annotate(transcript, scene)), scene).slice(0, MAX_ACTIONS);
+  try {
+    return readSegments(segmentsOf(annotate(transcript, scene)), scene).slice(0, MAX_ACTIONS);
+  } catch (error) {
+    if (error instanceof DurationRangeError) return [];
+    throw error;
+  }
 }
 
 export const grammar: CommandParser = {
