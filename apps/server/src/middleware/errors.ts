@@ -38,7 +38,9 @@ export const answerErrors =
     const error = toApiError(thrown, log);
     const { code, message, details } = error;
     if (error instanceof RateLimitError) response.set('Retry-After', String(error.retryAfter));
+    // `json` would keep a content type that the route set before it threw.
     response
       .status(errorStatuses[code])
+      .type('json')
       .json({ error: { code, message, details } } satisfies ErrorReply);
   };
