@@ -17,7 +17,10 @@ import { useMe } from '@/store';
 import { useBonusRule, useCurrentMonth, useMonthPoints } from './hooks';
 import { StarBurst } from './StarBurst';
 
-/** A non-interactive overlay at the top of the screen that announces `amount` earned points. */
+// An approval or award also raises a notification, which covers the top of the screen.
+const TOP_OFFSET = 104;
+
+/** A non-interactive overlay that announces `amount` earned points. */
 export function CelebrationBanner({ amount }: { amount: number }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -37,7 +40,7 @@ export function CelebrationBanner({ amount }: { amount: number }): ReactNode {
   }, [title]);
 
   return (
-    <View style={[styles.overlay, { top: insets.top + 12 }]}>
+    <View style={[styles.overlay, { top: insets.top + TOP_OFFSET }]}>
       <Animated.View
         role="alert"
         style={[styles.banner, { opacity: entrance, transform: [{ translateY }] }]}
@@ -45,14 +48,14 @@ export function CelebrationBanner({ amount }: { amount: number }): ReactNode {
         <View>
           {!isMotionReduced && <StarBurst />}
           <Gradient shade="bright" style={styles.badge}>
-            <Icon name={hasCrossedTarget ? 'trophy' : 'star'} size={24} color="onFill" />
+            <Icon name={hasCrossedTarget ? 'trophy' : 'star'} size={28} color="onFill" />
           </Gradient>
         </View>
-        <Stack gap={0} style={styles.text}>
-          <Text variant="cardTitle" color="violet">
+        <Stack gap={0}>
+          <Text variant="section" color="violet" align="center">
             {title}
           </Text>
-          <Text variant="caption" color="quiet">
+          <Text variant="caption" color="quiet" align="center">
             {hasCrossedTarget
               ? t('points.celebration.targetReached')
               : t('points.celebration.total', { total: format.number(total) })}
@@ -72,24 +75,23 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'none',
   },
   banner: {
-    flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 16,
     maxWidth: '100%',
-    padding: 8,
-    paddingRight: 24,
-    borderRadius: radii.round,
+    paddingHorizontal: 24,
+    paddingTop: 28,
+    paddingBottom: 16,
+    borderRadius: radii.sheet,
     borderWidth: 1,
-    borderColor: colors.outline,
+    borderColor: colors.tones.violet.tint,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
   badge: {
-    width: 44,
-    height: 44,
+    width: 56,
+    height: 56,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  text: { flexShrink: 1 },
 }));

@@ -22,6 +22,16 @@ export function EntryCard({ entry }: { entry: PointsEntry }): ReactNode {
   const { amount, bonus, timing, reason, taskId, createdBy } = entry;
   const kind = bonus < 0 ? 'deduction' : entry.kind;
   const unclampedAmount = bonus + timing;
+  const hasTaskPoints = entry.kind !== 'award' && bonus > 0;
+  const breakdown = [
+    hasTaskPoints && t('points.statement.breakdown.task', { bonus: format.signed(bonus) }),
+    t(`points.statement.breakdown.${kind}`, {
+      timing: format.signed(timing),
+      name: names.short(createdBy),
+    }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <Card padding={12} {...(taskId && nav.link('Task', { id: taskId }))}>
@@ -30,11 +40,7 @@ export function EntryCard({ entry }: { entry: PointsEntry }): ReactNode {
         <Stack gap={0} grow>
           <Text variant="label">{reason}</Text>
           <Text variant="caption" color="quiet">
-            {t(`points.statement.breakdown.${kind}`, {
-              bonus: format.signed(bonus),
-              timing: format.signed(timing),
-              name: names.short(createdBy),
-            })}
+            {breakdown}
           </Text>
           {amount !== unclampedAmount && (
             <Text variant="caption" color="quiet">

@@ -2,7 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useOnPointsEarned } from '@/store';
 import { CelebrationBanner } from './CelebrationBanner';
 
-const DISPLAY_DURATION_MS = 4000;
+const DISPLAY_DURATION_MS = 3000;
 
 /** Shows a banner for newly earned points. Points that arrive while it is visible are added to it. */
 export function PointsCelebration(): ReactNode {

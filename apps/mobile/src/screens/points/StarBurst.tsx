@@ -9,7 +9,7 @@ const starColors = ['violet', 'blue', 'green'] as const;
 const stars = Array.from({ length: STAR_COUNT }, (_, index) => ({
   angle: `${(index * 360) / STAR_COUNT}deg`,
   color: starColors[index % starColors.length],
-  distance: index % 2 === 0 ? 54 : 38,
+  distance: index % 2 === 0 ? 62 : 44,
   size: index % 2 === 0 ? (16 as const) : (12 as const),
 }));
 
