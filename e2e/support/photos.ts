@@ -1,7 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { DAY, type Input, plusTime } from '@crewlark/core';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import type { Account } from './account';
+import type { Team } from './team';
 
 /** A picture unlike any other, so that it never counts as reused. */
 export const newPicture = (width = 800, height = 600) =>
@@ -37,3 +39,14 @@ export async function sendProof(person: Account, taskId: string): Promise<void> 
   await person.request('POST', `/tasks/${taskId}/photos`, form);
   await person.request('POST', `/tasks/${taskId}/verify`);
 }
+
+/** Creates a 10-point task for `team.employee` that requires a photo and is due in 24 hours. */
+export const createPhotoTask = (team: Team, overrides: Input<'task'> = {}): Promise<string> =>
+  team.manager.create('task', {
+    title: 'Scrub the sink',
+    assigneeId: team.employee.id,
+    photoRequired: true,
+    bonusPoints: 10,
+    deadline: plusTime(new Date().toISOString(), DAY),
+    ...overrides,
+  });

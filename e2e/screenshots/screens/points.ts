@@ -1,7 +1,8 @@
 import type { Rows } from '../../support/account';
 import type { Screen } from '../screen';
 
-const getFirstMonth = (rows: Rows) => rows.monthTotal.map(({ month }) => month).sort()[0];
+const getPreviousMonth = (rows: Rows) =>
+  [...new Set(rows.monthTotal.map(({ month }) => month))].sort().at(-2);
 const getJonasId = (rows: Rows) =>
   rows.member.find(({ displayName }) => displayName === 'Jonas Lind').id;
 
@@ -9,7 +10,7 @@ export default [
   { name: 'bonuses', path: '/bonuses' },
   {
     name: 'bonuses-earlier',
-    path: (rows) => `/bonuses?month=${getFirstMonth(rows)}`,
+    path: (rows) => `/bonuses?month=${getPreviousMonth(rows)}`,
     roles: ['owner'],
   },
   {
@@ -28,7 +29,7 @@ export default [
   { name: 'statement', path: (rows) => `/bonuses/statement?memberId=${getJonasId(rows)}` },
   {
     name: 'statement-earlier',
-    path: (rows) => `/bonuses/statement?month=${getFirstMonth(rows)}`,
+    path: (rows) => `/bonuses/statement?month=${getPreviousMonth(rows)}`,
     roles: ['employee'],
   },
 ] satisfies Screen[];
