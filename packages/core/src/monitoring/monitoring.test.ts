@@ -1,5 +1,13 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { concernsIn, leadingConcerns, tasksToTake, teamDay } from '../index';
+import {
+  concernsIn,
+  getActiveTask,
+  getPendingOnboardingSteps,
+  leadingConcerns,
+  summarizeTeamDay,
+  tasksToTake,
+  teamDay,
+} from '../index';
 import { plan } from '../test/shifts';
 import { berlin, createTeam } from '../test/team';
 
@@ -197,8 +205,57 @@ describe('teamDay', () => {
     expect(getMemberDay(ana, day).attendance).toBe('dayOff');
   });
 
+  it('summarizeTeamDay counts assigned and unassigned tasks', () => {
+    ana.complete(createTask('Done', '01-04 09:00'));
+    ana.edit('task', createTask('Started', '01-04 12:00'), { status: 'in_progress' });
+    createTask('Overdue', '01-04 07:00', { assigneeId: null });
+    expect(summarizeTeamDay(getTeamDay(), team.now)).toEqual({
+      taskCount: 3,
+      finishedCount: 1,
+      inProgressCount: 1,
+      overdueCount: 1,
+    });
+  });
+
+  it.each([
+    ['08:30', '08:45', 'Mop'],
+    ['10:00', '16:00', 'Mop'],
+    ['10:00', '17:30', undefined],
+    ['17:15', '17:30', 'Mop'],
+  ])(
+    'getActiveTask for a 09:00-17:00 shift, started %s, at %s returns %s',
+    (startTime, time, expected) => {
+      plan(team, ana, '01-04 09:00-17:00');
+      team.now = berlin(`01-04 ${startTime}`);
+      ana.edit('task', createTask('Mop', null), { status: 'in_progress' });
+      team.now = berlin(`01-04 ${time}`);
+      const clock = { dayStartAt: berlin('01-04 00:00'), now: team.now };
+      expect(getActiveTask(getMemberDay(ana), clock)?.title).toBe(expected);
+    },
+  );
+
   it('sorts members on shift first', () => {
     plan(team, ben, '01-04 07:00-15:00');
     expect(getTeamDay().people[0].memberId).toBe(ben.id);
+  });
+});
+
+describe('getPendingOnboardingSteps', () => {
+  const getSteps = ({ id }) =>
+    getPendingOnboardingSteps(team.rows, team.get('member', id), team.now);
+
+  it('lists the steps that the owner has not done', () => {
+    expect(getSteps(team.owner)).toEqual(['task', 'shift']);
+    createTask('Mop', null);
+    expect(getSteps(team.owner)).toEqual(['shift']);
+  });
+
+  it('lists none for a manager', () => {
+    expect(getSteps(manager)).toEqual([]);
+  });
+
+  it('lists none once the workspace is over 30 days old', () => {
+    team.now = berlin('02-04 08:00');
+    expect(getSteps(team.owner)).toEqual([]);
   });
 });

@@ -1,5 +1,5 @@
-import { type Day, type MemberDay, plusDays } from '@crewlark/core';
-import { type ReactNode, useMemo } from 'react';
+import { type Day, plusDays } from '@crewlark/core';
+import type { ReactNode } from 'react';
 import { useColumnCount } from '@/components/monitoring/useColumnCount';
 import { useTeamDay } from '@/components/monitoring/useTeamDay';
 import { ChoiceChips, List, Row, Screen, Stack } from '@/components/ui';
@@ -12,55 +12,50 @@ import { UnassignedCard } from './UnassignedCard';
 /** The selectable days, relative to today. */
 const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6];
 
-interface GridRow {
-  id: string;
-  /** One entry per column. The last row is padded with undefined. */
-  cells: (MemberDay | undefined)[];
-}
-
-function splitIntoRows(memberDays: MemberDay[], columnCount: number): GridRow[] {
-  const rowCount = Math.ceil(memberDays.length / columnCount);
-  return Array.from({ length: rowCount }, (_, rowIndex) => ({
-    id: String(rowIndex),
-    cells: Array.from(
-      { length: columnCount },
-      (_, columnIndex) => memberDays[rowIndex * columnCount + columnIndex],
-    ),
-  }));
+/** Distributes `cards` round-robin, so that a card keeps its column when its height changes. */
+function CardColumns({
+  cards,
+  columnCount,
+}: {
+  cards: ReactNode[];
+  columnCount: number;
+}): ReactNode {
+  return (
+    <Row gap={12} align="start">
+      {Array.from({ length: columnCount }, (_, columnIndex) => (
+        <Stack key={columnIndex} grow>
+          {cards.filter((_, cardIndex) => cardIndex % columnCount === columnIndex)}
+        </Stack>
+      ))}
+    </Row>
+  );
 }
 
 export function BoardScreen({ params, setParams }: ScreenProps<'Board'>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const columnCount = useColumnCount();
   const days = DAY_OFFSETS.map((offset) => plusDays(format.today, offset));
   const selectedDay = days.find((day) => day === params.day) ?? format.today;
   const teamDay = useTeamDay(selectedDay);
-  const columnCount = useColumnCount();
-  const rows = useMemo(() => splitIntoRows(teamDay.people, columnCount), [teamDay, columnCount]);
 
-  // Today is left out of the URL, so that a board left open moves on at midnight.
+  // Today is omitted from the URL, so that an open board switches days at midnight.
   const selectDay = (day: Day): void => setParams({ day: day === format.today ? undefined : day });
 
-  const renderRow = ({ cells }: GridRow): ReactNode => (
-    <Row gap={12} align="start">
-      {cells.map((memberDay, columnIndex) => (
-        <Stack key={columnIndex} grow>
-          {memberDay && (
-            <MemberDayCard
-              key={`${memberDay.memberId} ${selectedDay}`}
-              memberDay={memberDay}
-              day={selectedDay}
-            />
-          )}
-        </Stack>
-      ))}
-    </Row>
-  );
+  const summary = <DaySummary teamDay={teamDay} />;
+  const items = teamDay.people.map((memberDay) => ({
+    id: memberDay.memberId,
+    card: <MemberDayCard key={memberDay.memberId} memberDay={memberDay} day={selectedDay} />,
+  }));
+  if (teamDay.unassigned.length > 0) {
+    const id = 'unassigned';
+    items.unshift({ id, card: <UnassignedCard key={id} tasks={teamDay.unassigned} /> });
+  }
 
   return (
     <Screen
       title={t('nav.titles.Board')}
-      body="list"
+      body={columnCount === 1 ? 'list' : 'scroll'}
       width="full"
       toolbar={
         <ChoiceChips
@@ -72,18 +67,20 @@ export function BoardScreen({ params, setParams }: ScreenProps<'Board'>): ReactN
         />
       }
     >
-      <List
-        items={rows}
-        renderItem={renderRow}
-        subject={selectedDay}
-        header={
-          <>
-            <DaySummary teamDay={teamDay} />
-            {teamDay.unassigned.length > 0 && <UnassignedCard tasks={teamDay.unassigned} />}
-          </>
-        }
-        empty={null}
-      />
+      {columnCount === 1 ? (
+        <List
+          items={items}
+          renderItem={({ card }) => card}
+          subject={selectedDay}
+          header={summary}
+          empty={null}
+        />
+      ) : (
+        <>
+          {summary}
+          <CardColumns cards={items.map(({ card }) => card)} columnCount={columnCount} />
+        </>
+      )}
     </Screen>
   );
 }

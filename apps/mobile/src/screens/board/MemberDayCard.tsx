@@ -23,7 +23,7 @@ export function MemberDayCard({ memberDay, day }: Props): ReactNode {
   const name = useMemberNames().short(memberId);
 
   function formatShifts(): string {
-    if (shifts.length > 0) return shifts.map((shift) => shiftTimes(format, shift)).join(', ');
+    if (shifts.length > 0) return shifts.map((shift) => shiftTimes(format, shift)).join('\n');
     return t(attendance === 'dayOff' ? 'today.team.dayOff' : 'today.team.noShift');
   }
 
