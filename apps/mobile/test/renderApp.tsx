@@ -4,12 +4,17 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createApp } from '@/createApp';
 import * as accounts from '@/services/accounts';
+import { createLiveUpdates } from '@/services/liveUpdates';
 import * as sync from '@/services/sync';
 
 jest.mock('@/services/accounts');
 jest.mock('@/services/sync');
 jest.mock('@/services/liveUpdates', () => ({
-  createLiveUpdates: () => ({ isConnected: () => true, connect: jest.fn(), close: jest.fn() }),
+  createLiveUpdates: jest.fn(() => ({
+    isConnected: () => true,
+    connect: jest.fn(),
+    close: jest.fn(),
+  })),
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -51,12 +56,29 @@ export async function press(role, name) {
   await settle();
 }
 
+/** Delivers `changes` to the rendered app as a live update. The outbox must be empty. */
+export async function receiveRows(changes) {
+  const now = new Date().toISOString();
+  sync.pullPage.mockResolvedValue({
+    cursor: now,
+    now,
+    reset: false,
+    next: null,
+    changes,
+    removed: {},
+  });
+  const [subscription] = createLiveUpdates.mock.lastCall;
+  act(() => void subscription.onNudge());
+  await settle();
+}
+
 /** The whole app, opened by a link and signed in to a workspace that holds `rows`. Edits stay unsent. */
 export async function renderApp({
   path = '/',
   me = memberWith('manager'),
   rows = {},
   storedItems = {},
+  notifier,
 } = {}) {
   const { id: memberId, userId, displayName, role } = me;
   const name = 'Cafe Aurora';
@@ -80,6 +102,7 @@ export async function renderApp({
   sync.pushEdits.mockRejectedValue(new Error('Offline'));
 
   const App = createApp({
+    notifier,
     device: {
       apiUrl: 'http://server.invalid',
       storage: createMemoryStorage(storedItems),
