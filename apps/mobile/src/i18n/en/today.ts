@@ -24,6 +24,7 @@ export const today = {
   toTake: 'Up for grabs',
   attention: {
     none: 'All under control',
+    noOthers: 'Nothing besides the tasks on this page',
     noneHint: 'Nothing is late, stuck or waiting for someone.',
     reasons: {
       stuck: 'Can’t finish',

@@ -11,7 +11,7 @@ export const today: Translation<'today'> = {
   newTask: 'Nueva tarea',
   counts: {
     overdue: 'Atrasadas',
-    requests: 'Solicitudes nuevas',
+    requests: 'Por atender',
     review: 'Por revisar',
     done: 'Hechas hoy',
     points: 'Puntos',
@@ -26,6 +26,7 @@ export const today: Translation<'today'> = {
   toTake: 'Disponibles',
   attention: {
     none: 'Todo bajo control',
+    noOthers: 'Nada aparte de las tareas de esta página',
     noneHint: 'No hay nada atrasado, atascado ni sin asignar.',
     reasons: {
       stuck: 'No se pueden terminar',

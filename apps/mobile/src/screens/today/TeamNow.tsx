@@ -1,5 +1,5 @@
 import { dayStart, getActiveTask, type MemberDay } from '@crewlark/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { DayProgress } from '@/components/monitoring/DayProgress';
 import { PresenceAvatar } from '@/components/monitoring/PresenceAvatar';
 import { useTeamDay } from '@/components/monitoring/useTeamDay';
@@ -52,7 +52,11 @@ function useStatusText(memberDay: MemberDay): string {
   return t(`today.team.${attendance}`, { time });
 }
 
-function MemberStatusRow({ memberDay }: { memberDay: MemberDay }): ReactNode {
+const MemberStatusRow = memo(function MemberStatusRow({
+  memberDay,
+}: {
+  memberDay: MemberDay;
+}): ReactNode {
   const { memberId, attendance } = memberDay;
   return (
     <ListRow
@@ -65,4 +69,4 @@ function MemberStatusRow({ memberDay }: { memberDay: MemberDay }): ReactNode {
       chevron={false}
     />
   );
-}
+});

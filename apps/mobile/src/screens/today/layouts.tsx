@@ -42,7 +42,7 @@ export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
         left={
           <>
             <GettingStarted />
-            <NeedsAttention />
+            <NeedsAttention showEmptyState />
             <NeedsCoverCard />
             <TeamNow />
           </>
