@@ -1,6 +1,6 @@
 import type { CommandContext, Entity, Instant } from '@crewlark/core';
 import sql, { type Sql } from 'sql-template-tag';
-import { type Db, queryOne } from './query';
+import { type Db, queryAfresh } from './query';
 import { sees, type Viewer } from './sync/views';
 import { selectFields, tables } from './tables';
 
@@ -17,11 +17,16 @@ function selectVisible(viewer: Viewer, entity: Entity, fields: string[], conditi
 }
 
 /** Loads, in one query, everything that a command by `viewer` at `spokenAt` can refer to. */
-export function loadCommandRows(db: Db, viewer: Viewer, spokenAt: Instant): Promise<CommandRows> {
+export async function loadCommandRows(
+  db: Db,
+  viewer: Viewer,
+  spokenAt: Instant,
+): Promise<CommandRows> {
   const selectRows = (entity: Entity, fields: string[], condition = sql`true`): Sql =>
     selectVisible(viewer, entity, fields, condition);
   const isOpen = sql`closed_at IS NULL`;
-  return queryOne<CommandRows>(
+  // A plan cached while `task` was small would scan the table once for each of an employee's rows.
+  const [commandRows] = await queryAfresh<CommandRows>(
     db,
     sql`SELECT
       ${selectRows('workspace', ['timezone', 'weekStartsOn'])} -> 0 AS calendar,
@@ -31,4 +36,5 @@ export function loadCommandRows(db: Db, viewer: Viewer, spokenAt: Instant): Prom
       ${selectRows('clientRequest', ['id', 'clientName', 'description', 'dueAt'], isOpen)} AS requests,
       ${selectRows('shift', ['id', 'memberId', 'startAt', 'endAt'], sql`end_at > ${spokenAt}`)} AS shifts`,
   );
+  return commandRows as CommandRows;
 }

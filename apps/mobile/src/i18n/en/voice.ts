@@ -15,7 +15,7 @@ export const voice = {
   photoNotRequired: 'Not required',
   intro: {
     title: 'Just say it, {{name}}',
-    hint: 'Nothing changes until you confirm it.',
+    hint: 'Nothing changes until you check and confirm it.',
   },
   input: {
     label: 'Type a command',
@@ -72,7 +72,7 @@ export const voice = {
     createRequest: 'New request from Sam Ortiz: a quote by Friday',
     createShift: 'Put {{name}} on Friday, nine to five',
     createGroup: 'Create a group called Weekend',
-    startTask: 'Start {{task}}',
+    completeTask: 'Mark {{task}} as done',
     postponeTask: 'Postpone {{task}} by an hour',
     remind: 'Remind me to bring the keys tomorrow at nine',
     swapShift: 'I need to swap my next shift',
@@ -159,6 +159,7 @@ export const voice = {
     groupId: 'Which group?',
     assigneeId: 'Who is it for?',
     memberId: 'Who do you mean?',
+    cover: 'Who could cover?',
     title: 'What needs doing?',
     name: 'What should the group be called?',
     clientName: 'Who is the client?',

@@ -14,7 +14,7 @@ const managerExamples = [
 ] as const;
 
 const ownTaskExamples = [
-  { key: 'startTask', type: 'task.status' },
+  { key: 'completeTask', type: 'task.status' },
   { key: 'postponeTask', type: 'task.postpone' },
 ] as const;
 

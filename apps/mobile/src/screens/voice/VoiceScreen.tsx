@@ -15,7 +15,7 @@ import { useRecorder } from './recording/useRecorder';
 import { SubmissionView } from './SubmissionView';
 import { useSubmission } from './useSubmission';
 
-const LARGE_BUTTON_MIN_WINDOW_HEIGHT = 700;
+const LARGE_BUTTON_MIN_WINDOW_HEIGHT = 760;
 
 export function VoiceScreen({ params, setParams }: ScreenProps<'Voice'>): ReactNode {
   const { t } = useTranslation();
@@ -58,7 +58,7 @@ export function VoiceScreen({ params, setParams }: ScreenProps<'Voice'>): ReactN
         <CommandBar
           ref={commandBar}
           recorder={hasSpeechServer ? recorder : undefined}
-          isCompact={hasContent || height < LARGE_BUTTON_MIN_WINDOW_HEIGHT}
+          isCompact={height < LARGE_BUTTON_MIN_WINDOW_HEIGHT}
           onSubmit={submitText}
         />
       }

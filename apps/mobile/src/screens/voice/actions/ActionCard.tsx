@@ -21,6 +21,7 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
   const opacity = useEntrance();
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
   const [answers, setAnswers] = useState<ActionFields>({});
+  const [isConfirmedOnCard, setIsConfirmedOnCard] = useState(false);
   const action = applyAnswers(storedAction, answers);
   const target = useRows((rows) => getActionTarget(rows, action));
   const summary = useActionSummary(action, target);
@@ -31,6 +32,8 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
   const subject = summary.subject ?? initialSubject;
   const typeLabel = t(`voice.types.${type}`);
   const { icon, tone } = actionIcons[type];
+  // An action that was confirmed in a form, or on an earlier visit, may have saved other values.
+  const showsFacts = status !== 'confirmed' || isConfirmedOnCard;
 
   return (
     <Animated.View
@@ -55,10 +58,9 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
               {subject ?? typeLabel}
             </Text>
           </Stack>
-          {allowed && status !== 'proposed' && <StatusPill status={status} />}
         </Row>
 
-        {(status === 'proposed' || !allowed) && <ActionFacts facts={summary.facts} />}
+        {showsFacts && <ActionFacts facts={summary.facts} />}
         {!allowed && (
           <Banner
             tone="red"
@@ -67,11 +69,17 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
             message={t('voice.notAllowed.hint')}
           />
         )}
+        {allowed && status !== 'proposed' && (
+          <Row>
+            <StatusPill status={status} />
+          </Row>
+        )}
         {status === 'proposed' && (
           <ActionControls
             action={action}
             actionRef={actionRef}
             target={target}
+            onConfirmed={() => setIsConfirmedOnCard(true)}
             onAnswer={(newAnswers) => setAnswers({ ...answers, ...newAnswers })}
           />
         )}

@@ -26,22 +26,35 @@ const undoableTypes: VoiceActionType[] = [
   'request.update',
 ];
 
+/** The fields that Edit opens on the card. A swap can always suggest a colleague as cover. */
+const getInlineFields = ({ type, fields }: UnlabelledAction): ActionField[] =>
+  type === 'shift.swap' ? ['shiftId', 'memberId'] : (Object.keys(fields) as ActionField[]);
+
 interface Props {
   action: UnlabelledAction;
   actionRef: ActionRef;
   target: ActionTarget;
   onAnswer: (answers: ActionFields) => void;
+  onConfirmed: () => void;
 }
 
 /** The questions, warnings and buttons of an action that is still proposed. */
-export function ActionControls({ action, actionRef, target, onAnswer }: Props): ReactNode {
+export function ActionControls({
+  action,
+  actionRef,
+  target,
+  onAnswer,
+  onConfirmed,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
   const { steps, refusal, linkedTasks } = useActionPlan(action);
   const { openForm, formSheet } = useActionForm(action, actionRef, target);
   const [isEditingInline, setIsEditingInline] = useState(false);
   const [includesLinkedTasks, setIncludesLinkedTasks] = useState(false);
-  const editedFields = isEditingInline ? (Object.keys(action.fields) as ActionField[]) : [];
+  const questionFields = getQuestionFields(action);
+  const inlineFields = getInlineFields(action).filter((name) => !questionFields.includes(name));
+  const showsEditButton = !isEditingInline && (!!openForm || inlineFields.length > 0);
 
   function confirmAction(): void {
     if (!steps) return;
@@ -50,13 +63,15 @@ export function ActionControls({ action, actionRef, target, onAnswer }: Props): 
       done: t(`voice.done.${action.type}`),
       undoable: undoableTypes.includes(action.type),
     });
-    if (result.status === 'applied') haptics.success();
+    if (result.status === 'refused') return;
+    haptics.success();
+    onConfirmed();
   }
 
   return (
     <>
       <FieldQuestions
-        fieldNames={[...getQuestionFields(action), ...editedFields]}
+        fieldNames={isEditingInline ? [...questionFields, ...inlineFields] : questionFields}
         action={action}
         target={target}
         onAnswer={onAnswer}
@@ -71,13 +86,15 @@ export function ActionControls({ action, actionRef, target, onAnswer }: Props): 
       <ActionWarnings action={action} target={target} refusal={refusal} />
       <Row wrap>
         <Button
+          grow
           size="small"
           variant="secondary"
           label={t('common.cancel')}
           onPress={() => commit(buildResolveStep(actionRef, refusal ? 'failed' : 'cancelled'))}
         />
-        {!isEditingInline && (
+        {showsEditButton && (
           <Button
+            grow
             size="small"
             variant="secondary"
             label={t('common.edit')}

@@ -36,6 +36,7 @@ export function FieldQuestions({ fieldNames, action, target, onAnswer }: Props):
   const { t } = useTranslation();
   const fields: ActionFields = action.fields;
   const isAsked = (name: ActionField): boolean => fieldNames.includes(name);
+  const isSwap = action.type === 'shift.swap';
   const statuses = action.type === 'request.update' ? requestStatuses : selectableTaskStatuses;
 
   return (
@@ -43,6 +44,7 @@ export function FieldQuestions({ fieldNames, action, target, onAnswer }: Props):
       {idFields.filter(isAsked).map((name) => (
         <RowQuestion
           key={name}
+          label={t(`voice.questions.${isSwap && name === 'memberId' ? 'cover' : name}`)}
           fieldName={name}
           choiceIds={action.choices?.[name]?.map(({ id }) => id)}
           value={fields[name] ?? undefined}

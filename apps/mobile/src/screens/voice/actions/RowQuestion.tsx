@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMemberNames } from '@/components/people/members';
 import { Avatar, ChoiceChips, Field, Icon, ListRow, SelectField } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { useFormat } from '@/i18n';
 import { useRows } from '@/store';
 import { getRowOptions, type IdField } from './rowOptions';
 
 interface Props {
+  label: string;
   fieldName: IdField;
   /** The candidates of an ambiguous name. Undefined offers all rows in a searchable picker. */
   choiceIds: string[] | undefined;
@@ -15,13 +16,11 @@ interface Props {
 }
 
 /** Asks which person, group, task, request or shift was meant. */
-export function RowQuestion({ fieldName, choiceIds, value, onChange }: Props): ReactNode {
-  const { t } = useTranslation();
+export function RowQuestion({ label, fieldName, choiceIds, value, onChange }: Props): ReactNode {
   const format = useFormat();
   const names = useMemberNames();
   const rows = useRows((allRows) => allRows);
   const options = getRowOptions(rows, { fieldName, choiceIds }, { format, names });
-  const label = t(`voice.questions.${fieldName}`);
 
   if (!choiceIds) {
     return <SelectField label={label} options={options} value={value} onChange={onChange} />;

@@ -1,5 +1,6 @@
 import { shiftSpan, type Span } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { DayField, Row, TimeField } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 
@@ -32,20 +33,19 @@ export function ShiftTimesQuestion({ initialSpan, onChange }: Props): ReactNode 
         value={entry.day}
         onChange={(day) => updateEntry({ day })}
       />
-      <Row align="start">
-        <TimeField
-          grow
-          label={t('voice.questions.start')}
-          value={entry.start}
-          onChange={(start) => updateEntry({ start })}
-        />
-        <TimeField
-          grow
-          label={t('voice.questions.end')}
-          value={entry.end}
-          onChange={(end) => updateEntry({ end })}
-        />
+      <Row wrap align="start">
+        {(['start', 'end'] as const).map((name) => (
+          <View key={name} style={styles.time}>
+            <TimeField
+              label={t(`voice.questions.${name}`)}
+              value={entry[name]}
+              onChange={(time) => updateEntry({ [name]: time })}
+            />
+          </View>
+        ))}
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 145 } });

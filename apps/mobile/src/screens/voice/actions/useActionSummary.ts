@@ -36,7 +36,7 @@ type FactTexts = Record<(typeof factNames)[number], string | null | undefined>;
 export interface ActionFact {
   label: string;
   value: string;
-  previousValue?: string;
+  previousValue?: string | null;
 }
 
 export interface ActionSummary {
@@ -111,7 +111,9 @@ export function useActionSummary(action: UnlabelledAction, target: ActionTarget)
   const facts = factNames.flatMap((name): ActionFact[] => {
     const value = proposed[name];
     if (!value || (name === 'subject' && value === subject)) return [];
-    const previousValue = current[name] === value ? undefined : current[name] || undefined;
+    // The card's heading already shows the previous subject.
+    const showsPrevious = name !== 'subject' && current[name] !== value;
+    const previousValue = showsPrevious ? current[name] : undefined;
     return [{ label: t(`voice.fields.${name}`), value, previousValue }];
   });
   const coverName = action.type === 'shift.swap' && formatValues(action.fields).memberId;
