@@ -135,6 +135,10 @@ describe('GET /reports/events', () => {
     expect(await listEventTitles({ kind })).toEqual(expected);
   });
 
+  it('omits rejections unless kind asks for them', async () => {
+    expect(await listEventTitles({ from: '2027-03-24', to: '2027-03-24' })).toEqual([]);
+  });
+
   it('filters by member', async () => {
     expect(await listEventTitles({ kind: 'done', memberId: ben.id })).toEqual([
       'Redone',

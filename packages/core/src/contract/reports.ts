@@ -61,6 +61,7 @@ export type ReportKind = z.infer<typeof reportKind>;
 export const reportMemberFilter = id.or(z.literal('unassigned'));
 
 export const reportFilter = reportRange.safeExtend({
+  /** Omitted, it selects every outcome except `rejected`. */
   kind: reportKind.optional(),
   memberId: reportMemberFilter.optional(),
 });

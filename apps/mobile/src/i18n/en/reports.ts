@@ -61,6 +61,7 @@ export const reports = {
   list: {
     filters: 'Filters',
     result: 'Result',
+    doneOrOverdue: 'Done or overdue',
     person: 'Person',
     everyone: 'Everyone',
     empty: 'No tasks',

@@ -63,6 +63,7 @@ export const reports: Translation<'reports'> = {
   list: {
     filters: 'Filtros',
     result: 'Resultado',
+    doneOrOverdue: 'Hechas o atrasadas',
     person: 'Persona',
     everyone: 'Todos',
     empty: 'Sin tareas',

@@ -47,6 +47,7 @@ export function RangePicker({ range, onChange }: Props): ReactNode {
       <Row style={isWide && styles.wideControl}>
         <IconButton
           icon="chevron-back"
+          variant="plain"
           label={t('reports.range.previous')}
           onPress={() => onChange(getAdjacentRange(range, -1))}
         />
@@ -57,6 +58,7 @@ export function RangePicker({ range, onChange }: Props): ReactNode {
         </Text>
         <IconButton
           icon="chevron-forward"
+          variant="plain"
           label={t('reports.range.next')}
           onPress={() => onChange(getAdjacentRange(range, 1))}
         />

@@ -50,6 +50,7 @@ export function ReportTasksScreen({ params, setParams }: ScreenProps<'ReportTask
           <ChipRow scroll label={t('reports.list.filters')}>
             <FilterChip
               label={t('reports.list.result')}
+              anyLabel={t('reports.list.doneOrOverdue')}
               options={reportKind.options.map((value) => ({
                 value,
                 label: t(`reports.kinds.${value}`),

@@ -21,7 +21,12 @@ export function ReportTotals({ days, range }: Props): ReactNode {
   const nav = useNav();
   const totals = sumCounts(days);
   const cards = [
-    { kind: 'done', icon: 'checkmark', tone: 'green', count: countOutcomes(totals, doneOutcomes) },
+    {
+      kind: 'done',
+      icon: 'checkmark-circle',
+      tone: 'green',
+      count: countOutcomes(totals, doneOutcomes),
+    },
     { kind: 'late', icon: 'time', tone: 'amber', count: totals.late },
     { kind: 'overdue', icon: 'alert-circle', tone: 'red', count: totals.overdue },
   ] as const;
@@ -34,6 +39,7 @@ export function ReportTotals({ days, range }: Props): ReactNode {
           {...nav.link('ReportTasks', { ...range, kind })}
           icon={icon}
           tone={tone}
+          compact={cards.some((card) => card.count >= 100)}
           value={format.number(count)}
           label={t(`reports.kinds.${kind}`)}
         />

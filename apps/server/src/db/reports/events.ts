@@ -4,6 +4,7 @@ import {
   type ReportEvent,
   type ReportFilter,
   type Span,
+  taskOutcomes,
 } from '@crewlark/core';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { type Db, queryAfresh } from '../query';
@@ -40,8 +41,8 @@ export const selectEvents = (scope: ReportScope): Sql => sql`
     AND ${matchRange(sql`decided_at`, scope)}`;
 
 function filterByKind(kind: ReportFilter['kind']): Sql {
-  if (!kind) return empty;
-  return kind === 'done' ? sql`AND outcome = ANY(${doneOutcomes})` : sql`AND outcome = ${kind}`;
+  if (!kind) return sql`outcome = ANY(${taskOutcomes})`;
+  return kind === 'done' ? sql`outcome = ANY(${doneOutcomes})` : sql`outcome = ${kind}`;
 }
 
 function filterByMember(memberId: ReportFilter['memberId']): Sql {
@@ -66,7 +67,7 @@ export const findEvents = (
                page.member_id AS "memberId", page.comment, task.title,
                ${isoText('task.deadline')} AS deadline
         FROM (SELECT * FROM (${selectEvents(scope)}) event
-              WHERE true ${filterByKind(kind)} ${filterByMember(memberId)}
+              WHERE ${filterByKind(kind)} ${filterByMember(memberId)}
               ORDER BY at DESC, id LIMIT ${limit} OFFSET ${offset}) page
         JOIN task ON task.workspace_id = ${scope.workspaceId} AND task.id = page.task_id
         ORDER BY page.at DESC, page.id`,

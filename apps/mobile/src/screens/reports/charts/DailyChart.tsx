@@ -52,6 +52,7 @@ export function DailyChart({ days }: { days: ReportDay[] }): ReactNode {
                   key={column.range.from}
                   column={column}
                   unit={columnUnit}
+                  barUnit={barUnit}
                   axisMax={axisMax}
                   isNarrow={columns.length > MAX_PHONE_COLUMNS}
                 />

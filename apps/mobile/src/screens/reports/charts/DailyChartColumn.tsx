@@ -14,6 +14,7 @@ export const PLOT_HEIGHT = 140;
 interface Props {
   column: ChartColumn;
   unit: ColumnUnit;
+  barUnit: ColumnUnit;
   axisMax: number;
   /** Shortens weekday and month names to their initial. */
   isNarrow: boolean;
@@ -21,12 +22,13 @@ interface Props {
 
 const getDayOfMonth = (day: Day): number => Number(day.slice(8));
 
-function formatAxisLabel(format: Format, { column, unit, isNarrow }: Props): string {
+function formatAxisLabel(format: Format, { column, unit, barUnit, isNarrow }: Props): string {
   const { from, to } = column.range;
   switch (unit) {
     case 'day':
       return `${format.weekday(weekdayOf(from), isNarrow ? 'narrow' : 'abbreviated')}\n${getDayOfMonth(from)}`;
     case 'week':
+      if (barUnit === 'week') return format.shortDate(from);
       return from === to ? `${getDayOfMonth(from)}` : `${getDayOfMonth(from)}–${getDayOfMonth(to)}`;
     case 'month':
       return format.month(from.slice(0, 7)).slice(0, isNarrow ? 1 : 3);

@@ -13,6 +13,9 @@ import { useFormat, useTranslation } from '@/i18n';
 import { describeCounts } from './describeCounts';
 import { MemberChart } from './MemberChart';
 
+/** Keeps a single rejection from filling its bar. */
+const MIN_REJECTION_SCALE = 5;
+
 interface Props {
   members: ReportMember[];
   range: ReportRange;
@@ -61,7 +64,7 @@ function OnTimeChart({ members, range }: Props): ReactNode {
 function RejectionsChart({ members, range }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const maxValue = Math.max(...members.map((member) => member.rejected));
+  const maxValue = Math.max(MIN_REJECTION_SCALE, ...members.map((member) => member.rejected));
   const sortedMembers = members
     .filter((member) => member.rejected > 0)
     .sort((a, b) => b.rejected - a.rejected);
