@@ -6,7 +6,7 @@ import { IconButton, Menu, useToast } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { type Printing, printing } from '@/platform/printing';
 import { useAll, useWorkspace } from '@/store';
-import { rotaPage } from './rotaPage';
+import { renderRotaPage } from './rotaPage';
 
 const { print, share } = printing;
 
@@ -18,18 +18,30 @@ export function PrintButton({ rota, group }: { rota?: Rota; group?: Group }): Re
   const names = useMemberNames();
   const groups = useAll('group');
   const heading = dotted(useWorkspace().name, group?.name);
-  const [choosing, setChoosing] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useState(false);
 
-  function send(deliver: Printing['print']): void {
+  function exportWeek(outputPage: Printing['print']): void {
     if (!rota) return;
-    const page = rotaPage(rota, { t, format, now, heading, groups, nameOf: names.full });
-    deliver(page).catch(() => toast({ tone: 'red', message: t('shifts.print.failed') }));
+    const page = renderRotaPage(rota, {
+      t,
+      format,
+      now,
+      heading,
+      groups,
+      getMemberName: names.full,
+    });
+    outputPage(page).catch(() => toast({ tone: 'red', message: t('shifts.print.failed') }));
   }
 
   if (!share) {
     const label = t('shifts.print.printOrSave');
     return (
-      <IconButton icon="print-outline" label={label} disabled={!rota} onPress={() => send(print)} />
+      <IconButton
+        icon="print-outline"
+        label={label}
+        disabled={!rota}
+        onPress={() => exportWeek(print)}
+      />
     );
   }
   return (
@@ -38,15 +50,23 @@ export function PrintButton({ rota, group }: { rota?: Rota; group?: Group }): Re
         icon="share-outline"
         label={t('shifts.print.title')}
         disabled={!rota}
-        onPress={() => setChoosing(true)}
+        onPress={() => setMenuOpen(true)}
       />
       <Menu
         title={t('shifts.print.title')}
-        open={choosing}
-        onClose={() => setChoosing(false)}
+        open={isMenuOpen}
+        onClose={() => setMenuOpen(false)}
         items={[
-          { label: t('shifts.print.share'), icon: 'share-outline', onPress: () => send(share) },
-          { label: t('shifts.print.print'), icon: 'print-outline', onPress: () => send(print) },
+          {
+            label: t('shifts.print.share'),
+            icon: 'share-outline',
+            onPress: () => exportWeek(share),
+          },
+          {
+            label: t('shifts.print.print'),
+            icon: 'print-outline',
+            onPress: () => exportWeek(print),
+          },
         ]}
       />
     </>
