@@ -1,5 +1,5 @@
 import { dayOf, instantAt, plusDays, shiftSpan, weekStartOf } from '@crewlark/core';
-import { expect, test, ZONE } from './support';
+import { expect, getLink, selectMenuItem, test, ZONE } from './support';
 
 const monday = weekStartOf(plusDays(dayOf(new Date().toISOString(), ZONE), 14), 1);
 const nineToFive = (day) => shiftSpan(day, { start: '09:00', end: '17:00' }, ZONE);
@@ -64,25 +64,32 @@ test('a week is planned from an empty cell, copied and confirmed', async ({ team
   await expect(page.getByRole('link', { name: /^Jonas, .*Confirmed/ })).toHaveCount(2);
 });
 
-test('an old week is fetched, and prints on one page with its text as text', async ({
-  team,
-  device,
-}) => {
+test('a week older than the local copy is fetched from the server', async ({ team, device }) => {
   const day = plusDays(monday, -91);
-  await team.manager.create('shift', {
-    memberId: team.employee.id,
-    note: '<b>Keys</b>',
-    ...nineToFive(day),
-  });
+  await team.manager.create('shift', { memberId: team.employee.id, ...nineToFive(day) });
   const page = await device(team.manager, { path: `/shifts?week=${day}` });
   await expect(page.getByText('8 h planned')).toBeVisible();
+});
 
-  await press(page, 'Print or save as PDF');
-  const printed = page.frameLocator('iframe').locator('html');
-  await expect(printed).toContainText(/Jonas Lind09:00–17:00<b>Keys<\/b>/);
+test('selecting a person prefills the times of their latest shift', async ({ team, device }) => {
+  const span = shiftSpan(monday, { start: '06:15', end: '11:45' }, ZONE);
+  await team.manager.create('shift', { memberId: team.employee.id, ...span });
+  await team.manager.create('shift', { memberId: team.colleague.id, ...nineToFive(monday) });
+  const page = await device(team.manager, { path: `/shifts/edit?memberId=${team.colleague.id}` });
+  await expect(page.getByLabel('Start', { exact: true })).toHaveValue('09:00');
 
-  const paper = await page.context().newPage();
-  await paper.setContent(await page.locator('iframe').getAttribute('srcdoc'));
-  const pdf = await paper.pdf({ preferCSSPageSize: true });
-  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+  await press(page, 'Person');
+  await page.getByRole('radio', { name: team.employee.name }).click();
+  await expect(page.getByLabel('Start', { exact: true })).toHaveValue('06:15');
+});
+
+test('deleting a shift can be undone', async ({ team, device }) => {
+  await team.manager.create('shift', { memberId: team.employee.id, ...nineToFive(monday) });
+  const page = await device(team.manager, { path: `/shifts?week=${monday}` });
+  await getLink(page, /^Jonas, /).click();
+  await selectMenuItem(page, 'Delete shift');
+  await expect(page.getByText('0 h planned')).toBeVisible();
+
+  await press(page, 'Undo');
+  await expect(page.getByText('8 h planned')).toBeVisible();
 });

@@ -52,3 +52,15 @@ it('skips a night that a clock change makes too long', () => {
   plan(team, ana, '10-23 19:00-11:00');
   expect(copyInto('2027-10-25').skipped).toMatchObject([{ why: 'clock_change' }]);
 });
+
+it('copies only the shifts that belong to the given group', () => {
+  const barId = team.manager.create('group', { name: 'Bar', memberIds: [ana.id] });
+  const terraceId = team.manager.create('group', { name: 'Terrace', memberIds: [ana.id] });
+  plan(team, ana, '01-05 09:00-17:00', { note: 'Member, no group' });
+  plan(team, ana, '01-06 09:00-17:00', { note: 'Member, other group', groupId: terraceId });
+  plan(team, ben, '01-07 09:00-17:00', { note: 'Non-member, this group', groupId: barId });
+  plan(team, ben, '01-08 09:00-17:00', { note: 'Non-member, no group' });
+
+  const { copies } = copyInto('2027-01-11', { group: team.get('group', barId) });
+  expect(copies.map(({ note }) => note)).toEqual(['Member, no group', 'Non-member, this group']);
+});

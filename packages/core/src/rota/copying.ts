@@ -1,3 +1,4 @@
+import type { Group } from '../entities/group';
 import type { Shift, ShiftFields } from '../entities/shift';
 import type { Calendar } from '../entities/workspace';
 import type { Snapshot } from '../rows/snapshot';
@@ -10,10 +11,10 @@ import { startingIn, weekSpan } from './week';
 
 type Copy = Omit<ShiftFields, 'coverById'>;
 
-type Obstacle =
+type SkipReason =
   { why: 'left' | 'declined' | 'day_off' | 'clock_change' } | { why: 'overlap'; clash: Span };
 
-export type SkippedCopy = Obstacle & { sourceId: string; copy: Copy };
+export type SkippedCopy = SkipReason & { sourceId: string; copy: Copy };
 
 export interface WeekCopy {
   copies: Copy[];
@@ -26,28 +27,38 @@ interface Target {
   /** Any day of the week to fill. */
   day: Day;
   calendar: Calendar;
+  /** Copies only the shifts that belong to this group. */
+  group?: Group;
   overDaysOff?: boolean;
 }
 
-/** What "Copy last week" would add, at the same wall-clock times, and what it would leave out. */
-export function planWeekCopy(rows: Snapshot, { day, calendar, overDaysOff }: Target): WeekCopy {
+/** A shift without a `groupId` belongs to the groups of its member. */
+const belongsToGroup = ({ groupId, memberId }: Shift, group: Group): boolean =>
+  groupId ? groupId === group.id : group.memberIds.includes(memberId);
+
+/** Plans copies of the previous week's shifts into the week of `day`, at the same local times. */
+export function planWeekCopy(
+  rows: Snapshot,
+  { day, calendar, group, overDaysOff }: Target,
+): WeekCopy {
   const zone = calendar.timezone;
   const plan: WeekCopy = { copies: [], skipped: [], alreadyPlanned: 0 };
 
-  function obstacleTo(source: Shift, copy: Copy): Obstacle | undefined {
+  function findSkipReason(source: Shift, copy: Copy): SkipReason | undefined {
     if (!rows.get('member', copy.memberId)?.active) return { why: 'left' };
     if (!isWorked(source)) return { why: 'declined' };
     if (spanFault(copy)) return { why: 'clock_change' };
-    // A clock change can push two copies into each other.
-    const clash =
+    // A daylight saving transition can make two copies overlap.
+    const overlap =
       findOverlap(rows, copy) ??
       plan.copies.find((other) => other.memberId === copy.memberId && sharesTime(other, copy));
-    if (clash) return { why: 'overlap', clash };
+    if (overlap) return { why: 'overlap', clash: overlap };
     const isOff = !overDaysOff && dayOffOn(rows, copy.memberId, dayOf(copy.startAt, zone));
     return isOff ? { why: 'day_off' } : undefined;
   }
 
   for (const source of startingIn(rows.all('shift'), weekSpan(plusDays(day, -7), calendar))) {
+    if (group && !belongsToGroup(source, group)) continue;
     const copy = {
       memberId: source.memberId,
       groupId: source.groupId,
@@ -55,10 +66,11 @@ export function planWeekCopy(rows: Snapshot, { day, calendar, overDaysOff }: Tar
       startAt: moveByDays(source.startAt, 7, zone),
       endAt: moveByDays(source.endAt, 7, zone),
     };
-    const obstacle = obstacleTo(source, copy);
-    if (!obstacle) plan.copies.push(copy);
-    else if (obstacle.why === 'overlap' && isSameSpan(obstacle.clash, copy)) plan.alreadyPlanned++;
-    else plan.skipped.push({ ...obstacle, sourceId: source.id, copy });
+    const skipReason = findSkipReason(source, copy);
+    if (!skipReason) plan.copies.push(copy);
+    else if (skipReason.why === 'overlap' && isSameSpan(skipReason.clash, copy))
+      plan.alreadyPlanned++;
+    else plan.skipped.push({ ...skipReason, sourceId: source.id, copy });
   }
   return plan;
 }

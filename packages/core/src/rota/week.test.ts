@@ -1,5 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { currentOrNextShift, HOUR, isWeekHeld, rotaOf, shiftsAt } from '../index';
+import {
+  countWorkingMembers,
+  currentOrNextShift,
+  HOUR,
+  isWeekHeld,
+  rotaOf,
+  shiftsAt,
+} from '../index';
 import { calendar, giveDayOff, plan } from '../test/shifts';
 import { berlin, createTeam } from '../test/team';
 
@@ -84,4 +91,15 @@ it('takes the end of a night shift as current, not the same day’s next shift',
   expect(ids(shiftsAt(team, berlin('01-12 06:30')))).toEqual([night]);
   expect(shiftsAt(team, berlin('01-12 07:00'))).toEqual([]);
   expect(ids(shiftsAt(team, berlin('01-12 14:00')))).toEqual([next]);
+});
+
+it('counts a member with a split shift once in the headcount', () => {
+  plan(team, ana, '01-11 06:00-09:00');
+  plan(team, ana, '01-11 18:00-21:00');
+  expect(countWorkingMembers(rota(), '2027-01-11')).toBe(1);
+});
+
+it('excludes declined shifts from the headcount', () => {
+  ben.edit('shift', plan(team, ben, '01-11 09:00-17:00'), { status: 'declined' });
+  expect(countWorkingMembers(rota(), '2027-01-11')).toBe(0);
 });

@@ -95,3 +95,9 @@ export function rotaOf(rows: RotaRows, { day, calendar, members, group }: View):
   });
   return { days, lines, worked: lines.reduce((total, line) => total + line.worked, 0) };
 }
+
+/** The number of members in `rota` with a shift that starts on `day` and is not declined. */
+export const countWorkingMembers = (rota: Rota, day: Day): number =>
+  rota.lines.filter(({ cells }) =>
+    cells.some((cell) => cell.day === day && cell.shifts.some(isWorked)),
+  ).length;

@@ -9,17 +9,17 @@ import {
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useCommit } from '@/components/changes/useCommit';
-import { Button, FormTextField, Screen, SelectField, useDiscardGuard } from '@/components/ui';
+import { Button, FormTextField, Screen, useDiscardGuard } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { type Routes, type ScreenProps, useNav } from '@/navigation';
 import { useNewId, useRow, useRows } from '@/store';
 import { DayStrip } from './form/DayStrip';
 import { EntryWarning } from './form/EntryWarning';
 import { GroupChips } from './form/GroupChips';
+import { MemberField } from './form/MemberField';
 import { TimesFields } from './form/TimesFields';
 import { useShiftForm } from './form/useShiftForm';
 import { MissingShift } from './MissingShift';
-import { usePeopleOptions } from './options';
 import { useTaskHandover } from './useReassign';
 
 export function ShiftFormScreen({ params }: ScreenProps<'ShiftForm'>): ReactNode {
@@ -28,66 +28,62 @@ export function ShiftFormScreen({ params }: ScreenProps<'ShiftForm'>): ReactNode
 }
 
 function ShiftForm({ params, shift }: { params: Routes['ShiftForm']; shift?: Shift }): ReactNode {
-  // As it was opened: only what differs from that is sent, so others' edits meanwhile survive.
-  const [editing] = useState(shift);
+  // Only fields that differ from this snapshot are sent, so concurrent edits of others are kept.
+  const [initialShift] = useState(shift);
   const { t } = useTranslation();
   const zone = useFormat().timezone;
   const nav = useNav();
   const commit = useCommit();
   const newId = useNewId();
-  const handOverTasks = useTaskHandover();
-  const people = usePeopleOptions();
-  const { form, usual, week } = useShiftForm(params, editing);
+  const reassignTasks = useTaskHandover();
+  const { form, usual, week } = useShiftForm(params, initialShift);
   const { control, formState } = form;
-  const allowLeaving = useDiscardGuard(formState.isDirty);
-  const [saved, setSaved] = useState(false);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const [isSaved, setIsSaved] = useState(false);
 
   const [memberId, days, times] = useWatch({ control, name: ['memberId', 'days', 'times'] });
   const rows = useRows((all) => all);
-  const check = checkShiftEntry(rows, { memberId, days, ...times }, { zone, editing });
-  const count = Math.max(days.length, 1);
+  const check = checkShiftEntry(
+    rows,
+    { memberId, days, ...times },
+    { zone, editing: initialShift },
+  );
+  const shiftCount = Math.max(days.length, 1);
 
-  const save = form.handleSubmit(({ groupId, note }) => {
+  const saveShifts = form.handleSubmit(({ groupId, note }) => {
     const steps = check.spans.map((span) => {
       const fields = { ...span, memberId, groupId, note: note || null };
-      return editing
-        ? editRow('shift', editing.id, changedFields<Shift>(editing, fields))
+      return initialShift
+        ? editRow('shift', initialShift.id, changedFields<Shift>(initialShift, fields))
         : createRow('shift', newId(), fields);
     });
-    if (commit(steps, { done: t('shifts.form.saved', { count }) }).status === 'refused') return;
-    setSaved(true);
-    allowLeaving();
+    if (commit(steps, { done: t('shifts.form.saved', { count: shiftCount }) }).status === 'refused')
+      return;
+    setIsSaved(true);
+    disableDiscardGuard();
     nav.back();
-    if (editing && editing.memberId !== memberId) void handOverTasks(editing, memberId);
+    if (initialShift && initialShift.memberId !== memberId)
+      void reassignTasks(initialShift, memberId);
   });
 
   return (
     <Screen
-      title={t(editing ? 'shifts.form.edit' : 'shifts.newShift')}
+      title={t(initialShift ? 'shifts.form.edit' : 'shifts.newShift')}
       footer={
         <>
-          {/* While the form slides away, its new shifts would clash with themselves. */}
-          {!saved && <EntryWarning check={check} memberId={memberId} />}
+          {/* During the exit animation, the saved shifts would overlap the form's values. */}
+          {!isSaved && <EntryWarning check={check} memberId={memberId} />}
           <Button
-            label={t('shifts.form.save', { count })}
-            disabled={saved || !!check.clash || !!check.unfit}
-            onPress={() => save()}
+            label={t('shifts.form.save', { count: shiftCount })}
+            disabled={isSaved || !!check.clash || !!check.unfit}
+            onPress={() => saveShifts()}
           />
         </>
       }
     >
-      <Controller
-        control={control}
-        name="memberId"
-        render={({ field: { value, onChange }, fieldState: { invalid } }) => (
-          <SelectField
-            label={t('shifts.form.person')}
-            error={invalid ? t('shifts.form.pickPerson') : undefined}
-            options={people}
-            value={value}
-            onChange={onChange}
-          />
-        )}
+      <MemberField
+        form={form}
+        prefills={!initialShift && !params.draft?.startAt && !params.draft?.groupId}
       />
       <Controller
         control={control}
@@ -96,8 +92,9 @@ function ShiftForm({ params, shift }: { params: Routes['ShiftForm']; shift?: Shi
           <DayStrip
             days={value}
             onChange={onChange}
+            memberId={memberId}
             week={week}
-            single={!!editing}
+            single={!!initialShift}
             invalid={invalid}
           />
         )}

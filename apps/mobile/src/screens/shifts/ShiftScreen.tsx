@@ -12,39 +12,42 @@ import { OwnAnswers } from './detail/OwnAnswers';
 import { ReassignSheet } from './detail/ReassignSheet';
 import { ShiftFacts } from './detail/ShiftFacts';
 import { ShiftMenu } from './detail/ShiftMenu';
+import { ShiftTasks } from './detail/ShiftTasks';
 import { MissingShift } from './MissingShift';
 
 export function ShiftScreen({ params }: ScreenProps<'Shift'>): ReactNode {
   const shift = useRow('shift', params.id);
-  const plans = useMay('shift.manage');
+  const canManage = useMay('shift.manage');
   const now = useNow();
   if (!shift) return <MissingShift />;
-  const ahead = shift.endAt > now && shift.status !== 'done';
-  return plans && ahead && needsCover(shift) ? (
+  const isUpcoming = shift.endAt > now && shift.status !== 'done';
+  return canManage && isUpcoming && needsCover(shift) ? (
     <CoverDecision shift={shift} />
   ) : (
-    <ShiftDetail shift={shift} ahead={ahead} plans={plans} />
+    <ShiftDetail shift={shift} isUpcoming={isUpcoming} canManage={canManage} />
   );
 }
 
 interface Props {
   shift: Shift;
-  ahead: boolean;
-  plans: boolean;
+  isUpcoming: boolean;
+  canManage: boolean;
 }
 
-function ShiftDetail({ shift, ahead, plans }: Props): ReactNode {
+function ShiftDetail({ shift, isUpcoming, canManage }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const isOwn = useMe().id === shift.memberId;
-  const seesTeam = useWorkspace().shareRota || plans;
-  const others = useRows((rows) => shiftsDuring(rows, shift).filter(({ id }) => id !== shift.id));
-  const [reassigning, setReassigning] = useState(false);
-  const reassign = (): void => setReassigning(true);
+  const canSeeTeam = useWorkspace().shareRota || canManage;
+  const concurrentShifts = useRows((rows) =>
+    shiftsDuring(rows, shift).filter(({ id }) => id !== shift.id),
+  );
+  const [isReassignOpen, setReassignOpen] = useState(false);
+  const openReassign = (): void => setReassignOpen(true);
 
-  function answers(): ReactNode {
-    if (ahead && isOwn) return shift.status !== 'declined' && <OwnAnswers shift={shift} />;
-    if (!plans) return ahead && needsCover(shift) && <OfferButton shift={shift} />;
+  function renderActions(): ReactNode {
+    if (isUpcoming && isOwn) return shift.status !== 'declined' && <OwnAnswers shift={shift} />;
+    if (!canManage) return isUpcoming && needsCover(shift) && <OfferButton shift={shift} />;
     return (
       <Row wrap>
         <Button
@@ -52,7 +55,7 @@ function ShiftDetail({ shift, ahead, plans }: Props): ReactNode {
           variant="secondary"
           icon="swap-horizontal"
           label={t('shifts.cover.reassign')}
-          onPress={reassign}
+          onPress={openReassign}
         />
         <Button
           grow
@@ -67,22 +70,23 @@ function ShiftDetail({ shift, ahead, plans }: Props): ReactNode {
   return (
     <Screen
       title={t('nav.titles.Shift')}
-      actions={plans && <ShiftMenu shift={shift} onReassign={reassign} />}
-      footer={answers()}
+      actions={canManage && <ShiftMenu shift={shift} onReassign={openReassign} />}
+      footer={renderActions()}
     >
       <ShiftFacts shift={shift} />
-      {ahead && needsCover(shift) && <CoverBanner shift={shift} />}
-      {seesTeam && others.length > 0 && (
+      {isUpcoming && needsCover(shift) && <CoverBanner shift={shift} />}
+      {isUpcoming && <ShiftTasks shift={shift} />}
+      {canSeeTeam && concurrentShifts.length > 0 && (
         <>
-          <SectionHeader title={t('shifts.detail.alsoWorking')} count={others.length} />
+          <SectionHeader title={t('shifts.detail.alsoWorking')} count={concurrentShifts.length} />
           <ListCard>
-            {others.map(({ id }) => (
+            {concurrentShifts.map(({ id }) => (
               <ShiftRow key={id} shiftId={id} showMember />
             ))}
           </ListCard>
         </>
       )}
-      {reassigning && <ReassignSheet shift={shift} onClose={() => setReassigning(false)} />}
+      {isReassignOpen && <ReassignSheet shift={shift} onClose={() => setReassignOpen(false)} />}
     </Screen>
   );
 }

@@ -6,12 +6,13 @@ import { Screen } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useMay, useRow, useWorkspace } from '@/store';
-import { DayHeads } from './grid/DayHeads';
 import { useDensity } from './grid/density';
+import { GridHeader } from './grid/GridHeader';
 import { GridLines } from './grid/GridLines';
 import { ConfirmWeekButton } from './week/ConfirmWeekButton';
 import { CopyWeekSheet } from './week/CopyWeekSheet';
 import { MyWeek } from './week/MyWeek';
+import { UnconfirmedWeekBanner } from './week/UnconfirmedWeekBanner';
 import { useWeek } from './week/useWeek';
 import { WeekActions } from './week/WeekActions';
 import { WeekNote } from './week/WeekNote';
@@ -23,66 +24,83 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
-  const roomy = useDensity() === 'roomy';
-  const plans = useMay('shift.manage');
-  const seesTeam = useWorkspace().shareRota || plans;
-  const [copying, setCopying] = useState(false);
+  const isExpanded = useDensity() === 'roomy';
+  const canManage = useMay('shift.manage');
+  const canSeeTeam = useWorkspace().shareRota || canManage;
+  const [isCopyOpen, setCopyOpen] = useState(false);
 
-  const thisWeek = weekStartOf(format.today, format.weekStartsOn);
-  const first = weekStartOf(field.day.safeParse(params.week).data ?? thisWeek, format.weekStartsOn);
-  const mine = !seesTeam || (params.view ? params.view === 'mine' : !plans);
-  const group = useRow('group', mine ? undefined : params.groupId);
-  const week = useWeek({ first, group, mine });
+  const currentWeekStart = weekStartOf(format.today, format.weekStartsOn);
+  const weekStart = weekStartOf(
+    field.day.safeParse(params.week).data ?? currentWeekStart,
+    format.weekStartsOn,
+  );
+  const isOwnView = !canSeeTeam || (params.view ? params.view === 'mine' : !canManage);
+  const group = useRow('group', isOwnView ? undefined : params.groupId);
+  const week = useWeek({ first: weekStart, group, mine: isOwnView });
   const { rota } = week;
 
-  const step = (weeks: number): void => setParams({ week: plusDays(first, weeks * 7) });
+  const changeWeek = (weeks: number): void => setParams({ week: plusDays(weekStart, weeks * 7) });
   const showThisWeek = useCallback(() => setParams({ week: undefined }), [setParams]);
-  const onThisWeek = first === thisWeek ? undefined : showThisWeek;
-  const onCopy = week.mayCopy ? () => setCopying(true) : undefined;
-  const range = format.dayRange(first, plusDays(first, 6));
-  const planned = rota && t('shifts.week.planned', { hours: format.hours(rota.worked) });
-  const myLine = mine ? rota?.lines[0] : undefined;
-  const toConfirm = (myLine?.cells ?? [])
+  const onThisWeek = weekStart === currentWeekStart ? undefined : showThisWeek;
+  const onCopy = week.mayCopy ? () => setCopyOpen(true) : undefined;
+  const range = format.dayRange(weekStart, plusDays(weekStart, 6));
+  const plannedHours = rota && t('shifts.week.planned', { hours: format.hours(rota.worked) });
+  const ownRow = isOwnView ? rota?.lines[0] : undefined;
+  const unconfirmedShifts = (ownRow?.cells ?? [])
     .flatMap((cell) => cell.shifts)
     .filter((shift) => shift.status === 'planned' && shift.endAt > now);
 
   return (
     <Screen
-      title={roomy ? range : t('shifts.title')}
-      eyebrow={roomy ? dotted(t('shifts.title'), planned) : undefined}
+      title={isExpanded ? range : t('shifts.title')}
+      eyebrow={isExpanded ? dotted(t('shifts.title'), plannedHours) : undefined}
       body="list"
-      width={seesTeam ? 'full' : 'readable'}
+      width={canSeeTeam ? 'full' : 'readable'}
       actions={
         <>
-          {roomy && <WeekArrow weeks={-1} onStep={step} />}
-          {roomy && <WeekArrow weeks={1} onStep={step} />}
-          <WeekActions first={first} rota={rota} group={group} onCopy={onCopy} />
+          {isExpanded && <WeekArrow weeks={-1} onStep={changeWeek} />}
+          {isExpanded && <WeekArrow weeks={1} onStep={changeWeek} />}
+          <WeekActions first={weekStart} rota={rota} group={group} onCopy={onCopy} />
         </>
       }
       toolbar={
-        !roomy && (
-          <WeekSwitcher title={range} note={planned} onStep={step} onThisWeek={onThisWeek} />
+        !isExpanded && (
+          <WeekSwitcher
+            title={range}
+            note={plannedHours}
+            onStep={changeWeek}
+            onThisWeek={onThisWeek}
+          />
         )
       }
-      footer={toConfirm.length > 0 && <ConfirmWeekButton shifts={toConfirm} />}
+      footer={unconfirmedShifts.length > 0 && <ConfirmWeekButton shifts={unconfirmedShifts} />}
     >
       <WeekPage
-        heads={rota && !mine && <DayHeads days={rota.days} />}
+        heads={rota && !isOwnView && <GridHeader rota={rota} />}
         lines={
-          rota && !mine && <GridLines lines={rota.lines} groupId={group?.id} held={week.held} />
+          rota &&
+          !isOwnView && <GridLines lines={rota.lines} groupId={group?.id} held={week.held} />
         }
       >
         <WeekOptions
-          view={seesTeam ? (mine ? 'mine' : 'team') : undefined}
+          view={canSeeTeam ? (isOwnView ? 'mine' : 'team') : undefined}
           groupId={group?.id}
           onChange={setParams}
-          onThisWeek={roomy ? onThisWeek : undefined}
+          onThisWeek={isExpanded ? onThisWeek : undefined}
         />
         <NeedsCoverCard />
-        <WeekNote week={week} planning={plans && !mine} onCopy={onCopy} />
-        {myLine && <MyWeek line={myLine} held={week.held} />}
+        <WeekNote week={week} planning={canManage && !isOwnView} onCopy={onCopy} />
+        {isOwnView && (
+          <UnconfirmedWeekBanner
+            visibleWeek={weekStart}
+            onSelectWeek={(day) => setParams({ week: day })}
+          />
+        )}
+        {ownRow && <MyWeek line={ownRow} held={week.held} />}
       </WeekPage>
-      {copying && <CopyWeekSheet first={first} range={range} onClose={() => setCopying(false)} />}
+      {isCopyOpen && (
+        <CopyWeekSheet weekStart={weekStart} group={group} onClose={() => setCopyOpen(false)} />
+      )}
     </Screen>
   );
 }

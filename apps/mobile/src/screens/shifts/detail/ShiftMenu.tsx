@@ -1,9 +1,7 @@
 import { deleteRow, type Shift } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
-import { useMemberNames } from '@/components/people/members';
-import { dotted, shiftWhen } from '@/components/shifts/wording';
-import { MenuButton, useConfirm } from '@/components/ui';
+import { MenuButton } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 
@@ -18,20 +16,11 @@ export function ShiftMenu({
   const format = useFormat();
   const nav = useNav();
   const commit = useCommit();
-  const confirm = useConfirm();
-  const names = useMemberNames();
   const { id, memberId } = shift;
 
-  async function remove(): Promise<void> {
-    const sure = await confirm({
-      danger: true,
-      title: t('shifts.detail.deleteTitle'),
-      message: dotted(names.full(memberId), shiftWhen(format, shift)),
-      confirmLabel: t('shifts.detail.delete'),
-    });
-    if (!sure) return;
+  function deleteShift(): void {
     nav.back();
-    commit(deleteRow('shift', id), { done: t('shifts.detail.deleted') });
+    commit(deleteRow('shift', id), { done: t('shifts.detail.deleted'), undoable: true });
   }
 
   return (
@@ -53,7 +42,12 @@ export function ShiftMenu({
           icon: 'add',
           onPress: () => nav.open('ShiftForm', { memberId, day: format.dayOf(shift.startAt) }),
         },
-        { label: t('shifts.detail.delete'), icon: 'trash-outline', danger: true, onPress: remove },
+        {
+          label: t('shifts.detail.delete'),
+          icon: 'trash-outline',
+          danger: true,
+          onPress: deleteShift,
+        },
       ]}
     />
   );

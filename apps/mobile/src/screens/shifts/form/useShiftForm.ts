@@ -20,7 +20,7 @@ const schema = shiftFields.pick({ memberId: true, groupId: true, note: true }).e
   times: z.custom<ShiftTimes>(),
 });
 
-interface ShiftForm {
+export interface ShiftForm {
   form: UseFormReturn<z.input<typeof schema>, unknown, z.output<typeof schema>>;
   usual: ShiftTimes[];
   /** A day of the week that the form opens on. */

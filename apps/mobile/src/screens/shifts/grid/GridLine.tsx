@@ -80,17 +80,24 @@ export const GridLine = memo(function GridLine(props: Props): ReactNode {
 type PersonProps = Pick<Props, 'name' | 'density'> & { memberId: string; hours: string };
 
 const Person = memo(function Person({ memberId, name, hours, density }: PersonProps): ReactNode {
-  const roomy = density === 'roomy';
-  const align = roomy ? undefined : 'center';
+  const isExpanded = density === 'roomy';
+  const align = isExpanded ? undefined : 'center';
+  // Members who share a first name are shown in full, and only the surname tells them apart.
+  const nameLineCount = name.includes(' ') ? 2 : 1;
   return (
-    <View style={[nameColumn[density], styles.person, roomy && styles.roomyPerson]}>
-      <MemberAvatar memberId={memberId} size={roomy ? 'medium' : 'small'} />
-      <View style={styles.words}>
-        <Text variant={roomy ? 'label' : 'micro'} weight="semibold" align={align} lines={1}>
+    <View style={[nameColumn[density], styles.person, isExpanded && styles.expandedPerson]}>
+      <MemberAvatar memberId={memberId} size={isExpanded ? 'medium' : 'small'} />
+      <View style={styles.labels}>
+        <Text
+          variant={isExpanded ? 'label' : 'micro'}
+          weight="semibold"
+          align={align}
+          lines={nameLineCount}
+        >
           {name}
         </Text>
         <Text
-          variant={roomy ? 'caption' : 'micro'}
+          variant={isExpanded ? 'caption' : 'micro'}
           weight="regular"
           color="quiet"
           align={align}
@@ -108,6 +115,6 @@ const styles = StyleSheet.create({
   roomyLine: { gap: 4, minHeight: 68 },
   cell: { flex: 1, gap: 2 },
   person: { alignItems: 'center', justifyContent: 'center' },
-  roomyPerson: { flexDirection: 'row', justifyContent: 'flex-start', gap: 10 },
-  words: { flexShrink: 1, maxWidth: '100%' },
+  expandedPerson: { flexDirection: 'row', justifyContent: 'flex-start', gap: 10 },
+  labels: { flexShrink: 1, maxWidth: '100%' },
 });

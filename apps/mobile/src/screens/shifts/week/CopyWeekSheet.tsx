@@ -1,21 +1,30 @@
-import { createRow, type Day, planWeekCopy, shiftLength, type SkippedCopy } from '@crewlark/core';
+import {
+  createRow,
+  type Day,
+  type Group,
+  planWeekCopy,
+  plusDays,
+  shiftLength,
+  type SkippedCopy,
+} from '@crewlark/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
-import { shiftTimes, shiftWhen } from '@/components/shifts/wording';
+import { dotted, shiftTimes, shiftWhen } from '@/components/shifts/wording';
 import { Banner, Button, ListRow, Meta, SectionHeader, Sheet, SwitchRow } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNewId, useRows } from '@/store';
 
 interface Props {
-  first: Day;
-  range: string;
+  weekStart: Day;
+  /** The grid's group filter, which also limits the copy. */
+  group: Group | undefined;
   onClose: () => void;
 }
 
-export function CopyWeekSheet({ first, range, onClose }: Props): ReactNode {
+export function CopyWeekSheet({ weekStart, group, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const commit = useCommit();
@@ -23,15 +32,16 @@ export function CopyWeekSheet({ first, range, onClose }: Props): ReactNode {
   const rows = useRows((all) => all);
   const [overDaysOff, setOverDaysOff] = useState(false);
   const { copies, skipped, alreadyPlanned } = useMemo(
-    () => planWeekCopy(rows, { day: first, calendar: format, overDaysOff }),
-    [rows, first, format, overDaysOff],
+    () => planWeekCopy(rows, { day: weekStart, calendar: format, group, overDaysOff }),
+    [rows, weekStart, format, group, overDaysOff],
   );
   const count = copies.length;
   const hours = format.hours(copies.reduce((total, copy) => total + shiftLength(copy), 0));
+  const range = format.dayRange(weekStart, plusDays(weekStart, 6));
   const hadShifts = skipped.length + alreadyPlanned > 0;
 
-  // A change for each, so that one clash with another manager's plan does not undo the week.
-  function copyAll(): void {
+  // One change per shift, so that a conflict on the server rolls back only that shift.
+  function copyShifts(): void {
     const done = t('shifts.copy.done', { count });
     for (const copy of copies) commit(createRow('shift', newId(), copy), { done });
     onClose();
@@ -41,14 +51,14 @@ export function CopyWeekSheet({ first, range, onClose }: Props): ReactNode {
     <Sheet
       open
       title={t('shifts.copy.title')}
-      subtitle={t('shifts.copy.into', { week: range })}
+      subtitle={dotted(group?.name, t('shifts.copy.into', { week: range }))}
       onClose={onClose}
       footer={
         count > 0 && (
           <Button
             icon="copy-outline"
             label={t('shifts.copy.action', { count })}
-            onPress={copyAll}
+            onPress={copyShifts}
           />
         )
       }

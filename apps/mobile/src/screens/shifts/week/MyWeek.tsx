@@ -7,7 +7,7 @@ import { ListCard, Meta, Row, Stack, Tappable, Text } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRow } from '@/store';
-import { DayHead } from '../grid/DayHeads';
+import { DayHead } from '../grid/DayHead';
 
 export function MyWeek({ line, held }: { line: RotaLine; held: boolean }): ReactNode {
   return (

@@ -1,0 +1,36 @@
+import { type Day, plusDays, upcomingShifts, weekSpan, weekStartOf } from '@crewlark/core';
+import type { ReactNode } from 'react';
+import { Banner } from '@/components/ui';
+import { useFormat, useNow, useTranslation } from '@/i18n';
+import { useAll, useMe } from '@/store';
+
+interface Props {
+  /** Any day of the week on screen. */
+  visibleWeek: Day;
+  onSelectWeek: (week: Day) => void;
+}
+
+/** Links to the first week after `visibleWeek` in which the user has a shift to confirm. */
+export function UnconfirmedWeekBanner({ visibleWeek, onSelectWeek }: Props): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const ownShifts = upcomingShifts(useAll('shift'), useMe().id, useNow());
+  const visibleWeekEnd = weekSpan(visibleWeek, format).endAt;
+  const shift = ownShifts.find(
+    ({ status, startAt }) => status === 'planned' && startAt >= visibleWeekEnd,
+  );
+  if (!shift) return null;
+
+  const weekStart = weekStartOf(format.dayOf(shift.startAt), format.weekStartsOn);
+  return (
+    <Banner
+      tone="blue"
+      icon="calendar"
+      title={t('shifts.week.laterToConfirm')}
+      action={{
+        label: t('shifts.week.see', { week: format.dayRange(weekStart, plusDays(weekStart, 6)) }),
+        onPress: () => onSelectWeek(weekStart),
+      }}
+    />
+  );
+}
