@@ -27,6 +27,8 @@ export function LineInput({ label, invalid, ...input }: Props): ReactNode {
     <TextInput
       {...input}
       multiline
+      // Required for iOS to move the input above the keyboard.
+      scrollEnabled={false}
       numberOfLines={inBrowser ? 1 : undefined}
       aria-label={label}
       aria-invalid={invalid}
@@ -43,7 +45,6 @@ const useStyles = makeStyles(() => ({
     flex: 1,
     minWidth: 0,
     minHeight: measures.target,
-    maxHeight: 240,
     paddingHorizontal: 8,
     paddingVertical: 10,
     borderRadius: radii.small,

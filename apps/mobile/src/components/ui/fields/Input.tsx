@@ -51,6 +51,8 @@ export function Input({
         placeholderTextColor={colors.quiet}
         keyboardAppearance={scheme}
         maxFontSizeMultiplier={2}
+        // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
+        scrollEnabled={!input.multiline}
         {...input}
         onFocus={(event) => {
           setFocused(true);
@@ -84,10 +86,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: { minHeight: 100, maxHeight: 220, textAlignVertical: 'top' },
+  multiline: { minHeight: 100, textAlignVertical: 'top' },
   // Phones grow a multiline input by themselves.
   message: {
-    maxHeight: 140,
     paddingTop: 12,
     ...(Platform.OS === 'web' && { fieldSizing: 'content' }),
   },
