@@ -70,6 +70,7 @@ export const tasks = {
     noMatch: 'Try fewer filters. Search finds tasks that closed over 30 days ago.',
     empty: {
       add: 'Create a task',
+      templatesHint: 'Ready-made routines for cafés, salons, crews and workshops',
       mine: {
         title: 'Nothing on your list',
         hint: 'Tasks that you are given show up here. You can add your own too.',

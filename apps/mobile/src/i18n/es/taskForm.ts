@@ -81,7 +81,7 @@ export const taskForm: Translation<'taskForm'> = {
   personal: 'Una tarea solo tuya. Los responsables pueden verla y no da puntos.',
   inReview: 'Mientras se revisa la prueba, la lista y las subtareas se quedan como se enviaron.',
   useTemplate: 'Partir de una plantilla',
-  saveAndAdd: 'Guardar y crear otra',
+  saveAndAdd: 'Guardar y otra',
   saved: 'Tarea guardada',
   assigned: 'Asignada a {{name}}',
   fix: 'Aún no se ha guardado. Revisa lo marcado en rojo.',

@@ -72,6 +72,7 @@ export const tasks: Translation<'tasks'> = {
     noMatch: 'Prueba con menos filtros. Las tareas cerradas hace más de 30 días están en Buscar.',
     empty: {
       add: 'Crear una tarea',
+      templatesHint: 'Rutinas listas para cafeterías, salones, cuadrillas y talleres',
       mine: {
         title: 'No tienes nada pendiente',
         hint: 'Aquí verás las tareas que te asignen. También puedes añadir las tuyas.',

@@ -56,11 +56,10 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
       title={name}
       footer={
         manages && (
-          <Row align="stretch">
+          <Row wrap>
             <ChooseMembers group={group} />
             <Button
               grow
-              icon="add"
               label={t('tasks.list.add')}
               onPress={() => nav.open('TaskForm', { draft: { groupId: id } })}
             />

@@ -1,7 +1,7 @@
 import { draftSteps, type OpenedDraft, taskDraft, type TaskDraft } from '@crewlark/core';
 import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { useMemberNames } from '@/components/people/members';
 import { Banner, Button, Row, Screen, Text } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
@@ -49,7 +49,7 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
         scrollRef={scrollRef}
         actions={isNew && manages && !isSubtask && <TemplateChoice />}
         footer={
-          <Row>
+          <Row align="stretch">
             {isNew && (
               <Button
                 grow
@@ -58,7 +58,9 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
                 onPress={() => save(onAnother)}
               />
             )}
-            <Button grow label={t('common.save')} onPress={() => save(onSaved)} />
+            <Row align="stretch" style={styles.saveButton}>
+              <Button grow label={t('common.save')} onPress={() => save(onSaved)} />
+            </Row>
           </Row>
         }
       >
@@ -80,3 +82,6 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
     </FormProvider>
   );
 }
+
+// Save never shrinks, so only the longer label beside it wraps.
+const styles = StyleSheet.create({ saveButton: { flexGrow: 1, flexShrink: 0 } });

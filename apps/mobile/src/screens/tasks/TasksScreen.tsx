@@ -60,8 +60,7 @@ export function TasksScreen({ params, setParams }: ScreenProps<'Tasks'>): ReactN
   return (
     <Screen {...frame} body="list" toolbar={<TaskFilters filter={filter} onChange={setParams} />}>
       <SectionedList
-        // Another filter starts from the top.
-        key={JSON.stringify(filter)}
+        subject={JSON.stringify(filter)}
         sections={sections}
         renderItem={renderTask}
         empty={<NoTasks filter={filter} onChange={setParams} />}

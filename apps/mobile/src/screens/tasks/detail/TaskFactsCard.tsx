@@ -62,6 +62,8 @@ export function TaskFactsCard({ task, choices, onReassign }: Props): ReactNode {
               {...nav.link('Request', { id: request.id })}
               icon="file-tray"
               title={request.clientName}
+              lines={3}
+              chevron={!request.clientPhone}
               subtitle={request.address || t('tasks.fields.requestId')}
             />
           </Stack>

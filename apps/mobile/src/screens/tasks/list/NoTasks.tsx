@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState, type IconName } from '@/components/ui';
+import { EmptyState, type IconName, ListCard, ListRow } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMay } from '@/store';
@@ -21,6 +21,7 @@ export function NoTasks({ filter: { scope, ...chosen }, onChange }: FilterProps)
   const { t } = useTranslation();
   const nav = useNav();
   const mayAdd = useMay('task.manage') || scope === 'mine';
+  const mayUseTemplates = useMay('template.manage');
 
   if (Object.values(chosen).some(Boolean)) {
     return (
@@ -37,15 +38,27 @@ export function NoTasks({ filter: { scope, ...chosen }, onChange }: FilterProps)
     );
   }
   return (
-    <EmptyState
-      icon={icons[scope]}
-      title={t(`tasks.list.empty.${scope}.title`)}
-      hint={t(`tasks.list.empty.${scope}.hint`)}
-      action={
-        mayAdd
-          ? { label: t('tasks.list.empty.add'), icon: 'add', ...nav.link('TaskForm') }
-          : undefined
-      }
-    />
+    <>
+      <EmptyState
+        icon={icons[scope]}
+        title={t(`tasks.list.empty.${scope}.title`)}
+        hint={t(`tasks.list.empty.${scope}.hint`)}
+        action={
+          mayAdd
+            ? { label: t('tasks.list.empty.add'), icon: 'add', ...nav.link('TaskForm') }
+            : undefined
+        }
+      />
+      {mayUseTemplates && (
+        <ListCard>
+          <ListRow
+            {...nav.link('Templates')}
+            icon="copy"
+            title={t('taskForm.useTemplate')}
+            subtitle={t('tasks.list.empty.templatesHint')}
+          />
+        </ListCard>
+      )}
+    </>
   );
 }
