@@ -12,7 +12,7 @@ export const notices = {
     mailHint:
       'After 10 minutes, at most once an hour. Urgent ones, such as a last-minute shift change, go at once.',
     noAddress: 'You sign in with a phone number, so there is no address to write to.',
-    kindsHint: 'What you turn off below reaches neither the bell, your phone nor your e-mail.',
+    kindsHint: 'You won’t hear about what you turn off below, in the app or by e-mail.',
     topics: {
       tasks: 'Tasks',
       proof: 'Proof and points',

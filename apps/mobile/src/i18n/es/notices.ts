@@ -14,7 +14,7 @@ export const notices: Translation<'notices'> = {
     mailHint:
       'A los 10 minutos, como mucho una vez por hora. Los urgentes, como un cambio de turno de última hora, salen al momento.',
     noAddress: 'Entras con un número de teléfono, así que no hay dirección a la que escribir.',
-    kindsHint: 'Lo que desactives abajo no llega a la campana, al teléfono ni al correo.',
+    kindsHint: 'Lo que desactives abajo no te llegará ni en la aplicación ni por correo.',
     topics: {
       tasks: 'Tareas',
       proof: 'Pruebas y puntos',
