@@ -4,7 +4,7 @@ import type { Captures } from '../text/notation';
 import { dayAfter, readDuration } from './duration';
 import { type Now, twoDigits } from './when';
 
-type DayRule = (said: Captures, now: Now, lexicon: Lexicon) => Day | undefined;
+type DayRule = (captures: Captures, now: Now, lexicon: Lexicon) => Day | undefined;
 
 const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 /** Far enough to reach the next 29 February. */
@@ -19,18 +19,18 @@ const inWeekOf = (day: Day, weekday: number, now: Now): Day =>
 
 const lastOfMonth = (first: Day): Day => plusDays(plusMonths(first, 1), -1);
 
-function weekdayIn(said: Captures, lexicon: Lexicon): number {
-  const implied = said.weekend ? SATURDAY : said.end ? FRIDAY : MONDAY;
-  return lexicon.findWeekday(said.weekday ?? '') ?? implied;
+function readWeekday(captures: Captures, lexicon: Lexicon): number {
+  const implied = captures.weekend ? SATURDAY : captures.end ? FRIDAY : MONDAY;
+  return lexicon.findWeekday(captures.weekday ?? '') ?? implied;
 }
 
 /** The first days of the months that the words allow, nearest first. */
-function* monthsMeant(said: Captures, { today }: Now, lexicon: Lexicon): Generator<Day> {
-  const month = lexicon.months.get(said.month ?? '') ?? Number(said.month);
-  const year = said.nextYear ? Number(today.slice(0, 4)) + 1 : said.year?.replace(' ', '');
+function* monthsMeant(captures: Captures, { today }: Now, lexicon: Lexicon): Generator<Day> {
+  const month = lexicon.months.get(captures.month ?? '') ?? Number(captures.month);
+  const year = captures.nextYear ? Number(today.slice(0, 4)) + 1 : captures.year?.replace(' ', '');
   const first = `${year ?? today.slice(0, 4)}-${month ? twoDigits(month) : today.slice(5, 7)}-01`;
   if (year) yield first;
-  else if (said.nextMonth) yield plusMonths(first, 1);
+  else if (captures.nextMonth) yield plusMonths(first, 1);
   else
     for (let ahead = 0; ahead < MONTHS_AHEAD; ahead += month ? 12 : 1)
       yield plusMonths(first, ahead);
@@ -38,11 +38,11 @@ function* monthsMeant(said: Captures, { today }: Now, lexicon: Lexicon): Generat
 
 /** A rule for the next day that `pick` finds in a month. With its year, a day may be past. */
 const inSomeMonth =
-  (pick: (first: Day, said: Captures, lexicon: Lexicon) => Day | undefined): DayRule =>
-  (said, now, lexicon) => {
-    for (const first of monthsMeant(said, now, lexicon)) {
-      const day = pick(first, said, lexicon);
-      if (day && (said.year ?? day >= now.today)) return day;
+  (pick: (first: Day, captures: Captures, lexicon: Lexicon) => Day | undefined): DayRule =>
+  (captures, now, lexicon) => {
+    for (const first of monthsMeant(captures, now, lexicon)) {
+      const day = pick(first, captures, lexicon);
+      if (day && (captures.year ?? day >= now.today)) return day;
     }
     return undefined;
   };
@@ -60,25 +60,25 @@ export const dayRules = {
   today: (_, { today }) => today,
   tomorrow: (_, { today }) => plusDays(today, 1),
   dayAfterTomorrow: (_, { today }) => plusDays(today, 2),
-  comingWeekday: (said, { today }, lexicon) => onOrAfter(today, weekdayIn(said, lexicon)),
-  laterWeek: (said, now, lexicon) => {
-    const inWeek = said.span
-      ? dayAfter(now.today, readDuration(said.span, lexicon))
-      : plusDays(now.today, said.afterNext ? 14 : 7);
-    return inWeekOf(inWeek, weekdayIn(said, lexicon), now);
+  comingWeekday: (captures, { today }, lexicon) => onOrAfter(today, readWeekday(captures, lexicon)),
+  laterWeek: (captures, now, lexicon) => {
+    const inWeek = captures.span
+      ? dayAfter(now.today, readDuration(captures.span, lexicon))
+      : plusDays(now.today, captures.afterNext ? 14 : 7);
+    return inWeekOf(inWeek, readWeekday(captures, lexicon), now);
   },
-  dayOfMonth: inSomeMonth((first, said, lexicon) => {
-    const day = `${first.slice(0, 8)}${twoDigits(parseInt(said.day ?? '1'))}`;
+  dayOfMonth: inSomeMonth((first, captures, lexicon) => {
+    const day = `${first.slice(0, 8)}${twoDigits(parseInt(captures.day ?? '1'))}`;
     if (!field.day.safeParse(day).success) return undefined;
     // "Friday the 13th" is the next one, but a named month outweighs a mistaken weekday.
-    const weekdayDecides = said.weekday && !said.month && !said.nextMonth;
-    return weekdayDecides && weekdayOf(day) !== weekdayIn(said, lexicon) ? undefined : day;
+    const weekdayDecides = captures.weekday && !captures.month && !captures.nextMonth;
+    return weekdayDecides && weekdayOf(day) !== readWeekday(captures, lexicon) ? undefined : day;
   }),
-  weekdayOfMonth: inSomeMonth((first, said, lexicon) => {
-    const from = said.nth
-      ? plusDays(first, (parseInt(said.nth) - 1) * 7)
+  weekdayOfMonth: inSomeMonth((first, captures, lexicon) => {
+    const from = captures.nth
+      ? plusDays(first, (parseInt(captures.nth) - 1) * 7)
       : plusDays(lastOfMonth(first), -6);
-    return onOrAfter(from, weekdayIn(said, lexicon));
+    return onOrAfter(from, readWeekday(captures, lexicon));
   }),
   endOfMonth: inSomeMonth(lastOfMonth),
   middleOfMonth: inSomeMonth((first) => plusDays(first, 14)),

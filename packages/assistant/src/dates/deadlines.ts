@@ -48,15 +48,17 @@ export function firstDeadline(
     .sort()[0];
 }
 
-/** A new day keeps the deadline's time, and a new time its day. */
-export function changedDeadline(current: Instant | null, when: When, now: Now): Instant {
+/** A new day keeps the time of `current`, and a new time keeps its day. */
+export function changeDeadline(current: Instant | null, when: When, now: Now): Instant {
   if (!current) return newDeadline(when, now);
-  const day = when.day ?? (current > now.instant ? dayOf(current, now.timezone) : undefined);
+  // "Monday", said on a Monday, is next week's.
+  const newDay = when.floating && when.day === now.today ? plusDays(when.day, 7) : when.day;
+  const day = newDay ?? (current > now.instant ? dayOf(current, now.timezone) : undefined);
   const changed = firstAfter(now.instant, { ...when, day }, minutesOf(current, now), now);
   return changed > now.instant ? changed : newDeadline(when, now);
 }
 
-/** Like `changedDeadline`, but "Thursday" and "six" are the first ones after the deadline. */
+/** Like `changeDeadline`, but "Thursday" and "six" are the first ones after the deadline. */
 export function postponedDeadline(current: Instant | null, when: When, now: Now): Instant {
   if (!current) return newDeadline(when, now);
   return firstAfter(laterOf(current, now.instant), when, minutesOf(current, now), now);

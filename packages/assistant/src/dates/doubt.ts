@@ -22,6 +22,7 @@ export function isMeantAsDate(span: Span, sureDates: readonly Span[]): boolean {
   const precedes = sureDates.some(({ from }) => from === span.to || from === span.to + joint);
   if (inside.find('bareDayPart', 'whole')) return follows || precedes;
   if (!precedes && countsSomething(span)) return false;
+  if (inside.find('bareQuantity', 'whole') && leadIn.endsWith('verb')) return false;
   if (inside.find('bareDay', 'whole')) return true;
   // In "una mesa para ocho", the number is a quantity.
   if (inside.find('bareNumber', 'whole') && leadIn.endsWith('quantityLead')) return false;

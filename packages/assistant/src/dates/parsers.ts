@@ -20,8 +20,11 @@ export function fromNow(duration: Duration, now: Now): When {
 }
 
 /** Parsers for dates as people say them. Each finds one piece, and the refiners join them. */
-export function spokenParsers(now: Now, lexicon: Lexicon): Parser[] {
-  const parser = (cue: Cue, read: (said: Captures, text: string) => When | undefined): Parser => ({
+export function createSpokenParsers(now: Now, lexicon: Lexicon): Parser[] {
+  const parser = (
+    cue: Cue,
+    read: (captures: Captures, text: string) => When | undefined,
+  ): Parser => ({
     pattern: () => lexicon.pattern(cue, 'anywhere'),
     extract(context, match) {
       const when = read(capturesOf(match), match[0]);
@@ -33,9 +36,9 @@ export function spokenParsers(now: Now, lexicon: Lexicon): Parser[] {
 
   return [
     ...(Object.keys(dayRules) as (keyof typeof dayRules)[]).map((cue) =>
-      parser(cue, (said) => {
-        const day = dayRules[cue](said, now, lexicon);
-        return day ? { day, floating: cue === 'comingWeekday' || !!said.vague } : undefined;
+      parser(cue, (captures) => {
+        const day = dayRules[cue](captures, now, lexicon);
+        return day ? { day, floating: cue === 'comingWeekday' || !!captures.vague } : undefined;
       }),
     ),
     parser('fromNow', (_, text) => fromNow(readDuration(text, lexicon), now)),

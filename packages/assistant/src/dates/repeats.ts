@@ -13,14 +13,14 @@ export interface Repeat {
 
 /** Reads words that the `repeat` list matches. */
 export function readRepeat({ text, tokens, lexicon }: Phrase): Repeat {
-  const said = capturesOf(lexicon.pattern('repeat', 'whole').exec(text));
+  const captures = capturesOf(lexicon.pattern('repeat', 'whole').exec(text));
   const named = tokens.flatMap(({ word }) => lexicon.findWeekday(word) ?? []);
-  const days = said.workdays ? [1, 2, 3, 4, 5] : said.weekends ? [0, 6] : named;
+  const days = captures.workdays ? [1, 2, 3, 4, 5] : captures.weekends ? [0, 6] : named;
   const weekdays = [...new Set(days)].sort() as Weekday[];
-  const isWeekly = weekdays.length === 1 || (said.weeks && weekdays.length === 0);
+  const isWeekly = weekdays.length === 1 || (captures.weeks && weekdays.length === 0);
   return {
-    rule: said.months ? 'monthly' : isWeekly ? 'weekly' : 'daily',
-    every: said.other ? 2 : Math.min(Number(said.count) || 1, limits.repeatEvery),
+    rule: captures.months ? 'monthly' : isWeekly ? 'weekly' : 'daily',
+    every: captures.other ? 2 : Math.min(Number(captures.count) || 1, limits.repeatEvery),
     weekdays,
     part: dayPartIn(text, lexicon),
   };

@@ -3,7 +3,7 @@ import { Chrono, en } from 'chrono-node';
 import type { Phrase } from '../text/phrase';
 import { whenOf } from './components';
 import { readDuration } from './duration';
-import { spokenParsers } from './parsers';
+import { createSpokenParsers } from './parsers';
 import { spokenRefiners } from './refiners';
 import { readRepeat } from './repeats';
 import type { Now } from './when';
@@ -17,7 +17,7 @@ const tagRepeats = (phrase: Phrase): Phrase =>
 function tagWhens(phrase: Phrase, now: Now, monthFirst: boolean): Phrase {
   const inFigures = /\d[/.-]\d/.test(phrase.text) ? (monthFirst ? en.casual : en.GB).parsers : [];
   const chrono = new Chrono({
-    parsers: [...spokenParsers(now, phrase.lexicon), ...inFigures],
+    parsers: [...createSpokenParsers(now, phrase.lexicon), ...inFigures],
     refiners: spokenRefiners(phrase),
   });
   // Chrono reads its reference in the zone of the process, so it is given in that zone too.

@@ -1,4 +1,4 @@
-import { compileList, type Notation, vocabularyOf } from '../text/notation';
+import { compileList, type Notation, compileVocabulary } from '../text/notation';
 import { remembering } from '../text/remembering';
 import type { cues } from './en';
 
@@ -13,9 +13,13 @@ export interface Words {
   /** Lists that only this language's other lists refer to. */
   terms: Record<string, string>;
   inflection: RegExp;
+  suffix: RegExp;
   /** Whether an adjective comes after its noun. */
   adjectivesFollow: boolean;
-  /** Contractions and other spellings, with the words that lists use for them. */
+  /**
+   * Contractions and other spellings, with the words that lists use for them. A key of two words,
+   * such as `shed like`, expands its first word only before its second.
+   */
   spellings: Record<string, string>;
   numbers: Record<string, number>;
   ordinals: Record<string, number>;
@@ -29,7 +33,7 @@ export interface Words {
   /** Sets of work verbs that stand for one another in a report. */
   synonyms: string[][];
   /** What is left of a word when it is neither inflected nor derived. */
-  stem: (word: string) => string;
+  getStem: (word: string) => string;
   /** The form of a verb that a title starts with, given the one in "see that she sweeps". */
   findInfinitive: (word: string) => string | undefined;
   /** The same by spelling rules alone, for a verb that `workVerbs` lacks. */
@@ -81,15 +85,19 @@ export class Lexicon {
     this.ordinals = new Map(Object.entries(words.ordinals));
     this.months = numbered(words.months, 1);
     this.#weekdays = numbered(words.weekdays, 0);
-    this.#workStems = new Set(words.workVerbs.map(words.stem));
-    this.#synonymStems = words.synonyms.map((verbs) => new Set(verbs.map(words.stem)));
+    this.#workStems = new Set(words.workVerbs.map(words.getStem));
+    this.#synonymStems = words.synonyms.map((verbs) => new Set(verbs.map(words.getStem)));
 
-    const { inflection } = words;
+    const { inflection, suffix } = words;
     const calendar = { month: words.months.join('|'), weekday: words.weekdays.join('|') };
     const lists = { ...words.cues, ...words.terms, ...calendar };
     const everyday = Object.fromEntries(everydayLists.map((name) => [name, '']));
-    this.#vocabulary = vocabularyOf({ lists: { ...lists, ...everyday }, inflection });
-    this.#notation = { lists: { ...lists, workVerb: words.workVerbs.join('|') }, inflection };
+    this.#vocabulary = compileVocabulary({ lists: { ...lists, ...everyday }, inflection, suffix });
+    this.#notation = {
+      lists: { ...lists, workVerb: words.workVerbs.join('|') },
+      inflection,
+      suffix,
+    };
   }
 
   pattern(cue: Cue, anchor: Anchor): RegExp {
@@ -122,12 +130,12 @@ export class Lexicon {
 
   /** Whether the word is a form of a work verb, such as "repairs" or "inspection". */
   isWorkWord(word: string): boolean {
-    return this.#workStems.has(this.words.stem(word));
+    return this.#workStems.has(this.words.getStem(word));
   }
 
   /** Whether two words are forms of one verb or of synonyms, such as "mended" and "repair". */
   isSameVerb(first: string, second: string): boolean {
-    const stems = [first, second].map(this.words.stem);
+    const stems = [first, second].map(this.words.getStem);
     return (
       stems[0] === stems[1] ||
       this.#synonymStems.some((set) => stems.every((stem) => set.has(stem)))

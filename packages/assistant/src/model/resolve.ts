@@ -5,7 +5,7 @@ import {
   type VoiceAction,
   type VoiceActionType,
 } from '@crewlark/core';
-import { changedDeadline, shiftedDeadline } from '../dates/deadlines';
+import { changeDeadline, shiftedDeadline } from '../dates/deadlines';
 import { MIDNIGHT } from '../dates/when';
 import type { Directory } from '../names/directory';
 import { mentionsIn } from '../names/mentions';
@@ -38,7 +38,7 @@ function draftsOf(said: NamedAction, scene: Scene): { [Type in VoiceActionType]:
     local?.includes('T') ? instantAt(local.slice(0, 10), local.slice(11), now.timezone) : undefined;
   function dueFrom(current: Instant | null): Instant | undefined {
     const { due, delayMinutes } = said;
-    if (due) return instantOf(due) ?? changedDeadline(current, { day: due }, now);
+    if (due) return instantOf(due) ?? changeDeadline(current, { day: due }, now);
     if (!delayMinutes) return undefined;
     const delay = { days: Math.floor(delayMinutes / MIDNIGHT), minutes: delayMinutes % MIDNIGHT };
     return shiftedDeadline(current, { ...delay, workdays: 0, months: 0 }, 1, now);

@@ -15,8 +15,9 @@ class WrittenWord extends WordForms {
   readonly entries: Entry[] = [];
 }
 
-class HeardWord extends WordForms {
-  readonly fit = remembering((written: WordForms) => getSimilarity(this, written));
+interface CatalogueOptions {
+  stem?: (word: string) => string;
+  compare?: (heard: WordForms, written: WordForms) => number;
 }
 
 const wordShape = /\p{L}+(?:'(?!s\b)\p{L}+)*|'s|\d+(?:st|nd|rd|th)?/gu;
@@ -29,20 +30,28 @@ export class Catalogue {
     this.#withFirstSound(soundOf(start).charAt(0)),
   );
 
-  readonly hear = remembering((word: string) => new HeardWord(word, this.stem));
+  readonly #options: Required<CatalogueOptions>;
+
+  readonly getForms = remembering((word: string) => new WordForms(word, this.#options.stem));
+
+  /** A memoized comparison of a transcript's word with the catalogue's words. */
+  readonly getComparer = remembering((heard: WordForms) =>
+    remembering((written: WordForms) => this.#options.compare(heard, written)),
+  );
 
   /** The entries that hold this word, or one close to it. */
   readonly entriesWith = remembering((word: string) =>
     this.#startingLike(word.slice(0, 3))
-      .filter((written) => getSimilarity(this.hear(word), written) >= likeness.close)
+      .filter((written) => this.#options.compare(this.getForms(word), written) >= likeness.close)
       .flatMap((written) => written.entries),
   );
 
   constructor(
     names: readonly (readonly [id: string, name: string])[],
     private readonly lexicon: Lexicon,
-    private readonly stem: (word: string) => string = lexicon.words.stem,
+    options: CatalogueOptions = {},
   ) {
+    this.#options = { stem: lexicon.words.getStem, compare: getSimilarity, ...options };
     // One long text folds much faster than many short ones. No stored name holds a NUL.
     const folded = fold(names.map(([, name]) => name).join('\0')).split('\0');
     names.forEach(([id], index) => this.#add(id, folded[index] ?? ''));
@@ -66,7 +75,10 @@ export class Catalogue {
   #index(spelling: string): WrittenWord {
     // Numbers are written as a transcript's tokens have them.
     const number = this.lexicon.numbers.get(spelling);
-    const word = new WrittenWord(`${number ?? spelling.replace(/^(\d+)\D+/, '$1th')}`, this.stem);
+    const word = new WrittenWord(
+      `${number ?? spelling.replace(/^(\d+)\D+/, '$1th')}`,
+      this.#options.stem,
+    );
     word.isSmall = this.lexicon.lists('smallWord', spelling);
     this.#words.set(spelling, word);
     this.#startingLike(word.word.slice(0, 3)).push(word);

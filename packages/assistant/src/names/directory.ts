@@ -1,6 +1,7 @@
 import type { CommandContext } from '@crewlark/core';
 import type { Lexicon } from '../languages/lexicon';
 import { Catalogue } from './catalogue';
+import { getNameSimilarity } from './likeness';
 
 type Kind = 'members' | 'groups' | 'tasks' | 'clients' | 'requests';
 
@@ -11,28 +12,28 @@ export type Directory = (kind: Kind) => Catalogue;
 const SUBJECT_LENGTH = 120;
 
 // Names do not inflect, but a transcript may drop the apostrophe of "Tom's".
-const withoutPossessive = (word: string): string => word.replace(/(?<=...)s$/, '');
+const removePossessive = (word: string): string => word.replace(/(?<=...)s$/, '');
 
-export function directoryOf(context: CommandContext, lexicon: Lexicon): Directory {
+export function createDirectory(context: CommandContext, lexicon: Lexicon): Directory {
   const { members, groups, tasks, requests } = context;
-  const makers: Record<Kind, () => Catalogue> = {
+  const factories: Record<Kind, () => Catalogue> = {
     members: () =>
       new Catalogue(
         members.map((row) => [row.id, row.displayName]),
         lexicon,
-        withoutPossessive,
+        { stem: removePossessive, compare: getNameSimilarity },
       ),
     clients: () =>
       new Catalogue(
         requests.map((row) => [row.id, row.clientName]),
         lexicon,
-        withoutPossessive,
+        { stem: removePossessive },
       ),
     groups: () =>
       new Catalogue(
         groups.map((row) => [row.id, row.name]),
         lexicon,
-        withoutPossessive,
+        { stem: removePossessive },
       ),
     tasks: () =>
       new Catalogue(
@@ -45,6 +46,6 @@ export function directoryOf(context: CommandContext, lexicon: Lexicon): Director
         lexicon,
       ),
   };
-  const made: Partial<Record<Kind, Catalogue>> = {};
-  return (kind) => (made[kind] ??= makers[kind]());
+  const cache: Partial<Record<Kind, Catalogue>> = {};
+  return (kind) => (cache[kind] ??= factories[kind]());
 }

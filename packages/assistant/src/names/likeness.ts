@@ -62,3 +62,9 @@ export function getSimilarity(heard: WordForms, written: WordForms): number {
     ? likeness.faint
     : 0;
 }
+
+/** Like `getSimilarity`, but also accepts a short form, such as "Bea" for Beatriz. */
+export function getNameSimilarity(heard: WordForms, written: WordForms): number {
+  const isShortForm = heard.word.length >= 3 && written.word.startsWith(heard.word);
+  return Math.max(getSimilarity(heard, written), isShortForm ? likeness.close : 0);
+}

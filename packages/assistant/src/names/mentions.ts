@@ -1,7 +1,7 @@
 import type { Phrase } from '../text/phrase';
 import { Span } from '../text/span';
 import type { Catalogue } from './catalogue';
-import { type Run, runsIn } from './runs';
+import { type Run, findRuns } from './runs';
 
 /** Words that name something, with the ids of all that they fit equally well. */
 export interface Mention {
@@ -33,7 +33,7 @@ export function mentionsIn(
   isMeant: (mention: Mention) => boolean,
 ): Mention[] {
   const bySpan = new Map<number, Mention & { rank: number }>();
-  const runs = runsIn(phrase, catalogue).filter((run) => !hasOtherNumber(run, phrase));
+  const runs = findRuns(phrase, catalogue).filter((run) => !hasOtherNumber(run, phrase));
   for (const run of runs.sort((a, b) => rankOf(b) - rankOf(a))) {
     const { from, to, score, unsaid, entry } = run;
     const [key, rank] = [from * (phrase.length + 1) + to, rankOf(run)];

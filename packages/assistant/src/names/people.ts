@@ -16,6 +16,8 @@ function isMemberMention({ span, score }: Mention): boolean {
   if (score > likeness.same) return true;
   // "The bill", "la luz" and "el domingo" are common nouns.
   if (leadIn.endsWith('beforeCommonNoun') || isPartOfDate(span)) return false;
+  // The surname Díez is tokenized as the number 10.
+  if (inside.find('bareNumber', 'whole')) return false;
   const isKeyword = !inside.hasFreeWord && inside.concat(followOn).startsWith('nameOrKeyword');
   if (score < likeness.inflected && inside.lexicon.isWorkWord(inside.text.trim())) return false;
   if (!isKeyword && score >= likeness.soundsAlike) return true;
@@ -39,9 +41,26 @@ function isGroupMention({ span, isWhole, score }: Mention): boolean {
   return leadIn.endsWith('beforeGroup') && !followOn.slice(0, 1).hasFreeWord;
 }
 
+/** Tags each `@member`, and restores the possessive of a name such as "toms". */
+function tagMembers(phrase: Phrase, directory: Directory): Phrase {
+  const mentions = mentionsIn(phrase, directory('members'), isMemberMention);
+  const possessives = mentions
+    .filter(({ span, score }) => score === likeness.inflected && span.inside.has('barePossessive'))
+    .map(({ meaning }) => meaning);
+  const tokens = phrase.tag('member', mentions).tokens.flatMap((token) => {
+    if (!possessives.some((ids) => ids === token.meaning?.member)) return token;
+    const { gap, pause } = token;
+    return [
+      { ...token, gap: '', pause: undefined },
+      { word: "'s", raw: '', gap, pause },
+    ];
+  });
+  return phrase.with(tokens);
+}
+
 /** Tags every `@member` and `@group`. "Tom's Crew" is the group, where there is one. */
 export function tagPeople(phrase: Phrase, directory: Directory): Phrase {
-  const members = phrase.tag('member', mentionsIn(phrase, directory('members'), isMemberMention));
+  const members = tagMembers(phrase, directory);
   const groups = mentionsIn(members, directory('groups'), isGroupMention);
   return members.tag(
     'group',

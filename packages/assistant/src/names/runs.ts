@@ -35,10 +35,10 @@ function wordsHeard({ tokens, lexicon }: Phrase, catalogue: Catalogue): string[]
   });
 }
 
-export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
+export function findRuns(phrase: Phrase, catalogue: Catalogue): Run[] {
   const { tokens, lexicon } = phrase;
   const heard = wordsHeard(phrase, catalogue).map((words) =>
-    words.map((word) => catalogue.hear(word)),
+    words.map((word) => catalogue.getForms(word)),
   );
   const isSmall = tokens.map(({ word }) => lexicon.lists('smallWord', word));
   const isLink = tokens.map(({ word }) => lexicon.lists('nameLink', word));
@@ -49,7 +49,7 @@ export function runsIn(phrase: Phrase, catalogue: Catalogue): Run[] {
     let { unsaid, score } = run;
     for (const word of heard[at] ?? []) {
       const fits = unsaid.map((written) =>
-        isFree[at] || word.stem === written.stem ? word.fit(written) : 0,
+        isFree[at] || word.stem === written.stem ? catalogue.getComparer(word)(written) : 0,
       );
       const best = Math.max(0, ...fits);
       if (best === 0) return false;

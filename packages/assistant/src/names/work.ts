@@ -11,7 +11,10 @@ const SEARCHED_WORDS = 40;
 
 /** Whether the token is a content word that makes a title's word part of some other noun phrase. */
 const isUnrelatedWord = (token: Token | undefined, lexicon: Lexicon): boolean =>
-  !!token && lexicon.isFreeWord(token.word) && !lexicon.isWorkWord(token.word);
+  !!token &&
+  lexicon.isFreeWord(token.word) &&
+  !lexicon.isWorkWord(token.word) &&
+  !lexicon.lists('adverb', token.word);
 
 /** Whether the span is used as a noun, as in "do the bins" and "bins are done". */
 const isInNounPosition = ({ leadIn, followOn }: Span): boolean =>
@@ -50,10 +53,11 @@ function isWorkMention({ span, score, isWhole }: Mention): boolean {
 
   const neighbours = [leadIn.tokens.at(-1), followOn.tokens[0]];
   if (neighbours.some((token) => isUnrelatedWord(token, lexicon))) return false;
+  if (!isWhole && hasOtherObject(span)) return false;
   if (isWhole || isLabelled) return true;
   const complement = followOn.find('ofThe', 'start')?.after.tokens[0];
   if (leadIn.endsWith('indefinite') || isUnrelatedWord(complement, lexicon)) return false;
-  return !hasOtherVerb(span) && !hasOtherObject(span);
+  return !hasOtherVerb(span);
 }
 
 const lastSearch = new WeakMap<Catalogue, { opening: Phrase; mentions: Mention[] }>();

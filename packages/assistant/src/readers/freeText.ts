@@ -3,16 +3,19 @@ import type { Phrase } from '../text/phrase';
 import { endsSentence } from '../text/token';
 
 /** Up to a remark such as "because it's filthy". "Check that it's locked" has none. */
-export function beforeAside(phrase: Phrase): Phrase {
+export function trimAside(phrase: Phrase): Phrase {
   const aside = phrase
     .findAll('aside')
-    .find(({ from, leadIn }) => from > 0 && !leadIn.has('subordinator'));
+    .find(
+      ({ from, inside, leadIn }) =>
+        from > 0 && (inside.has('cause') || !leadIn.has('subordinator')),
+    );
   return aside?.before ?? phrase;
 }
 
 /** The speaker's own words at the start of a phrase, without what leads in or trails off. */
 export function ownWords(phrase: Phrase): Phrase {
-  const [first, ...others] = beforeAside(phrase.trimStart('textLead')).split(({ pause }) => pause);
+  const [first, ...others] = trimAside(phrase.trimStart('textLead')).split(({ pause }) => pause);
   let text = first ?? phrase.slice(0, 0);
   for (const piece of others) {
     const last = text.tokens.at(-1);

@@ -6,7 +6,7 @@ import type { Scene } from '../proposals/scene';
 import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 import { peopleIn } from './assignees';
-import { asName, beforeAside, ownWords } from './freeText';
+import { asName, trimAside, ownWords } from './freeText';
 
 function groupNameIn(phrase: Phrase): string | undefined {
   const [name] = phrase.trimStart('groupNameLead').split(({ pause }) => pause);
@@ -54,7 +54,7 @@ function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
     // "Kate left the kitchen in a mess" is about the place.
     const isRemark =
       !span.before.has('commandVerb') &&
-      beforeAside(span.inside.concat(span.followOn)).freeWords.length > 0;
+      trimAside(span.inside.concat(span.followOn)).freeWords.length > 0;
     if (!type || !list || isRemark) return [];
     const inGroup = new Set(withIds(scene.groups, groupIds).flatMap(({ memberIds }) => memberIds));
     return peopleIn(list.inside, scene).flatMap((ids) => {

@@ -1,8 +1,9 @@
 import type { Instant } from '@crewlark/core';
-import { changedDeadline, postponedDeadline, shiftedDeadline } from '../dates/deadlines';
+import { changeDeadline, postponedDeadline, shiftedDeadline } from '../dates/deadlines';
 import type { Now } from '../dates/when';
 import type { Phrase } from '../text/phrase';
 import { targetDate } from './dueDate';
+import { readStatus } from './progress';
 
 export interface Reschedule {
   /** `move` leaves open whether it is a delay. */
@@ -11,22 +12,30 @@ export interface Reschedule {
   to?: (current: Instant | null) => Instant;
 }
 
-/** How a phrase moves the date of its `@task` or `@request`, if it does. */
-export function rescheduleIn(phrase: Phrase, now: Now): Reschedule | undefined {
-  const advances = phrase.affirms('advance');
-  const delays = advances ? undefined : phrase.affirms('delay');
-  // In "I can't do it by Friday, push it to Monday", what counts comes after the verb.
-  const order = phrase.slice((advances ?? delays ?? phrase.affirms('move'))?.from ?? 0);
-  const said = (order.first('when') ?? order.first('duration')) ? order : phrase;
-  const when = targetDate(said);
-  const by = said.has('newDate') ? undefined : said.first('duration');
+function readKind(phrase: Phrase): Reschedule['kind'] | undefined {
+  if (phrase.affirms('advance')) return 'set';
+  if (phrase.affirms('delay')) return 'delay';
+  if (phrase.affirms('setDate')) return 'set';
+  // With no listed verb, "until Thursday" still names a new date, unless a status is reported.
+  const isImplied = phrase.has('impliedMove') && !phrase.has('negation') && !readStatus(phrase);
+  return phrase.affirms('move') || isImplied ? 'move' : undefined;
+}
 
-  if (delays) {
-    if (by) return { kind: 'delay', to: (current) => shiftedDeadline(current, by, 1, now) };
-    return { kind: 'delay', to: when && ((current) => postponedDeadline(current, when, now)) };
-  }
-  const kind = (advances ?? phrase.affirms('setDate')) ? 'set' : phrase.affirms('move') && 'move';
+/** How a phrase moves the date of its `@task` or `@request`, if it does. */
+export function readReschedule(phrase: Phrase, now: Now): Reschedule | undefined {
+  const kind = readKind(phrase);
   if (!kind) return undefined;
-  if (by) return { kind, to: (current) => shiftedDeadline(current, by, advances ? -1 : 1, now) };
-  return when && { kind, to: (current) => changedDeadline(current, when, now) };
+  const advance = phrase.affirms('advance');
+  // In "I can't do it by Friday, push it to Monday", the new date follows the verb.
+  const verb = advance ?? phrase.affirms('delay') ?? phrase.affirms('move');
+  const afterVerb = phrase.slice(verb?.from ?? 0);
+  const words = (afterVerb.first('when') ?? afterVerb.first('duration')) ? afterVerb : phrase;
+
+  const offset = words.has('newDate') ? undefined : words.first('duration');
+  if (offset)
+    return { kind, to: (current) => shiftedDeadline(current, offset, advance ? -1 : 1, now) };
+  const when = targetDate(words);
+  if (kind === 'delay')
+    return { kind, to: when && ((current) => postponedDeadline(current, when, now)) };
+  return when && { kind, to: (current) => changeDeadline(current, when, now) };
 }

@@ -4,12 +4,12 @@ import type { Mention } from '../names/mentions';
  * The mentions that a command is about: the best one, and those listed with it. In "cancel the
  * milk, the freezer is full", the freezer is only talk.
  */
-export function subjectsAmong(mentions: Mention[]): Mention[] {
-  const weightOf = ({ span, score }: Mention): number => {
-    if (span.leadIn.has('renaming')) return 100 - span.from;
+export function selectSubjects(mentions: Mention[]): Mention[] {
+  const getWeight = ({ span, score }: Mention): number => {
+    if (span.leadIn.concat(span.followOn.slice(0, 3)).has('renaming')) return 100 - span.from;
     return score + (span.leadIn.slice(-5).has('commandVerb') ? 2 : 0);
   };
-  const [best] = mentions.toSorted((a, b) => weightOf(b) - weightOf(a));
+  const [best] = mentions.toSorted((a, b) => getWeight(b) - getWeight(a));
 
   const lists: Mention[][] = [];
   for (const mention of mentions) {

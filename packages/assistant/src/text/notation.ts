@@ -49,6 +49,8 @@ export interface Notation {
   lists: Readonly<Record<string, string>>;
   /** What `~` stands for. */
   inflection: RegExp;
+  /** The endings with which `word*` is still a keyword: `este*` covers "estén", not "Esteban". */
+  suffix: RegExp;
 }
 
 const wordSource = (word: string, { inflection }: Notation): string =>
@@ -72,11 +74,15 @@ export function compileList(list: string, notation: Notation): string {
   return translate(`<${list}>`).replace(wordChoices, factored);
 }
 
-/** Matches each word that the lists spell out. */
-export function vocabularyOf(notation: Notation): RegExp {
+/** Compiles a pattern that matches each keyword of `notation.lists`. */
+export function compileVocabulary(notation: Notation): RegExp {
   const parts = Object.values(notation.lists).flatMap((list) => list.match(piece) ?? []);
-  const words = [...new Set(parts)].filter((part) => /^[a-z']/.test(part));
-  return new RegExp(`^(?:${words.map((word) => wordSource(word, notation)).join('|')})$`);
+  const sources = [...new Set(parts)]
+    .filter((part) => /^[a-z']/.test(part))
+    .map((word) =>
+      wordSource(word, notation).replace(/\[a-z\]\*$/, `(?:${notation.suffix.source})`),
+    );
+  return new RegExp(`^(?:${sources.join('|')})$`);
 }
 
 export type Captures = Partial<Record<string, string>>;

@@ -30,9 +30,10 @@ function pauseIn(gap: string): Pause | undefined {
   return /[,;—–¿¡]| - /.test(gap) ? ',' : undefined;
 }
 
-/** A contraction becomes its words. The first keeps the spelling and the last what follows. */
-function spelledOut(token: Token, lexicon: Lexicon): Token[] {
-  const words = lexicon.spellings.get(token.word)?.split(' ') ?? [token.word];
+/** Splits a contraction into words. The first keeps the spelling, the last the punctuation. */
+function expandSpelling(token: Token, nextWord: string, { spellings }: Lexicon): Token[] {
+  const expansion = spellings.get(`${token.word} ${nextWord}`) ?? spellings.get(token.word);
+  const words = expansion?.split(' ') ?? [token.word];
   return words.map((word, index) => ({
     ...(index === words.length - 1 ? token : { gap: '' }),
     word,
@@ -47,7 +48,8 @@ export function tokenize(transcript: string, lexicon: Lexicon): Phrase {
     const word = wordOf(raw);
     const gap = text.slice(index + raw.length, matches[position + 1]?.index);
     const pause = pauseIn(lexicon.lists('abbreviation', word) ? gap.replace('.', '') : gap);
-    return spelledOut({ word, raw, gap, pause }, lexicon);
+    const nextWord = matches[position + 1]?.[0].toLowerCase() ?? '';
+    return expandSpelling({ word, raw, gap, pause }, nextWord, lexicon);
   });
   return new Phrase(joinNumbers(tokens, lexicon), lexicon);
 }

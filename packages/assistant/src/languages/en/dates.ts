@@ -139,6 +139,7 @@ export const cues = {
     | <month>`,
   bareNumber: `#`,
   bareDay: `[the] #th | the #day | <weekday> #day | sun | sat | wed | mon`,
+  bareQuantity: `the #day`,
   bareDayPart: `[early | late] <dayPart>`,
   timeLead: `at | by | around | until | till | before | at about | instead of | rather than | due
     | no later than
@@ -147,7 +148,9 @@ export const cues = {
     | reminder for | (at | by) #hour <correction>`,
   pointLead: `at | by | until | till | before`,
   amountLead: `for | to | of | than | with`,
-  quantityLead: `(table | booking | dinner | lunch | party) (for | of)`,
+  quantityLead: `(table | booking | dinner | lunch | party) (for | of)
+    | (points | bonus) … to
+    | (the | my) (<weekday> | tomorrow)`,
   numberedThing: `table~ | room~ | number | unit | flat | apartment | floor | level | chair | bay
     | van | aisle | plot | station | suite | lane | site | line | invoice | order | buy | size
     | page | gate | locker | machine | block | building | phase | zone | booth | shelf | oven`,
@@ -179,7 +182,8 @@ export const cues = {
   beforeTitle: `to | that | about | <who> (<must> | to)`,
   attributive: `!(her | that | this) <the> | of | from | about | last | since | called | named`,
   beforeNoun: `<verb> | the !(task | job) _`,
-  newDate: `(to | until | till | for | by | before | due [on] | is [now]) [the] @when !('s)`,
+  newDate: `(to | until | till | for | by | before | due [on] | is [now] | make it | say) [the]
+        @when !('s)`,
   oldDate: `(from | instead of | rather than | not) [on | at] @when &(… @when)
     | <ratherThan> | @when 's
     | <the> @when &(<shiftNoun> | @task)`,
@@ -200,7 +204,7 @@ export const cues = {
     | down the road | not until | more time
     | give (<who> | him | her | them) &((until | till) @when)
     | (want~ | need~ | has | have | gets) &((until | till) @when)
-    | leave &(… for @duration)`,
+    | leave &(… for @duration) | ask~ for &(@duration)`,
   advance: `(bring | brought | pull | move | push | bump) …
         (forward | up &(to @when | by | @duration))
     | earlier | sooner`,
@@ -219,4 +223,5 @@ export const cues = {
         &([<thing> | <it>] [on | for] @when)
     | ^ <thing> [for | on] &(@when ($ | <ratherThan>))
     | prefer~ | rather !(than) &(… @when)`,
+  impliedMove: `(@task | @request) … (to | until | till) [the] @when`,
 };

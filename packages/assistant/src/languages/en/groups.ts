@@ -28,7 +28,7 @@ export const cues = {
     | instead | from now on | rename it`,
   renameGroup: `give <theGroup> [<groupNoun>] (a new | the) name
     | @group is now &(_ [_] rename)
-    | rename <theGroup> [<groupNoun>] [to | as | into]
+    | (rename | retitle | relabel | renaming) <theGroup> [<groupNoun>] [to | as | into]
     | name (of | for | on | from) <theGroup> [<groupNoun>] (to | should be)
     | call <theGroup> (<groupNoun> | &(… (instead | from now on)))
     | (change | update) <theGroup> (<groupNoun> ['s] [name] | ['s] name) to
@@ -40,10 +40,12 @@ export const cues = {
     | change @group to !(@member | @when)
     | @group [<groupNoun>] (<must> | <will>) now be !(<smallWord> | *ing | *ed)
     | @group [<groupNoun>] (<must> | <will>) be &(… from now on)
-    | @group … name (to | should be)`,
-  deleteGroup: `(<delete> | disband | dissolve | close [down] | shut down | break up
-        | (do not | no longer) need) ([<the>] <groupNoun> [called | named] @group
-        [and <theGroup>]+ | <theGroup> [[<groupNoun>] and <theGroup>]+ <groupNoun>)
+    | @group … name (to | should be)
+    | @group [<groupNoun>] (need~ renaming | gets renamed) [to | as]`,
+  deleteGroup: `(<delete> | disband* | dissolv* | deleting | removing | scrapping | getting rid of
+        | eliminate | close [down] | shut down | break up | (do not | no longer) need)
+        ([<the>] <groupNoun> [called | named] @group [and <theGroup>]+ | <theGroup>
+        [[<groupNoun>] and <theGroup>]+ <groupNoun>)
     | (delete | remove | disband | dissolve | get rid of | scrap | (do not | no longer) need)
         <theGroup> &($ | <subject> | anymore | altogether | completely | entirely | and | from)
     | @group [<groupNoun>] (can go | (can | <must>) be (deleted | removed)
@@ -55,10 +57,12 @@ export const cues = {
         (to | in | into | on | onto | for | with) | join~ | (make | <is> now | <is> going to be
         | (<must> | <will>) be | belongs) [<people>] [now | also] ([a] (part | member~ | 1) of
         | in | on | with) | @member <is> (part of | (in | on | with)) | work~ (in | on | with))
-        <theGroup> [[<groupNoun>] and [to | in] <theGroup>]+`,
+        <theGroup> [[<groupNoun>] and [to | in] <theGroup>]+
+    | ^ [<preamble>]+ !(send | sent | *ed) _ <people> (to | on | onto | into) <theGroup>`,
   leaves: `((<delete> | removed | take~ | kick | pull | move~ | moving | transfer* | switch* | get
         | boot | want | come~ | <is>) … (from | out of | off [of]) | <bareRemoval> | leave~
         | leaving | left | quit~ | (no longer | should not be | <is> not | does not)
         [work | works | belongs | be] ([a] (part | member) of | in | on | with | to)) <theGroup>
-        [[<groupNoun>] and [from] <theGroup>]+`,
+        [[<groupNoun>] and [from] <theGroup>]+
+    | ^ [<preamble>]+ !(ask | call | tell | *ed) _ <people> (from | out of | off) <theGroup>`,
 };

@@ -25,5 +25,6 @@ export const english: Words = {
   months: dates.months,
   weekdays: dates.weekdays,
   inflection: /s|(?<=e)d|ed|ing/,
+  suffix: /e?|e?s|p?ed|p?ing|e?ment|l(?:ed|ing|ation)/,
   adjectivesFollow: false,
 };

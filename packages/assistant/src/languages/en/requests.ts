@@ -29,15 +29,18 @@ export const cues = {
   clientLead: `from | for | by | under`,
   beforeClient: `the
     | (log | note | record | put down | write down) that
-    | [i | we] [have] [just] (had | spoke (to | with))`,
+    | [i | we] [have] [just] (had | spoke (to | with))
+    | new lead`,
   gotInTouch: `[just | has | has just | 's] (called | rang | phoned | emailed | texted | messaged
         | (came | popped | walked | dropped | stopped) (in | by) | (got | been) in touch
         | <is> on the phone) [up | in | back]
     | on the phone | off the phone
-    | (had | got | took | received) (a | an) &((call | email | message | text) from)`,
+    | (had | got | took | received) (a | an) &((call | email | message | text) from)
+    | [has] (sent | left) [us | me] (a | an) (email | message | text | voicemail)`,
   wants: `want~ | need~ | would like
     | [<is> | has] (ask~ | looking) (for | about | if)
-    | [has] requested | <is> (after | requesting) | requests | [has] ordered`,
+    | [has] requested | <is> (after | requesting) | requests | [has] ordered | <is> interested in
+    | (enquired | inquired) about | would love | [has] booked`,
   obligation: `need~ to !(book | order | have | get)`,
   namedPersonWants: `^ [<preamble>]+ !(<the>) _ _ [_] (wants | would like | [<is> | has]
         (ask~ | looking) (for | about) | [has] requested | <is> after)`,
@@ -57,7 +60,7 @@ export const cues = {
     | <verb> (<the> | #)`,
   phoneGiven: `[and] [with] [his | her | their | the] [you can]
         [(call | reach | contact) (him | her | them) [back]] [phone | telephone | tel | mobile
-        | cell | contact]+ [number] [is | 's | on | at] @phone`,
+        | cell | contact]+ [number~] [is | 's | on | at] @phone`,
   descriptionLabel: `description [is] | details [are]`,
   descriptionLead: `to (book | order) | <gotInTouch>
     | <wants> [us | someone | you] [to (book | order | have | get)]

@@ -5,7 +5,7 @@ export const terms = {
   subject: `i | we | you | he | she | they | it`,
   must: `(has | have | 's) got to
     | (has | have | need | needs | ought) to
-    | should | must | had better`,
+    | should | must | had better | <will> (need | have) to`,
   will: `will | shall | <is> going to`,
   create: `create | add | make | set up | set | put in | put down | put | open | start | log
     | schedule | write down | write | note down | note | jot down | record | enter | raise
@@ -22,7 +22,7 @@ export const cues = {
     | oct | nov | dec | mon | tue | tues | wed | thu | thur | thurs | fri | sat | tel | approx`,
   hesitation: `um | umm | uh | uhh | uhm | er | erm | err | hmm | hm | mm | mmm | ah | eh`,
   stutter: `the | a | to | for | and | from | by | at | i | add | create | task | new`,
-  courtesy: `please | pls | plz | kindly
+  courtesy: `^ (<greeting>)+ | <signOff> [thanks | thank you] $ | please | pls | plz | kindly
     | (many thanks | thanks | thank you) [a lot | so much | very much]
     | cheers [mate]
     | (when | whenever | if) you (get | have) a (chance | moment | minute | sec | 2th)
@@ -30,6 +30,14 @@ export const cues = {
     | if (possible | that <is> (ok | okay | alright))
     | you know | basically
     | (would | will | could | can) you $`,
+  greeting: `(hi | hey | hello) there
+    | good (morning | afternoon | evening)
+    | excuse me | (hang | hold) on | let me (see | think) &(!(<the>)) | before i forget | yeah no`,
+  signOff: `that <is> (all | it | everything) [for now]
+    | that would be (great | good | lovely)
+    | ta
+    | [ok | okay | alright | all right] (bye | goodbye)
+    | for me please`,
   preamble: `<conjunction> | ok | okay | alright | all right | right | so | well | hey | hi
     | hello | oh | yeah | yes | yep | now | just | actually | listen | look | anyway | quickly
     | sorry | like | maybe | crewlark | good morning
@@ -104,7 +112,8 @@ export const cues = {
     | hopefully | (am | are | was | been) thinking | should think about | i thought
     | (do not | not) (think | know | sure)
     | doubt | supposed to | meant to be | usually | normally | always | used to
-    | (<is> | has | does | did) not (it | he | she | they) $`,
+    | (<is> | has | does | did) not (it | he | she | they) $
+    | might | last year`,
   retraction: `never mind
     | (forget | scratch | ignore) (all that | i said)
     | (no | wait | actually) [wait] (forget | scratch | ignore) (it | that)
@@ -131,12 +140,14 @@ export const cues = {
 
   smallWord: `<the> | of | to | in | on | at | for | from | with | by | and | or | 's | up | out
     | off | into | some | all | is | it`,
+  adverb: `*ly | again | already | anymore | enough | instead | still | stuff | together | yet`,
   nameLink: `the | a | an | my | our | of | 's | on | in | for | some | all`,
   article: `<the> | 's | all | any`,
   definite: `the`,
   ofThe: `of [<the>]`,
   indefinite: `a | an | some | any | another`,
   possessive: `'s`,
+  barePossessive: `*s`,
   object: `<the> | it | them | as | task | you | @member | be`,
   directObject: `[out | up | down | off | in] (the | a | an | some | # | @duration)`,
 
@@ -165,6 +176,7 @@ export const cues = {
     | unassigned | so [that]`,
   reason: `because | cause | cos | since | so (that | <subject>) | as (<subject> | the)
     | otherwise`,
+  cause: `because | cos`,
   aside: `<reason>
     | (<subject> | that | there) (<is> | have | has | will | can | do not | need~ | should | must
         | keep~ | look~ | ran | want~)

@@ -31,8 +31,8 @@ export const cues = {
     | shift [on] [@when] (for | of) @member
     | (instead of | in place of | cover~ [for] | replace~ | replacing | (over | away | shift) from
         | fill in for | (swap | switch) &(@member (for | with) @member)) (@member | me) !('s)
-    | from @member &(to)`,
-  strangersShift: `!(@when) _ 's | shift (for | of) !(@when) | the <rota>`,
+    | from @member &(to) | with me`,
+  strangersShift: `!(@when) _ 's | shift (for | of) !(@when) | the <rota> | all`,
   toSpeaker: `to me | give me | i (<will> | can) (take | do | cover | work)`,
   shiftDays: `@when ['s] [and [my] @when]+ shift~ | shift~ [on | for] @when [and [on] @when]+`,
   nextShift: `next shift`,
@@ -40,7 +40,8 @@ export const cues = {
 
   declineShift: `declin* | reject | refuse | turn~ … down | say no | pass on | opt out
     | (do not | no longer) want [to (work | do)] (the | my) <whichShift>
-    | knock back`,
+    | knock back
+    | ^ [<preamble>]+ [i [<must> | am]] (pull~ | back~ | drop | dropping) out of`,
   cannotWork: `(i | me) … ((can | will) not [be able to] | (unable | not able | not going) to
         [be able to]) (work | make | do | take | accept | cover | come | be (in | there))
     | ^ can not (work | make | do | come)
@@ -50,7 +51,7 @@ export const cues = {
     | (will | going to | have to) miss (my | the | @when)
     | no way i can (work | do | make | come)
     | i am (sick | ill | away | off sick) &(… shift)
-    | @when [shift] (does not work | <is> no good) for me`,
+    | @when [shift] ((does | will) not work | <is> not going to work | <is> no good) for me`,
   swapShift: `swap* | swop | trade | exchange | switch* &(… (with | shifts))
     | (need | find | get | request | arrange | for | want) [me] [some | a] (cover | replacement)
     | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill)
@@ -59,7 +60,11 @@ export const cues = {
     | (someone | somebody | anyone | anybody) want~ my
     | give away | give my <whichShift> away
     | @member [be able to | can | could | will | wants to] (take | do | work | cover) my
-    | (someone | somebody) else`,
+    | (someone | somebody) else
+    | (a | some) (sub | substitute | stand in)
+    | my <whichShift> … (someone | somebody | anyone)
+    | my <whichShift> [on] [@when] (covering | swapping)
+    | (if | whether) @member wants my`,
   coverWanted: `(cover | fill in) [for] me | not (work | come in)`,
   deleteShift: `<delete> | clear | unschedule | (take | pull) … (off | out)
     | knock (@member | me) … off | give @member … off | @member … (day | @when) off
@@ -72,15 +77,17 @@ export const cues = {
     | @member <is> off [sick] [on] @when
     | @member <is> (not | no longer) (on the <rota> | coming [in] | in @when | on @when)
     | take away
-    | @member (will | can) not (be (in | working | coming) | work | come in)`,
+    | @member (will | can) not (be (needed | in | working | coming) | work | come in)`,
   changeShift: `<change> !(it $ | it [in] [on] @when $ | [it to] (my | the) <whichShift> [on]
         [@when] $)
     | <wholeShift> | <shiftStart> | <shiftEnd> | give | hand | reassign | assign | transfer
     | instead | replac* | cover~
     | (take~ | taking | do | doing | work~) [over] (@member 's | @member <whichShift>)
-    | should (be | run | go) | <is> now | now (work~ | run~) | put @member on @member | goes to`,
+    | should (be | run | go) | <is> now | now (work~ | run~) | put @member on @member | goes to
+    | shift~ … (to | for) @member $ | <is> going to &(@member)`,
   changeOrSwap: `switch`,
-  wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)`,
+  wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)
+    | moving | rescheduled | postponed | delayed`,
   shiftStart: `start~ | begin*
     | (come~ | coming | be | clock~ | get) in
         &(… (at | @duration | early | earlier | late | later))

@@ -78,9 +78,10 @@ export const cues = {
   leadingAssignee: `[and] (for | to | assigned to | assign [it] to) <who> !('s)
     | <who> (<must> | to) | @member [and @member] &(<verb>) | so [that] <who>`,
   statedAssignee: `[and] ((assign~ | give | hand | send &(it to <who> $)) <it> to <who>
-        | assign~ [to] <who> | assignee [is] <who> | put <who> on <it> | (have | let | get) <who>
-        [to] do <it> | (<who> | i) (<must> | <will> | can) (do | handle | take) <it> | (it | that)
-        <is> for <who>)`,
+        | assign~ [to] <who> | (assignee | owner) [is] <who> | put <who> on <it>
+        | (have | let | get) <who> [to] (<takesOn> | take care of) <it> | (<who> | i)
+        (<must> | <will> | can) (do | handle | take) <it> | (it | that) <is> for <who>)
+    | <who> (<is> [going to be] (doing | on | responsible for | in charge of) <it> | does <it>)`,
   trailingAssignee: `for <who> !('s) | @member`,
   delegation: `(ask | tell | get | need | want | would like | remind | assign | instruct)
         !(me | myself) <who> to !(<theGroup>)
@@ -92,7 +93,11 @@ export const cues = {
     | (ask | see if) !(me) <who> [(if | whether) (he | she | they)] (can | could)
     | (give | assign) <who> the (job | task) of
     | put !(me) <who> in charge of &(*ing)
-    | (put | have) !(me) <who> down to !(work)`,
+    | (put | have) !(me) <who> down to !(work)
+    | @member (i | we) (need | want | would like) you to
+    | @member you <must>
+    | @member (do not forget | remember) to
+    | @member make sure (you | to)`,
   duty: `that @member
     | (send | put | want | like | choose | book | schedule | allow) !(me) <who> to
     | (important | essential | vital) that <who>
@@ -121,11 +126,13 @@ export const cues = {
     | (swap | trade | switch) $ | (do | take | cover) my @when $ | (have | take) [the] [day] off
     | fill in $
     | <change> the <fieldNoun> (to | of)
-    | step in | stand in`,
+    | step in | stand in | turn down $ | decline | say no | miss | pass on`,
   handling: `do | take (over | on | care) | handle | deal with | finish | complete | start
-    | look after | work on`,
+    | look after | work on | take &(the … (job | task) $)`,
   assigning: `assign`,
-  modal: `(can | could | have) @member | @member (should | can you | could you)`,
+  modal: `(can | could | have) @member
+    | @member (should | can you | could you)
+    | @member <must> | @member <will>`,
   complaint: `the (!(<statement>) _)+ &(<statement>)`,
   needing: `want | need~ | get | have | to be | <must> be | would like`,
   needsDoing: `(the | our) (!(<statement> | need) _)+ (need~ [to be] | <must> be)
@@ -143,7 +150,8 @@ export const cues = {
     | <setAs> [very | really | super | quite] ((high | top | highest | higher | urgent | maximum)
         priority | urgent | urgently | important | critical | asap | as soon as possible)
     | (raise | increase | bump up | bump | up) [the] priority
-    | prioriti*e | a priority | (to | as) high $`,
+    | prioriti*e | a priority | (to | as) high $ | (make | mark | set) <it> high $
+    | <is> an emergency`,
   lowPriority: `priority [(of | on | for) <thing>] [is | [down] to | as | should be] low
     | (lower | reduce | drop) the priority
     | deprioriti*e
@@ -212,7 +220,8 @@ export const cues = {
     | (rather | prefer) <who> (did | took | handled | does | to <takesOn>)
     | (<must> | <will>) be @member ['s] $
     | be done by <who>
-    | <who> <is> [now] (assigned | the owner)`,
+    | <who> <is> [now] (assigned | the owner)
+    | (in | under) @member name`,
   unassign: `unassign* | (take | remove) (@member | me) (off | from) | to (nobody | no 1)`,
 
   cancelled: `(<delete> | abandon | forget [about] | do not bother with | never mind)
@@ -228,12 +237,15 @@ export const cues = {
     | (we | i) <is> not (doing | bothering | going to (do | bother | <workVerb> | &(@task)))
         !(… @when)
     | does not (need | want) … any more
-    | do not worry about | skip <thing>
+    | do not worry about
+    | (skip | skipping | dropping | scrapping) <thing>
     | changed (his | her | their) mind~ $
     | (can | should) be (deleted | removed | dropped)
     | <thing> can go $ | void | withdraw* | withdrew | backed out | no longer need~
     | (does | do) not (want | need) the
-    | abort`,
+    | abort | decided (not to | against) | (not | no longer) interested
+    | gone (elsewhere | with someone else)
+    | fell through`,
   done: `done | complete~ | finish | finished
     | (tick~ | cross* | check~ | sign~) [<thing> | <it>] off
     | tick
@@ -260,5 +272,6 @@ export const cues = {
     | <is> [all | now] (clean | tidy | empty | clear | dry)
     | (have | has | <is> | just | already | got the _ [_]) (cut | put | set | run)
     | ran`,
-  ongoingForm: `<is> [now | just | already | currently | busy] (being *ed | *ing)`,
+  ongoingForm: `<is> [now | just | already | currently | busy | still | out | there | outside
+        | upstairs | downstairs]+ (being *ed | *ing)`,
 };

@@ -75,7 +75,7 @@ const irregular = new Map(
   }),
 );
 
-export const stem = (word: string): string =>
+export const getStem = (word: string): string =>
   (irregular.get(word) ?? word)
     .replace(/(?<=..[^s])s$/, '')
     .replace(/(?<=...)(?:ation|ion|ment|ance|ing|ied|ed|al|ie|e|(?<![aeou])y(?:ing)?)$/, '')
@@ -83,7 +83,7 @@ export const stem = (word: string): string =>
 
 export const findInfinitive = (word: string): string | undefined =>
   /(?:s|ed|ing)$/.test(word) || irregular.has(word)
-    ? workVerbs.find((verb) => stem(verb) === stem(word))
+    ? workVerbs.find((verb) => getStem(verb) === getStem(word))
     : undefined;
 
 export const guessInfinitive = (word: string): string | undefined =>

@@ -4,18 +4,30 @@ const negated = wordsIn('do does did is are was were has have had should would c
 const withEnding = (pronouns: string, ending: string, word: string): [string, string][] =>
   wordsIn(pronouns).map((pronoun) => [pronoun + ending, `${pronoun} ${word}`]);
 
+const spellBefore = (spelling: string, nextWords: string, expansion: string): [string, string][] =>
+  wordsIn(nextWords).map((nextWord) => [`${spelling} ${nextWord}`, expansion]);
+
 export const spellings: Record<string, string> = {
   ...Object.fromEntries([
     ...negated.flatMap((verb) =>
       [`${verb}n't`, `${verb}nt`].map((short) => [short, `${verb} not`]),
     ),
     ...withEnding('i we you he she they it that', "'ll", 'will'),
-    ...withEnding('i we you he she they', "'d", 'would'),
+    ...withEnding('i we you he she they who it that', "'d", 'would'),
     ...withEnding('i we you they', "'ve", 'have'),
     ...withEnding('i we you they', 've', 'have'),
     ...withEnding('we you they', "'re", 'are'),
     ...withEnding('you they', 're', 'are'),
     ...withEnding('it he she that there what who how let today tomorrow tonight', 's', "'s"),
+    // Without their apostrophe these are other words, so the next word decides.
+    ...wordsIn('i we he she they who').flatMap((pronoun) =>
+      spellBefore(`${pronoun}d`, 'like love rather prefer', `${pronoun} would`),
+    ),
+    ...wordsIn('mon tues wednes thurs fri satur sun').flatMap((prefix) =>
+      spellBefore(`${prefix}days`, 'shift not', `${prefix}day 's`),
+    ),
+    ...spellBefore('ill', 'be do have handle miss take work', 'i will'),
+    ...spellBefore('were', 'closed going not out working', 'we are'),
   ]),
   "can't": 'can not',
   cant: 'can not',
@@ -24,6 +36,7 @@ export const spellings: Record<string, string> = {
   wont: 'will not',
   "i'm": 'i am',
   im: 'i am',
+  lemme: 'let me',
   gonna: 'going to',
   wanna: 'want to',
   gotta: 'have to',

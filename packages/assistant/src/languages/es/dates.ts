@@ -27,7 +27,7 @@ export const terms = {
   next: `proximo | proxima | siguiente`,
   weekdays: `<weekday> | sabados | domingos`,
   coming: `que (viene | entra) | <next> | entrante`,
-  nextWeek: `[la] ((<next> | otra) semana | semana <coming>)`,
+  nextWeek: `[la] (<next> semana | semana <coming>) | la otra semana`,
   nextMonth: `[el] (<next> mes | mes <coming>)`,
   year: `[de | en] [el] [ano] {year #year}
     | de [el] {nextYear <next> ano | ano <coming>}
@@ -104,7 +104,7 @@ export const cues = {
   hours: `entre {from <plainClock>} y {until <plainClock>}
     | (de | desde) {from <plainClock>} (a | hasta | -) {until <plainClock>} !(<unit> | punto*)
     | {from <plainClock>} (- | a !(las) | hasta) {until <plainClock>} !(<unit> | punto*)`,
-  startOfDay: `1th hora [de la manana] | temprano`,
+  startOfDay: `1th hora [de la manana] | temprano !(a las)`,
   endOfDay: `[el] ((fin | final) de | finalizar | acabar | terminar) (&(el dia de) | [el] dia
         | la jornada | &(hoy | manana | [el | este] <weekday>))
     | ultima hora`,
@@ -116,7 +116,7 @@ export const cues = {
   evening: `atardecer`,
   night: `noche | noches | nocturno`,
   dateJoint: `a [el | eso de | partir de] | de | sobre | hacia | alrededor de | antes de | para
-    | en | como a`,
+    | en | como a | temprano a`,
 
   bareTime: `[las | la] #hour [[y] #minutes | y #day]
     | [la] una | #hour (horas | h)
@@ -124,12 +124,13 @@ export const cues = {
     | <month>`,
   bareNumber: `#`,
   bareDay: `el (#day | #th) | [el] <weekday> #day | [el] (mar | dom | vie)`,
+  bareQuantity: `(las | los) #hour`,
   bareDayPart: `tarde | noche`,
   timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de
     | en (vez | lugar) de | para`,
   pointLead: `a | hasta`,
   amountLead: `para | de | con | turno*`,
-  quantityLead: `para`,
+  quantityLead: `para | a`,
   numberedThing: `mesa | mesas | habitacion* | sala | numero | piso | planta | portal | puerta
     | local | pasillo | furgoneta | silla | cabina | factura | pedido | talla | bloque | nave
     | apartamento | parcela | horno`,
@@ -166,7 +167,7 @@ export const cues = {
     | (deja~ | deje~) &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))
     | amplia~ | alarga~ | @duration (mas | despues) | mas tiempo
     | (da~ | deja~) [chance | tiempo | margen] [a <who>] hasta
-    | recorre~`,
+    | recorre~ | da~ &(@duration) | mas (adelante | tarde) | necesita* &(hasta @when)`,
   advance: `adelant* | anticipa~ | @duration antes`,
   setDate: `fecha | plazo | vence* | venza | vencimiento
     | (<must> (estar | quedar | ser) | necesit* | quier*) … (para | antes de) &(@when)
@@ -175,12 +176,15 @@ export const cues = {
     | (es | son) [ahora] (para &(@when) | &(@when))
     | <must> (estar | quedar | ser) [list* | hech*] &(@when)
     | (cambialo | cambiala) $
-    | hay que <backReference> &([para] @when)`,
+    | hay que <backReference> &([para] @when)
+    | (empieza* | comienza* | sera | seran) &([a] @when)`,
   move: `mueve~ | mover~ | mueva~ | movemos | pasa~ | pase~ | reprograma~ | traslada~ | lleva~
     | corre~ | prefiere | ^ <thing> [mejor] a &(@when)
     | (mejor | <clitic> hago | hacemos | hare | haremos | queda) &([para] @when)
     | ^ <thing> [para] &(@when ($ | <ratherThan>))
     | prefier* | pasemos | movamos | cambiemos | hagamos | movio | paso &(<thing>)
     | <have> (movido | pasado) &(… a @when)
-    | reagend*`,
+    | reagend*
+    | (va | van | queda | quedan | se hace | se hara) &(@when)`,
+  impliedMove: `(@task | @request) … (para | hasta) @when`,
 };

@@ -15,7 +15,9 @@ export const terms = {
     | abri~ | abra~ | registr* | mete~ | meta~ | programa~ | genera~ | monta~
     | (da | dar | das) de alta | agenda~ | necesito | necesitamos | quiero | tengo | tenemos | hay
     | toma nota de | hace falta | ocupo | ocupamos | ingresa~ | introduce~ | introducir | incluye~
-    | hagamos | arma~`,
+    | hagamos | arma~
+    | prepara~ &(<un> [nuevo | nueva] (<groupNoun> | tarea | turno | solicitud))
+    | organiza~ &(<un> <groupNoun>)`,
   change: `cambia~ | cambie~ | actualiza~ | modifica~ | edita~ | corrige~ | corregir | ajusta~`,
   delete: `elimina~ | elimine~ | borra~ | borre~ | cancela~ | cancele~ | anula~ | anule~ | quita~
     | quite~ | suprime~ | suprimir | descarta~ | cargate | deshazte de | suspende~`,
@@ -26,10 +28,15 @@ export const cues = {
     | oct | nov | dic | lun | mie | jue | vie | sab | dom | tel | tfno | aprox`,
   hesitation: `eh | ehh | em | emm | ehm | mm | mmm | um | ah | eee`,
   stutter: `el | un | una | de | para | a | en | y | que | crea | tarea`,
-  courtesy: `por favor | porfa | porfi | porfavor | [muchas | mil] gracias
+  courtesy: `^ (<greeting>)+ | <signOff> [gracias] $ | por favor | porfa | porfi | porfavor
+    | [muchas | mil] gracias
     | cuando (puedas | tengas un (momento | rato))
     | si (puedes | puede ser | es posible | no te importa)
-    | o sea`,
+    | o sea | si no es molestia`,
+  greeting: `hola que tal | buenas (tardes | noches) | antes de que se me olvide | escucha
+    | perdon | si (mira | oye | bueno) | a ver a ver | una cosa mas`,
+  signOff: `[y] eso es todo | y (listo | ya esta | nada mas) | de acuerdo | hasta luego | adios
+    | chao`,
   preamble: `<conjunction> | vale | ok | bueno | pues | oye | mira | hola | venga | a ver | anda
     | este &(!(@when)) | entonces | ahora | nada | perdona | buenas | buenos dias
     | (una | 2 | 3 | otra) cosa*
@@ -114,12 +121,14 @@ export const cues = {
 
   smallWord: `<el> | lo | un | una | unos | unas | de | del | a | al | en | para | por | con | y
     | e | o | que | mi | su | sus | the | of`,
+  adverb: `*mente | ahorita | bastante | bien | entero | entera | rapido | suficiente | tampoco`,
   nameLink: `<el> | un | una | de | the | of | todos | todas`,
   article: `<the> | lo de`,
   definite: `<el>`,
   ofThe: `de [<the>]`,
   indefinite: `<un>`,
   possessive: `'s`,
+  barePossessive: ``,
   object: `<the> | como | a @member`,
   directObject: `<el> | <un>`,
 
@@ -128,28 +137,32 @@ export const cues = {
   people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame
         | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
   who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo
-    | [(alguien | los | las | la gente) de] [<el>] [<groupNoun> [de]] @group`,
+    | [(alguien | los | las | la gente | el personal | los chicos | las chicas | todos los) de]
+        [<el>] [<groupNoun> [de]] @group`,
   beforeName: `a | para | de | con | que | y | <clitic> (haga | hace | hara) | responsable | si`,
   beforeRecipient: `a | de | para | con`,
-  beforeCommonNoun: `el | la | los | un | una | <next> | cada | (para | de | hasta | a) este`,
+  beforeCommonNoun: `el | la | los | un | una | <next> | cada | (para | de | hasta | a) este | las`,
   afterName: `tiene | debe | puede | hace | trabaja | entra | sale | ya | ha | esta | no | ahora
     | se | va | que | viene | libra | descansa | cubre | y @member`,
   nameOrKeyword: `marco &((el | la | un | una) (senor* | client*) | don | dona)
-    | !(<calendarName> | marco) _`,
+    | <commandVerb> | <smallWord> | <is>`,
 
   textLead: `para | de | que (se llame | diga | es | sea) | llamada | titulada | [con] [el] titulo
     | sobre | y | [que] <must> | que | lo de | es
-    | sin (fecha [limite] | plazo | asignar)`,
+    | sin (fecha [limite] | plazo | asignar)
+    | se llama | titulo | nombre | con el nombre [de] | que consist* en | que ponga
+    | no se olvide* de | se acuerde* de | se encargue* de`,
   reason: `porque | ya que | para que | es que | pues
     | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace
         | huele* | gotea | falta* | llega* | va | van | luego)`,
+  cause: `porque | ya que`,
   aside: `<reason> | pero | y (ponla | marcala | hazla | asignala | asignasela | dasela)`,
   subordinator: `cuando | si | comprobar | asegurar* | verificar | confirmar | decir* | avisar*
     | mirar | revisar $`,
   continuation: `sobre | para | con | de | a | en | y | por | antes | despues`,
   dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea
     | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante
-    | ya | anotalo | apuntalo | apuntamelo`,
+    | ya | anotalo | apuntalo | apuntamelo | ponlo`,
 
   phoneNoun: `telefono | movil | celular | numero | tel | tfno | contacto | cel | whatsapp`,
   phoneDigits: `[<plus>] ([<double> | <triple>] # [- &(#)])+ [[<double> | <triple>] #]+

@@ -12,7 +12,7 @@ export const cues = {
     | <swapShift> | <delete>`,
   ownShift: `ponme | apuntame | anademe | meteme | creame | dame | asigname | quitame | para mi
     | yo | trabajo &(@when | de) | entro | salgo | me quedo | hago | puedo | cambiar el turno
-    | cambiarme | cambiame | tengo que | voy a`,
+    | cambiarme | cambiame | tengo que | voy a | hago yo | quitarme`,
   notWorking: `no | nunca | ayer | pasado | pasada | estuvo | hizo`,
   days: `@when [[y | <through>] @when]+`,
   through: `a | hasta`,
@@ -23,19 +23,23 @@ export const cues = {
         @member
     | <turno> que tengo
     | (en (vez | lugar) de | (cubr* | sustitu* | reemplaz*) a) @member
-    | quita~ &(… <turno>) a @member | me &(cubr* | cambi* | sustitu*)`,
-  strangersShift: `<turno> de !(@when) | el cuadrante`,
+    | quita~ &(… <turno>) a @member | me &(cubr* | cambi* | sustitu*) | conmigo
+    | (hace | haga | hara | cubre) @when de @member`,
+  strangersShift: `<turno> de !(@when) | el cuadrante | todos los <turno>`,
   toSpeaker: `a mi !(<turno>) | damelo | dame | pasamelo | yo`,
   shiftDays: `<turno> de @when [y [el] [de] @when]+`,
   nextShift: `<next> turno`,
   newShiftDay: `(a | para) @when`,
 
   declineShift: `rechaz* | rechac* | declin* | renuncia~ | di que no | no acepto | renuncio
-    | no quiero [hacer | trabajar] (el | mi) <turno>`,
-  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir | llegar | coger | tomar | aceptar
-        | cubrir | asistir | tengo | porque | estoy | es que | venir | hacer~ | @when | $
-        | con el turno)
-    | no estoy disponible | no voy a (ir | trabajar)
+    | no quiero [hacer | trabajar] (el | mi) <turno>
+    | paso de (el | mi)`,
+  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir | llegar | presentarme | acudir
+        | estar | coger | tomar | aceptar | cubrir | asistir | tengo | porque | estoy | es que
+        | venir | hacer~ | @when | $ | con el turno)
+    | no estoy disponible
+    | no voy a (ir | trabajar | venir | estar | asistir | llegar)
+    | no (ire | vendre | voy $ | voy @when | vengo | estare | tengo disponibilidad)
     | no (cuentes | conteis | cuenten | cuente) conmigo
     | me (es | resulta | va a ser) imposible
     | no me (viene bien | es posible) | (voy a | tengo que) faltar | falto
@@ -49,24 +53,37 @@ export const cues = {
     | reemplazo | suplente | me (reemplac* | reemplaz*) | ofrece~
     | me (puede | podria) (hacer | cubrir | cambiar)
     | otra persona
-    | (puedo | quiero | necesito) cambiarle
+    | (puedo | quiero | necesito | gustaria | quisiera) cambiarle !(… @member @when)
     | @member me (cambia | cambie | hace | haga)
-    | alguien quiere mi`,
-  coverWanted: `me cubr* | cubrirme | trabajar | no (puedo | podre | voy a poder) | rechazalo`,
+    | alguien quiere mi | cambi* conmigo
+    | @member (quiere | coge | toma | se queda [con] | hace | haga
+        | puede (hacer | coger | tomar)) mi
+    | (ceder | cede~ | pasar~ a alguien) mi
+    | busca~ a alguien
+    | alguien lo (quiere | coge | hace)
+    | que me cambi*`,
+  coverWanted: `me cubr* | cubrirme | trabajar | no (puedo | podre | voy a poder) | rechazalo
+    | hago yo`,
   deleteShift: `<delete> | saca~
     | (dale | da | tiene | tenga) … libre
     | libra | libera~
     | @member [ya] no ([va a | tiene que | puede] (trabaj* | viene | venir | vendra) | tiene turno
         | entra)
-    | no (hace falta | necesito | necesitamos) (que (venga | trabaje) | a) @member
+    | no (hace falta | necesito | necesitamos | (voy | vamos) a necesitar) (que (venga | trabaje)
+        | a) @member
     | descansa | descanse | libre $ | que @member no (venga | trabaje)
-    | que no (venga | trabaje) @member`,
+    | que no (venga | trabaje) @member | @member [ya] no hace falta
+    | tiene (fiesta | descanso | permiso | vacaciones)
+    | ^ fuera | deja~ libre
+    | esta de (baja | vacaciones) &(@when)`,
   changeShift: `<change> | <wholeShift> | <shiftStart> | <shiftEnd> | da~ | asigna~ | reasigna~
     | <instead> | sustitu* | cubr* | [que] lo (haga | hace | hara)
     | (hace | haga | hara | va a hacer | coge | toma | se queda [con]) el turno de
     | ahora (es | trabaja) | (sea | sera | ser)
     | <put> &(el <turno> | mi | a @member en el turno de)
-    | reemplaz* | ponselo | entra por | va por`,
+    | reemplaz* | ponselo | entra por | va por
+    | (es | va | pasa) (para | a) &(@member)
+    | (hace | haga | hara) &(@when de @member)`,
   changeOrSwap: `<change>`,
   wholeShift: `mueve~ | mover~ | pasa~ | retras* | atras* | adelant* | aplaz* | pospon*
     | traslada~`,
@@ -76,7 +93,8 @@ export const cues = {
   shiftEnd: `sale | salga | salir | saldra | salgo | salida | termin* | acab* | hasta | alarg*
     | acort* | recort* | amplia~ | extiende~ | prolonga~ | (se | me) (qued* | vaya | va) | fin
     | final* | irse | irme | marcharse | quedarse | quedarme
-    | (anade~ | suma~ | agrega~) &(@duration)`,
+    | (anade~ | suma~ | agrega~) &(@duration)
+    | (se | me) <must> (ir | quedar)`,
   edgeNoun: `entrada | salida | inicio | fin | final`,
   sooner: `antes | adelant* | acort* | recort* | menos | mas (pronto | temprano)`,
 };

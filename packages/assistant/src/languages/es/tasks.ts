@@ -2,22 +2,26 @@ export const terms = {
   thing: `[<el> | lo de | mi] [<workLabel>] [<el>] (@task | @request)`,
   setAs: `[y] [(ponla | marcala | hazla | ponle) [como] | [que] (es | sea) | como | con | de | en
         | a]`,
-  needs: `requier* | quiero | ver | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve
-    | lleva | anade~ | <put> | activa~ | hace falta
+  needs: `requier* | quiero | ver
+    | (manden | envien | suban | hagan | saquen)
+    | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve | lleva | anade~ | <put> | activa~
+    | hace falta
     | (<must> | que) [<clitic>] (mandar | mande~ | enviar | envie~ | subir | suba~ | hacer | haga*
         | saque* | sacar | adjunt* | llevar)`,
   proof: `(prueba | comprobacion | verificacion) (fotografica | (con | de | por) <photoNoun>)
     | <photoNoun> [(de | como) (prueba | comprobacion | comprobante | verificacion)]`,
   takesOn: `se (encarg* | ocup* | qued*)
     | [<clitic>] (hace | haga* | hara | lleva | lleve | va a hacer)
-    | [<clitic>] (va a | puede) (hacer~ | encargar~ | ocupar~)`,
+    | [<clitic>] (va a | puede) (hacer~ | encargar~ | ocupar~)
+    | se (va a | puede | podria) (encargar | ocupar | hacer cargo)
+    | se (hace | haga | hara) cargo`,
 };
 
 export const cues = {
   verb: `!(carla | carlo | bar | mar | lugar | taller | alquiler | mujer | ayer | cualquier
         | hogar | par | pilar | javier | oscar | cesar | omar | ester | esther | aguilar | ferrer
         | soler | salazar | escobar) (*ar | *er | *ir | *arle | *arla | *arlo | *arse | *erle
-        | *irle)`,
+        | *irle | *erse | *irse)`,
   gerund: `(*ando | *iendo) &(<the>)`,
   taskNoun: `tarea | pendiente`,
   surelyTask: `tarea*`,
@@ -28,14 +32,15 @@ export const cues = {
   newTask: `(<create> | nueva | otra) [una] [nueva] tarea [nueva | recurrente | rapida]
     | tarea nueva
     | (<create> | dale | asigna~ | manda~) [a <who>] (<un> | 2 | 3 | estas) [nueva | nuevo]
-        (tarea* | trabajo | pendiente) [nueva | nuevo | recurrente]
+        (tarea* | trabajo !(para <the> <clientNoun>) | pendiente) [nueva | nuevo | recurrente]
     | nuevo trabajo
     | ^ [<preamble>]+ [una] tarea &(para <who>)
     | <ontoList>
     | <un> [nueva] tarea [nueva] &((a | para) <who> | [de | para] <verb> | llamada)`,
   afterNewTask: `!(<verb> | para | de | a | que | llamada | <who>) _ [!(<verb>) _]+
         &((para | a) <who> (que | [de] <verb>))`,
-  ontoList: `(a | en) (la lista [de (tareas | pendientes)] !(de !(@member)) | las tareas)
+  ontoList: `(a | en) (la lista [de (tareas | pendientes)] !(de !(@member)) | [las] tareas
+        [pendientes] | [los] pendientes) [de @member]
     | como [una] [nueva] tarea`,
   anyList: `(a | en) la lista`,
   listing: `<create>`,
@@ -50,37 +55,49 @@ export const cues = {
     | (a | en) mi lista de (tareas | pendientes)
     | (apuntame | anotame | agendame) &(<verb> | que)`,
   ownRemark: `<must> | tengo | tenemos | hay`,
-  recipient: `(a | para) <who> | ponme | asigname | apuntame`,
-  leadingAssignee: `[y] (para | a | asignada a) <who>
+  recipient: `(a | para) <who>
+    | (tareas | lista | pendientes) de @member
+    | ponme | asigname | apuntame | anademe | agregame`,
+  leadingAssignee: `[y] (para | a [nombre de] | asignada a) <who>
     | [que] <who> <must> | @member &(<verb>) | [para] que <who>`,
   statedAssignee: `[y] ((asigna~ | asignada | dasela | daselo | diselo | pideselo | dejaselo
-        | encargasel* | se la (das | asignas)) a <who> | que [<clitic>] (haga* | encargue*
+        | encargasel* | se la (das | asignas)) a <who> | que [<clitic>] (haga* | vaya* | encargue*
         | ocupe*) <who> | responsable <who> | (lo | la) (hace | hara) <who> | se encarga <who>
         | es para <who> | asignamela)`,
   trailingAssignee: `para <who> | @member`,
-  delegation: `a <who> (dile | diles | pidele | pideles | encargale | recuerdale) que
+  delegation: `@member (necesito | quiero | ocupo | hace falta) que !(<who>)
+    | @member (tienes que | debes | te toca | encargate de | ocupate de | acuerdate de)
+    | a <who> (dile | diles | pidele | pideles | encargale | recuerdale) que
     | (di~ | decir~ | dices | digas | pide~ | pedir~ | pidas | encarga~ | recuerda~ | recordar~
         | manda~ | avisa~) a <who> ([de] que [<must>] | &(<verb>))
     | @member [[y] @member]+ ((tiene | tienen | tendra) que | debe | deben)
     | a <who> (le | les) toca &(<verb>)
     | (asigna~ | dale | ponle) a <who> la tarea de &(<verb>)
-    | pon a <who> a &(<verb>)`,
-  duty: `me toca
+    | pon a <who> a &(<verb>) | que no se le olvide a <who> | que <who> no se olvide de
+    | que <who> se (encargue | ocupe | acuerde) de &(<verb>)
+    | (asigna~ | encarga~) a <who> (para | de) &(<verb>)`,
+  duty: `(quiero | necesito | necesitamos | hace falta) que se
+    | me toca
     | ^ [<preamble>]+ @member (me | nos) &(*as | *es)
     | @member a &(<verb>)
     | [<who> | alguien] [tambien] <must>
-    | (necesito | necesitamos | [hace] falta | toca | queda por)
+    | (necesito | necesitamos | [hace] falta | toca | queda por) !(que)
     | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a) | <who> que
     | [a ver] si (alguien | <who>) (puede | pueden)
     | alguien (puede | podria | que)
-    | <who> se (encarga | encargan | encargara | ocupa | ocupan) de
+    | <who> se (encarga | encargan | encargara | (va | van) a (encargar | ocupar) | ocupa
+        | ocupan) de
     | se (necesita | tiene que | debe)
     | (estaria | seria) (bien | bueno) que <who>
-    | ^ [<preamble>]+ (@member | apunta | anota)`,
+    | ^ [<preamble>]+ (@member | apunta | anota)
+    | a <who> (ponle | asignale | apuntale | encargale | mandale)`,
   beforeFiniteVerb: `<who> [de] que | que (<who> | alguien) | ^ @member | <wants> que [<clitic>]
     | (recuerdame | acuerdame) que
     | (dile | diles | pidele | pideles | encargale | recuerdale) que
-    | @member (me | nos)`,
+    | @member (me | nos)
+    | @member (necesito | quiero | ocupo | hace falta) que
+    | (quiero | necesito | necesitamos | falta) que se
+    | que se`,
   notWork: `trabaj* | venir | venga | estar | ser | quedarse | se quede
     | (entrar | entre | salir | salga | empezar | empiece | terminar | termine | acabar | acabe
         | librar) ($ | @duration | @when | en | y | antes | mas | de [el] [grupo] @group)
@@ -93,7 +110,10 @@ export const cues = {
     | tener | admitir | reconocer | pensar | creer | dormir | comer | esperar | decirte | irme
     | ver $ | hacer $ | haga $ | llamarse | tomarse | cogerse
     | ir [todos] a (cenar | comer | dormir | casa)
-    | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar $`,
+    | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar $
+    | cambi* (conmigo | con @member)
+    | (hacer | hace | haga | hara) de @member
+    | me (cambi* | cubr* | sustitu* | haga el turno)`,
   handling: `hacer | haga* | encargarse | se encargue* | ocuparse | se ocupe* | termin* | acab*
     | empezar | empiece*`,
   assigning: `asigna~ | encarga~`,
@@ -112,12 +132,12 @@ export const cues = {
     | <setAs> [muy | super] (prioridad [es] (alta | maxima | urgente) | (alta | maxima) prioridad
         | urgente* | importante | prioritari* | urge* | corre* [mucha] prisa | cuanto antes
         | lo antes posible)
-    | (a | en | como) alta $`,
+    | (a | en | como) alta $ | es una (emergencia | urgencia)`,
   lowPriority: `la prioridad [(de | a) <thing>] (a | en) baja
     | baja~ la prioridad
     | <setAs> (prioridad [es] baja | (baja | poca) prioridad | [ya] no [es | son] [tan | muy]
-        (urgente* | importante* | prioritari*) | sin prisa* | [que] no (corre* | hay) prisa
-        | no urge | poco urgente)
+        (urgente* | importante* | prioritari*) | sin prisa* | [que] no (corre* | hay | tiene*)
+        prisa | no urge | poco urgente)
     | (a | en | como) baja $`,
   normalPriority: `[baja~ | sube~] la prioridad [(de | a) <thing>] (a | en) (normal | media)
     | <setAs> prioridad [es] (normal | media)
@@ -150,15 +170,16 @@ export const cues = {
         (a | por | como | (y | que) (ponle | pon | sea | diga) | ponle)
     | @task … ((se llame | se llama | llamarse | llamala) [ahora] | (renombra~ | titulo | nombre)
         (a | por | como))
-    | <change> <thing> por`,
-  handover: `(asign* | reasign* | da~ | pasa~ | pase~ | encarga~ | deja~ | <change> | <put>
-        | mueve~ | transfiere~ | delega~) … (a | para | en) <who>
+    | <change> <thing> por | @task … que (diga | ponga)`,
+  handover: `(asign* | reasign* | da~ | pasa~ | pase~ | encarga~ | deja~ | dejo | doy | paso
+        | encargo | <change> | <put> | mueve~ | transfiere~ | delega~) … (a | para | en) <who>
     | asigname~ | pasame~ &(!(… @when)) | dame~ | <who> <takesOn> | <takesOn> [mejor] <who>
     | me (encargo | ocupo | quedo) | <clitic> hago yo
     | (es | son | pasa | pasan) [ahora] (para | a | [cosa | tarea | responsabilidad] de) <who>
     | le toca* a <who> | responsable … <who> | <clitic> _ yo
     | (lo | la | los | las) [va a] !(de) _ [mejor] @member $
-    | que @task @member | que @member @task`,
+    | que @task @member | que @member @task | para <who> $ | a (nombre | cargo) de <who>
+    | en manos de <who>`,
   unassign: `desasigna~ | sin (asignar | responsable) | quita~ … a @member`,
 
   cancelled: `(<delete> | olvida~ [de]) <thing>
@@ -169,7 +190,13 @@ export const cues = {
     | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)
     | no (vamos | voy | se va) a (hacer <thing> | <thing>) !(… @when)
     | se (suspende | cae | descarta) | sobra $ | retira~ &(<thing>) | ha retirado | desiste
-    | ya no (va | se hace) $ | ya no le* interesa`,
+    | ya no (va | se hace) $ | ya no le* interesa | (decidio | <have> decidido) no
+    | no (sigue | siguen | va a seguir) adelante
+    | <have> cambiado de (idea | opinion) $
+    | no te (preocupes | molestes) (por | con | en)
+    | (quitalo | borralo | eliminalo | descartalo) $
+    | no (hagas | hagais | hagan | se haga) &(<thing>)
+    | <thing> fuera $ | ^ fuera <thing>`,
   done: `hecho | hecha | hechos | hechas | terminad* | acabad* | completad* | finalizad* | listo
     | listos | listas
     | (esta | como | @task | @request) lista
@@ -181,19 +208,22 @@ export const cues = {
     | ya (esta | estan) &($ | <thing> $)
     | ya (quedo | quedaron) !(… @when) | se puede (cerrar | dar por) | realizad* | cumplid*
     | concluid* | solucionad* | entregamos | entregue | finalice | finalizamos | complete
-    | hicimos | hicieron | acabamos !(de) | acabaron | atendid*`,
+    | hicimos | hicieron | acabamos !(de) | acabaron | atendid* | tachal* | cierral* | completal*
+    | finalizal*
+    | <is> (completa | completo | completas | completos)`,
   started: `en (curso | marcha | proceso | progreso | ello)
     | (voy | va | vamos | van) a (empezar | comenzar | poner* con)
     | empez* | empiez* | empece | comenz* | comienz* | comence | inicia* | arranc*
-    | <is> [ya | ahora] (con | haciendo | trabajando | liad*)
+    | (<is> | anda | ando) [ya | ahora] (con | en lo de | haciendo | trabajando | liad*)
     | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)
     | por la mitad | a medias`,
   unrealised: `(<must> | necesito | quiero | va a | voy a | cuando | si | casi | hasta que
         | antes de | que este* | estara* | medio | a medio) [!(marca~ | y | pero | como | por) _]+`,
   pastForm: `*ado | *ada | *ados | *adas | *ido | *ida | *idos | *idas | *aron | *ieron
-    | ya [<clitic>]+ (*e | *o | *i | *amos)
+    | ya [<clitic>]+ (*e | *o | *i | *amos | *imos)
     | acab* de _
     | (esta | estan) [ya] (*o | *a | *os | *as)
-    | ^ (*e | *i) | @member *o`,
+    | ^ (*e | *i) | @member *o | *uesto | *uesta | *uestos | *uestas | *uelto | *uelta | *scrito
+    | impreso | impresa | *bierto`,
   ongoingForm: `*ando | *iendo`,
 };

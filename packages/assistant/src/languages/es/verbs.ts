@@ -38,21 +38,36 @@ export const synonyms = [
   'sacar tirar',
 ].map(wordsIn);
 
-export const stem = (word: string): string =>
+const participleRoots: Record<string, string> = {
+  puest: 'pon',
+  pus: 'pon',
+  vuelt: 'volv',
+  scrit: 'scrib',
+  impres: 'imprim',
+  biert: 'br',
+};
+
+export const getStem = (word: string): string =>
   word
     .replace(/(?<=...)(?:es|s)$/, '')
+    .replace(
+      /(puest|pus|vuelt|scrit|impres|biert)[aeo]$/,
+      (_, root: string) => participleRoots[root] ?? root,
+    )
     .replace(
       /(?<=...)(?:acion|ionar|ion|amiento|eza|ura|ando|iendo|aron|ieron|[ai]mo|[ai]d[oa]|[aei]r|io|[aeio])$/,
       '',
     )
     .replace(/gu$/, 'g')
-    .replace(/qu$/, 'c')
+    .replace(/(?:qu|z)$/, 'c')
     .replace('ie', 'e');
 
 const irregular = new Map(
   Object.entries({
     hag: 'hacer',
     haz: 'hacer',
+    pon: 'poner',
+    repon: 'reponer',
     den: 'dar',
     ve: 'ver',
     le: 'leer',

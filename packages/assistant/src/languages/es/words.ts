@@ -1,6 +1,18 @@
 import { countingFrom } from '../wordLists';
 
-export const spellings = { al: 'a el', del: 'de el', pa: 'para', pal: 'para el', q: 'que' };
+export const spellings = {
+  al: 'a el',
+  del: 'de el',
+  pa: 'para',
+  pal: 'para el',
+  q: 'que',
+  horita: 'hora',
+  horitas: 'horas',
+  minutitos: 'minutos',
+  semanita: 'semana',
+  tempranito: 'temprano',
+  tareita: 'tarea',
+};
 
 export const numbers = {
   ...countingFrom(

@@ -7,8 +7,8 @@ import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { asName, asSentence, ownWords } from '../freeText';
 import { inferStatusFromTense, readStatus } from '../progress';
-import { rescheduleIn } from '../reschedule';
-import { subjectsAmong } from '../subjects';
+import { readReschedule } from '../reschedule';
+import { selectSubjects } from '../subjects';
 
 const bestScore = (mentions: Mention[]): number =>
   Math.max(0, ...mentions.map(({ score }) => score));
@@ -36,7 +36,7 @@ function requestsIn(clause: Phrase, { directory }: Scene): Mention[] {
     );
   if (lead <= 0 && !clause.has('surelyRequest')) return [];
   const onTopic = new Set(topics.flatMap(({ meaning }) => meaning));
-  return subjectsAmong(mentions).map((mention) => {
+  return selectSubjects(mentions).map((mention) => {
     const meaning = mention.meaning.filter((id) => onTopic.has(id));
     return meaning.length > 0 ? { ...mention, meaning } : mention;
   });
@@ -57,7 +57,7 @@ export function readRequestChange(clause: Phrase, scene: Scene): VoiceAction[] {
   if (subjects.length === 0) return [];
   const phrase = clause.tag('request', subjects).trimStart('preamble');
   const textEdit = textEditIn(phrase);
-  const to = textEdit ? undefined : rescheduleIn(phrase, scene.now)?.to;
+  const to = textEdit ? undefined : readReschedule(phrase, scene.now)?.to;
   const [request] = withIds(scene.requests, subjects[0]?.meaning ?? []);
   const status = readStatus(phrase) ?? inferStatusFromTense(phrase, request?.description ?? '');
   const edits = textEdit ?? {

@@ -10,7 +10,7 @@ import { asName, asSentence, toInfinitive, ownWords } from '../freeText';
 
 /** What the client wants: the first words that say anything, once the rest is taken out. */
 function readDescription(rest: Phrase): string | undefined {
-  const starts = rest.tokens.flatMap(({ pause }, at) => (pause ? at + 1 : [])).slice(0, 8);
+  const starts = rest.tokens.flatMap(({ pause }, index) => (pause ? index + 1 : [])).slice(0, 8);
   const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) => {
     const text = rest.slice(from).trimStart('descriptionLead');
     const lead = rest.slice(0, rest.length - text.length);
@@ -32,12 +32,12 @@ function readRequest(
   const client = clientNameIn(rest, frame);
   if (!isClient(client?.name)) return [];
 
-  const said = rest.cut(frame, client?.span);
+  const remainder = rest.cut(frame, client?.span);
   const opening = Math.min(frame?.from ?? Infinity, client?.span.from ?? Infinity);
   const draft = {
     clientName: client && asName(client.name, limits.clientName),
     clientPhone: clause.first('phone'),
-    description: readDescription(said.slice(opening)),
+    description: readDescription(remainder.slice(opening)),
     dueAt: when && newDeadline(when, scene.now),
   };
   return (frame ?? draft.description) ? propose('request.create', draft) : [];

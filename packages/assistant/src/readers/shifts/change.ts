@@ -74,7 +74,9 @@ export function readShiftChange(clause: Phrase, scene: Scene): VoiceAction[] {
     kind === 'shift.swap' || kind === 'shift.decline',
     scene,
   );
-  if (!owner && (!clause.has('shiftNoun') || clause.has('strangersShift'))) return [];
+  const noun = clause.find('shiftNoun');
+  const hasUnknownOwner = clause.has('strangersShift') || noun?.leadIn.slice(-1).hasFreeWord;
+  if (!owner && (!noun || hasUnknownOwner)) return [];
   const memberIds = owner ?? scene.members.map(({ id }) => id);
   const memberId = other && other.join() !== owner?.join() ? anyMember(other, scene) : undefined;
   const isOwn = owner?.includes(scene.speakerId);
@@ -88,8 +90,8 @@ export function readShiftChange(clause: Phrase, scene: Scene): VoiceAction[] {
     if (type === 'shift.swap') return propose(type, { shiftId: anyShift(shifts, scene), memberId });
     if (type !== 'shift.update') return propose(type, { shiftId: anyShift(shifts, scene) });
 
-    const said = clause.cut(...clause.findAll('ratherThan'));
-    const shiftId = anyShift(shifts, scene, (shift) => newTimes(shift, said, newDay, scene.now));
+    const words = clause.cut(...clause.findAll('ratherThan'));
+    const shiftId = anyShift(shifts, scene, (shift) => newTimes(shift, words, newDay, scene.now));
     if (memberId ?? saysAnything(shiftId.choices[0]?.fields ?? {}))
       return propose(type, { shiftId, memberId });
     return isOwn && clause.has('changeOrSwap')

@@ -2,7 +2,7 @@ import type { VoiceAction } from '@crewlark/core';
 import { clientsIn, workIn } from '../../names/work';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
-import { beforeAside } from '../freeText';
+import { trimAside } from '../freeText';
 import { readShiftChange } from './change';
 import { readNewShift } from './create';
 
@@ -25,6 +25,6 @@ export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
   // Without the word, it takes a date with little else beside it: "play the news from 9 to 10".
   const dated = clause.split(({ pause }) => pause).filter((piece) => piece.first('when'));
   const allowed = (clause.first('member') ?? clause.has('coverWanted')) ? 2 : 0;
-  const isPlain = dated.some((piece) => beforeAside(piece).freeWords.length <= allowed);
+  const isPlain = dated.some((piece) => trimAside(piece).freeWords.length <= allowed);
   return isPlain && others.length === 0 && !clause.has('surelyTask') ? actions : [];
 }

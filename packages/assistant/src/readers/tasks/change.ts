@@ -1,18 +1,17 @@
-import { dayOf, limits, type VoiceAction } from '@crewlark/core';
+import { dayOf, type VoiceAction } from '@crewlark/core';
 import type { Mention } from '../../names/mentions';
 import { workIn } from '../../names/work';
 import { anyTask, type KnownTask, withIds } from '../../proposals/candidates';
-import { type Draft, propose, saysAnything } from '../../proposals/propose';
+import { propose, saysAnything } from '../../proposals/propose';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { Span } from '../../text/span';
 
-import { type Assignee, assigneesIn, peopleIn } from '../assignees';
-import { asSentence, ownWords } from '../freeText';
+import { peopleIn } from '../assignees';
 import { inferStatusFromTense, readStatus } from '../progress';
-import { rescheduleIn } from '../reschedule';
-import { subjectsAmong } from '../subjects';
-import { takeSettings } from './settings';
+import { readReschedule } from '../reschedule';
+import { selectSubjects } from '../subjects';
+import { readEdits } from './edits';
 
 /** Of tasks with like titles, "Tom's", "my" and "tomorrow's" pick some. */
 function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[] {
@@ -25,52 +24,16 @@ function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[]
   return tests.reduce((left, fits) => (left.some(fits) ? left.filter(fits) : left), tasks);
 }
 
-/** The other member in "Tom isn't doing the towels, Anna is", where Tom is the assignee. */
-function findReplacement(phrase: Phrase, task: KnownTask): Span | undefined {
-  const [first, second, third] = phrase.spansOf('member');
-  const isAssignee = first?.inside.first('member')?.includes(task.assigneeId ?? '');
-  const isContrasted = second?.before.has('negation') && !second.after.hasFreeWord;
-  return isAssignee && isContrasted && !third ? second : undefined;
-}
-
-/** The new assignee. "Tom is doing the towels" reassigns them, unless they are his already. */
-function readNewAssignee(phrase: Phrase, task: KnownTask, scene: Scene): Assignee | undefined {
-  const explicit = phrase.affirms('handover') ?? findReplacement(phrase, task);
-  const words = (explicit ?? phrase.affirms('doing'))?.inside;
-  if (!words) return undefined;
-  const isCurrentAssignee = peopleIn(words, scene)
-    .at(-1)
-    ?.includes(task.assigneeId ?? '');
-  const hasDate = phrase.first('when') ?? phrase.first('duration');
-  return isCurrentAssignee && (!explicit || hasDate) ? undefined : assigneesIn(words, scene).at(-1);
-}
-
-function editsIn(
-  phrase: Phrase,
-  task: KnownTask,
-  scene: Scene,
-): { edits: Draft<'task.update'>; rest: Phrase } {
-  const naming = phrase.affirms('newTitle');
-  if (naming) {
-    const title = asSentence(ownWords(naming.after).raw, limits.taskTitle);
-    return { edits: { title }, rest: phrase.slice(0, 0) };
-  }
-  const { settings, rest } = takeSettings(phrase);
-  const assignee = readNewAssignee(phrase, task, scene);
-  const unassigned = !assignee && phrase.affirms('unassign') && { assigneeId: null };
-  return { edits: { ...settings, ...assignee, ...unassigned }, rest };
-}
-
 function proposeChanges(tasks: KnownTask[], phrase: Phrase, scene: Scene): VoiceAction[] {
   const [task] = tasks;
   if (!task) return [];
   const ids = tasks.map(({ id }) => id);
-  const { edits, rest } = editsIn(phrase, task, scene);
+  const { edits, rest } = readEdits(phrase, task, scene);
   const tenseStatus = inferStatusFromTense(rest, task.title);
   // The date in "ordered the milk this morning" is no new deadline.
   const isPastDate =
     tenseStatus === 'done' && rest.first('when')?.day === scene.now.today && !rest.has('setDate');
-  const { kind, to } = (!isPastDate && rescheduleIn(rest, scene.now)) || {};
+  const { kind, to } = (!isPastDate && readReschedule(rest, scene.now)) || {};
   const dated = anyTask(ids, scene, to && (({ deadline }) => ({ deadline: to(deadline) })));
 
   // A postponement has to be to a later time, whatever it was called.
@@ -96,7 +59,7 @@ function proposeChanges(tasks: KnownTask[], phrase: Phrase, scene: Scene): Voice
       ? propose('task.postpone', { taskId: dated })
       : [];
   const opening = phrase.find('conjunction')?.before ?? phrase;
-  return saysAnything(editsIn(opening, task, scene).edits)
+  return saysAnything(readEdits(opening, task, scene).edits)
     ? [...updates, ...others]
     : [...others, ...updates];
 }
@@ -110,7 +73,7 @@ function readChanges(clause: Phrase, subjects: Mention[], scene: Scene): VoiceAc
 
 /** Edits, postpones, starts, finishes or cancels the tasks that a clause names. */
 export function readTaskChange(clause: Phrase, scene: Scene): VoiceAction[] {
-  const [first, ...others] = subjectsAmong(workIn(clause, scene.directory('tasks')));
+  const [first, ...others] = selectSubjects(workIn(clause, scene.directory('tasks')));
   if (!first) return [];
   const actions = readChanges(clause, [first, ...others], scene);
   const { from, to, inside } = first.span;

@@ -18,7 +18,7 @@ export function readImpliedTask(clause: Phrase, scene: Scene): VoiceAction[] {
   const isWorkMention = title && title.slice(1).cut(...title.spansOf('member')).hasFreeWord;
   if (!title || !isWorkMention || title.startsWith('notWork') || body.has('negation')) return [];
 
-  if (title.slice(1).startsWith('statement')) return [];
+  if (title.find('statement')?.before.has('subordinator') === false) return [];
 
   const others = body.with(
     body.tokens.filter((token) => token.meaning?.member && !title.tokens.includes(token)),

@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { parseLabelled } from '../test/fixture';
+
+const commands = { en: 'add a task to check the boiler', es: 'crea una tarea revisar la caldera' };
+
+const parseDeadline = (language, phrase, worldOverrides) =>
+  parseLabelled(language, `${commands[language]} ${phrase}`, worldOverrides)[0].deadline;
+
+// Spoken on Wednesday 12 May 2027 at 10:00.
+test.each([
+  ['today', 'hoy', '2027-05-12T23:59'],
+  ['at five', 'a las cinco', '2027-05-12T17:00'],
+  ['tonight at ten', 'esta noche a las diez', '2027-05-12T22:00'],
+  ['tomorrow morning', 'mañana por la mañana', '2027-05-13T12:00'],
+  ['this time tomorrow', 'mañana a esta hora', '2027-05-13T10:00'],
+  ['tomorrow at half past eight', 'mañana a las ocho y media', '2027-05-13T08:30'],
+  [
+    'the day after tomorrow at quarter to four',
+    'pasado mañana a las cuatro menos cuarto',
+    '2027-05-14T15:45',
+  ],
+  ['on Sunday', 'el domingo', '2027-05-16T23:59'],
+  ['next Sunday', 'el próximo domingo', '2027-05-23T23:59'],
+  ['Wednesday at 8 am', 'el miércoles a las 8 de la mañana', '2027-05-19T08:00'],
+  ['a week on Friday', 'el viernes en ocho', '2027-05-21T23:59'],
+  ['on the third', 'el día tres', '2027-06-03T23:59'],
+  ['March twenty first', 'el veintiuno de marzo', '2028-03-21T23:59'],
+  ['by the first Monday in June', 'el primer lunes de junio', '2027-06-07T23:59'],
+  ['by the end of the month', 'antes de fin de mes', '2027-05-31T23:59'],
+  ['mid June', 'a mediados de junio', '2027-06-15T23:59'],
+  ['by Christmas Eve', 'para Nochebuena', '2027-12-24T23:59'],
+  ["by Valentine's Day", 'para San Valentín', '2028-02-14T23:59'],
+  ['in an hour and a half', 'en hora y media', '2027-05-12T11:30'],
+  ['in three business days', 'en tres días hábiles', '2027-05-17T23:59'],
+  ['in a month and a half', 'dentro de mes y medio', '2027-06-27T23:59'],
+  ['three days before June 10', 'tres días antes del 10 de junio', '2027-06-07T23:59'],
+  ['on 6/7 at 14:30', 'el 6/7 a las 14:30', '2027-07-06T14:30'],
+  ['on February 31st', 'el 31 de febrero', undefined],
+])('resolves "%s" and "%s" to %s', (english, spanish, expected) => {
+  expect([parseDeadline('en', english), parseDeadline('es', spanish)]).toEqual([
+    expected,
+    expected,
+  ]);
+});
+
+test('reads the month first for English in an American timezone', () => {
+  expect(parseDeadline('en', 'on 6/7', { timezone: 'America/Chicago' })).toBe('2027-06-07T23:59');
+});
+
+test('counts days in the workspace timezone', () => {
+  const afterMidnight = { timezone: 'Pacific/Auckland', now: '2027-05-12T00:30' };
+  expect(parseDeadline('en', 'tomorrow', afterMidnight)).toBe('2027-05-13T23:59');
+});
+
+test('counts hours as elapsed time across a daylight saving change', () => {
+  expect(parseDeadline('en', 'in 24 hours', { now: '2027-03-27T10:00' })).toBe('2027-03-28T11:00');
+});

@@ -1,0 +1,93 @@
+import { expect, test } from 'vitest';
+import { parseLabelled } from '../../test/fixture';
+
+const liamsShift = { member: 'Liam Doyle', start: '2027-05-14T08:00' };
+const ownThursdayShift = { member: 'Nora Field', start: '2027-05-13T09:00' };
+const ownSaturdayShift = { member: 'Nora Field', start: '2027-05-15T10:00' };
+
+test.each([
+  ['en', 'put mark on friday nine to five', '2027-05-14T09:00', '2027-05-14T17:00'],
+  ['en', 'New shift, Mark, May 20th, 12:00 to 20:00.', '2027-05-20T12:00', '2027-05-20T20:00'],
+  ['en', 'give mark a six hour shift tomorrow from 8 am', '2027-05-13T08:00', '2027-05-13T14:00'],
+  ['en', 'Mark is working Friday night, ten till six.', '2027-05-14T22:00', '2027-05-15T06:00'],
+  ['es', 'pon a mark el viernes de diez a dos', '2027-05-14T10:00', '2027-05-14T14:00'],
+  [
+    'es',
+    'Mark entra el lunes a las ocho y sale a las cuatro.',
+    '2027-05-17T08:00',
+    '2027-05-17T16:00',
+  ],
+])('%s: creates a shift from: %s', (language, transcript, startAt, endAt) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'shift.create', member: 'Mark Petrov', startAt, endAt },
+  ]);
+});
+
+test('creates one shift for each day of a range', () => {
+  const actions = parseLabelled('en', 'schedule Mark Monday to Wednesday, 7 to 3');
+  expect(actions.map(({ startAt }) => startAt)).toEqual([
+    '2027-05-17T07:00',
+    '2027-05-18T07:00',
+    '2027-05-19T07:00',
+  ]);
+});
+
+test('reports missing hours', () => {
+  expect(parseLabelled('en', 'add a shift for Mark')).toEqual([
+    { type: 'shift.create', member: 'Mark Petrov', missing: ['startAt', 'endAt'] },
+  ]);
+});
+
+test.each([
+  ['en', "Liam's Friday shift should end at 2 p.m.", { endAt: '2027-05-14T14:00' }],
+  ['en', 'have liam come in an hour later on friday', { startAt: '2027-05-14T09:00' }],
+  ['en', "move Liam's shift to Sunday", { startAt: '2027-05-16T08:00', endAt: '2027-05-16T16:00' }],
+  ['en', "Give Liam's Friday shift to Mark.", { member: 'Mark Petrov' }],
+  ['es', 'Liam empieza a las nueve el viernes.', { startAt: '2027-05-14T09:00' }],
+  ['es', 'alarga hora y media el turno de liam', { endAt: '2027-05-14T17:30' }],
+  ['es', 'Iñaki cubre a Liam el viernes.', { member: 'Iñaki Beltrán' }],
+])('%s: updates a shift from: %s', (language, transcript, fields) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'shift.update', shift: liamsShift, ...fields },
+  ]);
+});
+
+test.each([
+  ['en', 'cancel liams shift'],
+  ['en', 'Take Liam off the rota on Friday.'],
+  ['en', 'give liam friday off'],
+  ['es', 'Borra el turno de Liam del viernes.'],
+  ['es', 'liam libra el viernes'],
+])('%s: deletes a shift from: %s', (language, transcript) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'shift.delete', shift: liamsShift },
+  ]);
+});
+
+test.each([
+  ['en', 'Can anyone cover my Saturday shift?', undefined],
+  ['en', 'swap my saturday shift with liam', 'Liam Doyle'],
+  ['es', '¿Quién me cubre el sábado?', undefined],
+  ['es', 'pidele a liam que me cambie el turno del sabado', 'Liam Doyle'],
+])('%s: requests a swap from: %s', (language, transcript, member) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'shift.swap', shift: ownSaturdayShift, member },
+  ]);
+});
+
+test.each([
+  ['en', "I can't work tomorrow."],
+  ['en', 'decline my next shift'],
+  ['es', 'Rechaza mi turno del jueves.'],
+  ['es', 'no voy a poder venir mañana'],
+])('%s: declines a shift from: %s', (language, transcript) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'shift.decline', shift: ownThursdayShift },
+  ]);
+});
+
+test('offers a choice when no day identifies the shift', () => {
+  expect(parseLabelled('en', 'decline my shift')).toEqual([
+    { type: 'shift.decline', shift: { choices: [ownThursdayShift, ownSaturdayShift] } },
+  ]);
+});
