@@ -1,4 +1,5 @@
-import { shiftSpan } from '@crewlark/core';
+import { randomUUID } from 'node:crypto';
+import { createRow, shiftSpan } from '@crewlark/core';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createTeam } from './support/people';
 import { newJpeg, startedTask, upload } from './support/proof';
@@ -152,6 +153,19 @@ describe('GET /reports/events', () => {
 
   it('does not count a future deadline as overdue', async () => {
     expect(await listEventTitles({ from: '2027-03-30', to: '2027-03-30' })).toEqual([]);
+  });
+
+  it('returns each event on exactly one page', async () => {
+    const { owner } = await createTeam(server);
+    const taskIds = Array.from({ length: 101 }, () => randomUUID());
+    const fields = { title: 'Overdue', deadline: '2027-03-26T10:00:00Z' };
+    await owner.do(taskIds.map((id) => createRow('task', id, fields)));
+
+    const { body: firstPage } = await requestReport('events', {}, owner);
+    const { body: lastPage } = await requestReport('events', { page: firstPage.nextPage }, owner);
+    const listedIds = [...firstPage.events, ...lastPage.events].map(({ taskId }) => taskId);
+    expect(listedIds.sort()).toEqual(taskIds.sort());
+    expect(lastPage.nextPage).toBeNull();
   });
 
   it('keeps a rejection and its comment after the task is approved', async () => {

@@ -39,7 +39,6 @@ export const shifts = {
     headcount_one: '{{count}} person works',
     headcount_other: '{{count}} people work',
     laterToConfirm: 'You have later shifts to confirm',
-    see: 'See {{week}}',
     confirm_one: 'Confirm {{count}} shift',
     confirm_other: 'Confirm all {{count}} shifts',
     confirmed_one: 'Shift confirmed',

@@ -41,7 +41,6 @@ export const shifts: Translation<'shifts'> = {
     headcount_one: 'Trabaja {{count}} persona',
     headcount_other: 'Trabajan {{count}} personas',
     laterToConfirm: 'Tienes más turnos por confirmar',
-    see: 'Ver {{week}}',
     confirm_one: 'Confirmar {{count}} turno',
     confirm_other: 'Confirmar los {{count}} turnos',
     confirmed_one: 'Turno confirmado',

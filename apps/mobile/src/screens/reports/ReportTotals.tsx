@@ -6,7 +6,7 @@ import {
   sumCounts,
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Row, StatCard } from '@/components/ui';
+import { Card, Row, Text } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 
@@ -15,34 +15,36 @@ interface Props {
   range: ReportRange;
 }
 
+/** Unlike `StatCard`, these cards have no icon, so that four digits fit on a small phone. */
 export function ReportTotals({ days, range }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
   const totals = sumCounts(days);
   const cards = [
-    {
-      kind: 'done',
-      icon: 'checkmark-circle',
-      tone: 'green',
-      count: countOutcomes(totals, doneOutcomes),
-    },
-    { kind: 'late', icon: 'time', tone: 'amber', count: totals.late },
-    { kind: 'overdue', icon: 'alert-circle', tone: 'red', count: totals.overdue },
+    { kind: 'done', tone: 'green', count: countOutcomes(totals, doneOutcomes) },
+    { kind: 'late', tone: 'amber', count: totals.late },
+    { kind: 'overdue', tone: 'red', count: totals.overdue },
   ] as const;
 
   return (
     <Row align="stretch">
-      {cards.map(({ kind, icon, tone, count }) => (
-        <StatCard
+      {cards.map(({ kind, tone, count }) => (
+        <Card
           key={kind}
           {...nav.link('ReportTasks', { ...range, kind })}
-          icon={icon}
-          tone={tone}
-          compact={cards.some((card) => card.count >= 100)}
-          value={format.number(count)}
-          label={t(`reports.kinds.${kind}`)}
-        />
+          label={`${t(`reports.kinds.${kind}`)}: ${count}`}
+          grow
+          padding={12}
+          gap={0}
+        >
+          <Text variant="title" color={count > 0 ? tone : 'quiet'} align="center">
+            {format.number(count)}
+          </Text>
+          <Text variant="caption" color="quiet" align="center">
+            {t(`reports.kinds.${kind}`)}
+          </Text>
+        </Card>
       ))}
     </Row>
   );

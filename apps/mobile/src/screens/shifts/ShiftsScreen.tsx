@@ -12,7 +12,7 @@ import { GridLines } from './grid/GridLines';
 import { ConfirmWeekButton } from './week/ConfirmWeekButton';
 import { CopyWeekSheet } from './week/CopyWeekSheet';
 import { MyWeek } from './week/MyWeek';
-import { UnconfirmedWeekBanner } from './week/UnconfirmedWeekBanner';
+import { UnconfirmedWeekCard } from './week/UnconfirmedWeekCard';
 import { useWeek } from './week/useWeek';
 import { WeekActions } from './week/WeekActions';
 import { WeekNote } from './week/WeekNote';
@@ -91,7 +91,7 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
         <NeedsCoverCard />
         <WeekNote week={week} planning={canManage && !isOwnView} onCopy={onCopy} />
         {isOwnView && (
-          <UnconfirmedWeekBanner
+          <UnconfirmedWeekCard
             visibleWeek={weekStart}
             onSelectWeek={(day) => setParams({ week: day })}
           />

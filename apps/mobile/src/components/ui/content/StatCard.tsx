@@ -12,24 +12,15 @@ interface Props extends Partial<Press> {
   tone: Tone;
   value: string | number;
   label: string;
-  /** Uses a smaller font. Defaults to true for a `value` of three or more characters. */
-  compact?: boolean;
 }
 
 /** One figure. Several share a `<Row align="stretch">` equally. */
-export function StatCard({
-  icon,
-  tone,
-  value,
-  label,
-  compact = String(value).length > 2,
-  ...press
-}: Props): ReactNode {
+export function StatCard({ icon, tone, value, label, ...press }: Props): ReactNode {
   return (
     <Card {...press} label={`${label}: ${value}`} grow padding={12} gap={4}>
       <Row wrap>
         <IconBadge icon={icon} tone={tone} size="small" />
-        <Text variant={compact ? 'heading' : 'title'}>{value}</Text>
+        <Text variant={String(value).length > 2 ? 'heading' : 'title'}>{value}</Text>
       </Row>
       <Text variant="caption" color="quiet">
         {label}

@@ -24,14 +24,15 @@ const getDayOfMonth = (day: Day): number => Number(day.slice(8));
 
 function formatAxisLabel(format: Format, { column, unit, barUnit, isNarrow }: Props): string {
   const { from, to } = column.range;
+  const monthName = format.month(from.slice(0, 7));
   switch (unit) {
     case 'day':
       return `${format.weekday(weekdayOf(from), isNarrow ? 'narrow' : 'abbreviated')}\n${getDayOfMonth(from)}`;
     case 'week':
-      if (barUnit === 'week') return format.shortDate(from);
+      if (barUnit === 'week') return `${getDayOfMonth(from)}\n${monthName.slice(0, 3)}`;
       return from === to ? `${getDayOfMonth(from)}` : `${getDayOfMonth(from)}–${getDayOfMonth(to)}`;
     case 'month':
-      return format.month(from.slice(0, 7)).slice(0, isNarrow ? 1 : 3);
+      return monthName.slice(0, isNarrow ? 1 : 3);
   }
 }
 

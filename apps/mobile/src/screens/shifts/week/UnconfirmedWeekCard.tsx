@@ -1,6 +1,6 @@
 import { type Day, plusDays, upcomingShifts, weekSpan, weekStartOf } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/ui';
+import { Card, Icon, IconBadge, Row, Stack, Text } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useAll, useMe } from '@/store';
 
@@ -11,7 +11,7 @@ interface Props {
 }
 
 /** Links to the first week after `visibleWeek` in which the user has a shift to confirm. */
-export function UnconfirmedWeekBanner({ visibleWeek, onSelectWeek }: Props): ReactNode {
+export function UnconfirmedWeekCard({ visibleWeek, onSelectWeek }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const ownShifts = upcomingShifts(useAll('shift'), useMe().id, useNow());
@@ -23,14 +23,17 @@ export function UnconfirmedWeekBanner({ visibleWeek, onSelectWeek }: Props): Rea
 
   const weekStart = weekStartOf(format.dayOf(shift.startAt), format.weekStartsOn);
   return (
-    <Banner
-      tone="blue"
-      icon="calendar"
-      title={t('shifts.week.laterToConfirm')}
-      action={{
-        label: t('shifts.week.see', { week: format.dayRange(weekStart, plusDays(weekStart, 6)) }),
-        onPress: () => onSelectWeek(weekStart),
-      }}
-    />
+    <Card padding={12} onPress={() => onSelectWeek(weekStart)}>
+      <Row gap={12}>
+        <IconBadge icon="calendar" tone="blue" />
+        <Stack gap={0} grow>
+          <Text weight="semibold">{t('shifts.week.laterToConfirm')}</Text>
+          <Text variant="caption" color="quiet">
+            {format.dayRange(weekStart, plusDays(weekStart, 6))}
+          </Text>
+        </Stack>
+        <Icon name="chevron-forward" size={18} color="quiet" />
+      </Row>
+    </Card>
   );
 }
