@@ -22,7 +22,7 @@ export function createStyleSheet({ orientation, fontSize, rowPadding }: PageLayo
   h2 { flex: 1; color: ${tones.blue.ink}; font-size: 15px }
   h2, td p { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
   header p, .quiet { color: ${quiet}; font-weight: 400 }
-  table { width: 100%; table-layout: fixed; border-collapse: collapse }
+  table { width: calc(100% - 1px); table-layout: fixed; border-collapse: collapse }
   th, td { padding: ${Math.floor(rowPadding * 2) / 2}px 2px; border: 1px solid ${fieldOutline}; font-weight: 600; text-align: center }
   thead th { height: 28px; padding: 0; background: ${soft}; font-size: 12px }
   thead th:first-child { width: 15% }

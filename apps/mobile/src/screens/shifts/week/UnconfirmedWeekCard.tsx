@@ -1,6 +1,6 @@
 import { type Day, plusDays, upcomingShifts, weekSpan, weekStartOf } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Card, Icon, IconBadge, Row, Stack, Text } from '@/components/ui';
+import { PromptCard } from '@/components/shifts/PromptCard';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useAll, useMe } from '@/store';
 
@@ -23,17 +23,12 @@ export function UnconfirmedWeekCard({ visibleWeek, onSelectWeek }: Props): React
 
   const weekStart = weekStartOf(format.dayOf(shift.startAt), format.weekStartsOn);
   return (
-    <Card padding={12} onPress={() => onSelectWeek(weekStart)}>
-      <Row gap={12}>
-        <IconBadge icon="calendar" tone="blue" />
-        <Stack gap={0} grow>
-          <Text weight="semibold">{t('shifts.week.laterToConfirm')}</Text>
-          <Text variant="caption" color="quiet">
-            {format.dayRange(weekStart, plusDays(weekStart, 6))}
-          </Text>
-        </Stack>
-        <Icon name="chevron-forward" size={18} color="quiet" />
-      </Row>
-    </Card>
+    <PromptCard
+      icon="calendar"
+      tone="blue"
+      title={t('shifts.week.laterToConfirm')}
+      subtitle={format.dayRange(weekStart, plusDays(weekStart, 6))}
+      onPress={() => onSelectWeek(weekStart)}
+    />
   );
 }
