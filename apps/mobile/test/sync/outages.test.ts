@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createRow } from '@crewlark/core';
-import supertest from 'supertest';
 import { beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { useDeployment } from '../../../server/test/support/deployment';
 import { createOwner, lastCode, signIn } from '../../../server/test/support/people';
@@ -23,7 +22,7 @@ beforeEach(async () => {
 
 const createTask = (title) => createRow('task', randomUUID(), { title });
 const getStoredTitles = async () => (await owner.all('task')).map(({ title }) => title).sort();
-const requestCode = (email) => supertest(server.url).post('/auth/request-code').send({ email });
+const requestCode = (email) => owner.call('post', '/auth/request-code').send({ email });
 
 /** Commits a task, and blocks its transaction at the write. Returns the function that unblocks it. */
 async function startBlockedWrite(title) {

@@ -8,7 +8,7 @@ import { createNetwork } from './network';
 const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
 
 /** A device's storage. Two phones that are given the same one are two browser tabs. */
-export const createDisk = () => ({
+const createDisk = () => ({
   values: new Map(),
   secrets: new Map(),
   files: new Map(),
