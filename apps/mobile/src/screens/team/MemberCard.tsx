@@ -6,7 +6,7 @@ import { Card, Pill, Row, Stack, Text } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMe, useRows } from '@/store';
-import { useMonthPoints } from './useMonthPoints';
+import { useCurrentMonth, useMonthPoints } from '../points/hooks';
 
 interface Props {
   member: Member;
@@ -21,7 +21,7 @@ export const MemberCard = memo(function MemberCard({ member, selected }: Props):
   const now = useNow();
   const isSelf = useMe().id === id;
   const isOnShift = useRows((rows) => active && shiftAt(rows, id, now) !== undefined);
-  const points = useMonthPoints(id);
+  const points = useMonthPoints(id, useCurrentMonth());
   const subtitle = dotted(
     t(`common.roles.${role}`),
     isSelf && t('common.you'),

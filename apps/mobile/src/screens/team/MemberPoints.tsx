@@ -4,8 +4,7 @@ import { dotted } from '@/components/shifts/wording';
 import { ListCard, ListRow, ProgressBar } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useAll } from '@/store';
-import { useMonthPoints } from './useMonthPoints';
+import { useBonusRule, useCurrentMonth, useMonthPoints } from '../points/hooks';
 
 interface Props {
   member: Member;
@@ -17,8 +16,8 @@ export function MemberPoints({ member, showDetails }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const nav = useNav();
-  const monthPoints = useMonthPoints(member.id);
-  const target = useAll('bonusRule')[0]?.monthlyTarget ?? 0;
+  const monthPoints = useMonthPoints(member.id, useCurrentMonth());
+  const target = useBonusRule().monthlyTarget;
   const hasTarget = member.active && target > 0;
   return (
     <ListCard>
