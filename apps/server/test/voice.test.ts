@@ -178,3 +178,18 @@ test.each(['/voice/parse', '/voice/transcribe'])('%s requires a sign-in', async 
   const { status } = await supertest(server.url).post(path);
   expect(status).toBe(401);
 });
+
+describe('without model servers', () => {
+  const plainServer = useServer();
+
+  test('a transcription returns 503', async () => {
+    const { ana } = await createTeam(plainServer);
+    const { body } = await postAudio(ana, webmHeader).expect(503);
+    expect(body.error.code).toBe('not_set_up');
+  });
+
+  test('a transcript that the grammar does not parse has no actions', async () => {
+    const { ana } = await createTeam(plainServer);
+    expect((await parseCommand(ana, 'Lovely weather')).actions).toEqual([]);
+  });
+});
