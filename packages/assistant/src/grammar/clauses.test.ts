@@ -50,6 +50,16 @@ test('resolves a pronoun to the member named last', () => {
   ]);
 });
 
+test.each([
+  ['en', "excuse me ask liam to sweep the yard that's all", 'Sweep the yard'],
+  ['en', 'good afternoon id like liam to sweep the yard ok bye', 'Sweep the yard'],
+  ['es', 'hola que tal dile a liam que barra el patio eso es todo', 'Barrer el patio'],
+])('%s: ignores the greeting and sign-off in: %s', (language, transcript, title) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'task.create', title, assignee: 'Liam Doyle' },
+  ]);
+});
+
 test('keeps "and" inside a title', () => {
   expect(parseLabelled('en', 'ask Liam to sand the door and finish the tiling')).toMatchObject([
     { title: 'Sand the door and finish the tiling' },

@@ -20,6 +20,8 @@ test.each([
   ['a retraction', 'cancel the towels, no, never mind', 'cancela las macetas, no, olvídalo'],
   ['a remark', 'Liam left the kitchen in a mess', 'las macetas están preciosas'],
   ['a request to another app', 'add eggs to the list', 'pon una alarma a las siete'],
+  ['a personal need', 'I need to get to the airport', 'necesito llegar al aeropuerto'],
+  ['small talk about a member', 'Liam should get a medal', 'me ha dicho Liam que hace frío'],
   ['silence', '', ' … '],
 ])('returns no action for %s', (_, english, spanish) => {
   expect([...parseLabelled('en', english), ...parseLabelled('es', spanish)]).toEqual([]);

@@ -65,6 +65,7 @@ export function getSimilarity(heard: WordForms, written: WordForms): number {
 
 /** Like `getSimilarity`, but also accepts a short form, such as "Bea" for Beatriz. */
 export function getNameSimilarity(heard: WordForms, written: WordForms): number {
-  const isShortForm = heard.word.length >= 3 && written.word.startsWith(heard.word);
+  const isShortForm =
+    heard.word.length >= 3 && written.word.startsWith(heard.word.replace(/(?<=...)y$/, 'i'));
   return Math.max(getSimilarity(heard, written), isShortForm ? likeness.close : 0);
 }

@@ -33,7 +33,7 @@ export const terms = {
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | point~)}`,
   afterHour: `am | pm | p | a m | oclock
     | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half)
-    | in the <dayPart>`,
+    | in the <dayPart> | noon | midday | midnight`,
   dayPart: `morning | afternoon | evening | night`,
   meridiem: `{am am | a m} | {pm pm | p m | p &($ | on | <weekday> | today | tomorrow)}`,
   inDayPart: `(in the [early | late] | at) <dayPart>`,

@@ -88,7 +88,8 @@ export const cues = {
   question: `(what | how) !(about) | who | whose | which | why | where
     | when (<is> | do | does | did | will | can | should)
     | (is !(there (anyone | anybody | someone) | (anyone | anybody) (able | free)
-        | it (ok | okay | alright) (if | to)) | are | was | were | am | does | did | has)
+        | it (ok | okay | alright) (if | to)) | are | was | were &(<subject> | <the> | @member
+        | there | any | all) | am | does | did | has)
     | (do | have | should) (i | we | you !(think … (could | can) | mind) | they)
     | (tell | show | give | read) me (if | whether | what | when | who | how | about)
     | show | check (if | whether) | i wonder | wonder | know | let me know | list | find out
@@ -189,7 +190,8 @@ export const cues = {
   dangling: `and | or | but | for | to | by | at | with | the | a | an | of | as | is | 's | be
     | due | also | too | as well | then | so | ok | okay | yeah | instead | from now on
     | going forward | for me | for us | that | which | <must> | make it | mate | starting | now
-    | (put | add | log | note) (that | it) [in | down]`,
+    | (put | add | log | note) (that | it) [in | down]
+    | right away | straight away | right now`,
 
   phoneNoun: `phone | telephone | tel | mobile | cell | number | contact | reach | call~ … on`,
   phoneDigits: `[<plus>] ([<double> | <triple>] (# | <zero>) [- &(#)])+

@@ -51,7 +51,8 @@ export const cues = {
     | (will | going to | have to) miss (my | the | @when)
     | no way i can (work | do | make | come)
     | i am (sick | ill | away | off sick) &(… shift)
-    | @when [shift] ((does | will) not work | <is> not going to work | <is> no good) for me`,
+    | @when [shift] ((does | will) not work | <is> not going to work | <is> no good) for me
+    | no can do`,
   swapShift: `swap* | swop | trade | exchange | switch* &(… (with | shifts))
     | (need | find | get | request | arrange | for | want) [me] [some | a] (cover | replacement)
     | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill)
@@ -88,14 +89,16 @@ export const cues = {
   changeOrSwap: `switch`,
   wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)
     | moving | rescheduled | postponed | delayed`,
-  shiftStart: `start~ | begin*
+  shiftStart: `not [be] [coming] (start~ | begin* | arrive~ | in) (until | till)
+    | start~ | begin*
     | (come~ | coming | be | clock~ | get) in
         &(… (at | @duration | early | earlier | late | later))
     | arrive~ | open~`,
   shiftEnd: `end~ | finish* | until | till | leave~ | leaving
     | (go | goes | going | send @member) home
     | let @member go | stay~ | extend | lengthen | shorten | cut | knock~ off | longer | shorter
-    | clock~ (off | out) | keep @member | add &(@duration)`,
+    | clock~ (off | out) | keep @member | add &(@duration)
+    | (take~ | head~) (off | out) &(at)`,
   edgeNoun: `start | end | finish`,
   sooner: `earlier | early | sooner | forward | shorten | shorter | cut | short`,
 };

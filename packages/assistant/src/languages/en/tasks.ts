@@ -9,7 +9,7 @@ export const terms = {
   needs: `require~ | requiring | need~ | needing | want [to see] | ask for | with | add | include
     | attach
     | <must> (have | send | take | include | upload | attach | submit)
-    | send [me] | take | see`,
+    | send~ [me] | take~ | see`,
   proof: `(<photoNoun> [as | for] (proof | evidence | check | verification | confirmation)
         | proof <photoNoun> | <photoNoun> | proof) [requirement]`,
   takesOn: `do | doing | does | take~ | taking | handle~ | handling | deal with | look after
@@ -18,7 +18,8 @@ export const terms = {
 
 export const cues = {
   verb: `<workVerb>
-    | (get | start | help | shift | go (to | through | over)) &(<the> | some | more | new | *ing)`,
+    | (get !(a | an) | start | help | shift | go (to | through | over)) &(<the> | some | more
+        | new | *ing)`,
   gerund: `*ing &(<the> | out | up | down)`,
   taskNoun: `task | job | to do | chore`,
   surelyTask: `task~`,
@@ -133,6 +134,7 @@ export const cues = {
   modal: `(can | could | have) @member
     | @member (should | can you | could you)
     | @member <must> | @member <will>`,
+  futureTense: `@member <will>`,
   complaint: `the (!(<statement>) _)+ &(<statement>)`,
   needing: `want | need~ | get | have | to be | <must> be | would like`,
   needsDoing: `(the | our) (!(<statement> | need) _)+ (need~ [to be] | <must> be)
@@ -221,7 +223,8 @@ export const cues = {
     | (<must> | <will>) be @member ['s] $
     | be done by <who>
     | <who> <is> [now] (assigned | the owner)
-    | (in | under) @member name`,
+    | (in | under) @member name
+    | @member <will> &(@task $ | @task for me)`,
   unassign: `unassign* | (take | remove) (@member | me) (off | from) | to (nobody | no 1)`,
 
   cancelled: `(<delete> | abandon | forget [about] | do not bother with | never mind)

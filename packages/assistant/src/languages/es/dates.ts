@@ -186,5 +186,6 @@ export const cues = {
     | <have> (movido | pasado) &(… a @when)
     | reagend*
     | (va | van | queda | quedan | se hace | se hara) &(@when)`,
-  impliedMove: `(@task | @request) … (para | hasta) @when`,
+  impliedMove: `(@task | @request) … (para | hasta) @when
+    | (@task | @request) (ahora se _ | <clitic> (podemos | puedo | vamos a) _) @when`,
 };

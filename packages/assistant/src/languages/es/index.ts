@@ -26,6 +26,6 @@ export const spanish: Words = {
   weekdays: dates.weekdays,
   // The endings of an order or a request, then the pronouns that join it: "cámbiaselo".
   inflection: /(?:r|d|s|n|mos)?(?:me|te|se|les?|nos)?(?:l[oa]s?)?/,
-  suffix: /[aeiodglmnrs]*/,
+  suffix: /[aeiodglmnrsy]*/,
   adjectivesFollow: true,
 };

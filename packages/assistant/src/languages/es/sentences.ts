@@ -7,8 +7,8 @@ export const terms = {
   clitic: `me | te | se | le | les | nos | lo | la | los | las`,
   is: `es | son | esta | estan | estoy | estamos | sea | sera | era | queda | quedan`,
   have: `he | has | ha | hemos | han`,
-  must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendra
-        | tendria | hay | habra | habria) que
+  must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendr*
+        | hay | habra | habria) que
     | (debe | deben | debo | debemos | deberia*) [de]`,
   put: `pon~ | pone~ | ponga~`,
   create: `crea~ | cree~ | anad* | agreg* | haz~ | hace~ | haga~ | <put> | apunt* | anot* | abre~
@@ -98,7 +98,8 @@ export const cues = {
     | igual (hay que | tenemos que | toca)
     | tal vez | puede que
     | ya (te | os) (dire | digo | aviso)
-    | no (creo | se si | estoy segur*) | dudo | suele* | normalmente | siempre !(no) | verdad $`,
+    | no (creo | se si | estoy segur*) | dudo | suele* | normalmente | siempre !(no) | verdad $
+    | de repente | capaz que | lo mismo hay que | no se $`,
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
   negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido
         | hace falta | quiero | hay | <must> | que | voy a | va a | vayas a | todavia | aun
@@ -133,7 +134,7 @@ export const cues = {
   directObject: `<el> | <un>`,
 
   person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame
-    | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo`,
+    | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo | necesito $`,
   people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame
         | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
   who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo
@@ -151,7 +152,7 @@ export const cues = {
     | sobre | y | [que] <must> | que | lo de | es
     | sin (fecha [limite] | plazo | asignar)
     | se llama | titulo | nombre | con el nombre [de] | que consist* en | que ponga
-    | no se olvide* de | se acuerde* de | se encargue* de`,
+    | no se olvide* de | se acuerde* de | se encargue* de | este &(<verb>)`,
   reason: `porque | ya que | para que | es que | pues
     | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace
         | huele* | gotea | falta* | llega* | va | van | luego)`,
@@ -162,7 +163,7 @@ export const cues = {
   continuation: `sobre | para | con | de | a | en | y | por | antes | despues`,
   dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea
     | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante
-    | ya | anotalo | apuntalo | apuntamelo | ponlo`,
+    | ya | anotalo | apuntalo | apuntamelo | ponlo | ahora mismo | ya mismo`,
 
   phoneNoun: `telefono | movil | celular | numero | tel | tfno | contacto | cel | whatsapp`,
   phoneDigits: `[<plus>] ([<double> | <triple>] # [- &(#)])+ [[<double> | <triple>] #]+

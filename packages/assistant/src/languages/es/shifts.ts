@@ -24,7 +24,8 @@ export const cues = {
     | <turno> que tengo
     | (en (vez | lugar) de | (cubr* | sustitu* | reemplaz*) a) @member
     | quita~ &(… <turno>) a @member | me &(cubr* | cambi* | sustitu*) | conmigo
-    | (hace | haga | hara | cubre) @when de @member`,
+    | (hace | haga | hara | cubre) @when de @member
+    | le (hace | hara) el turno [de @when] a @member`,
   strangersShift: `<turno> de !(@when) | el cuadrante | todos los <turno>`,
   toSpeaker: `a mi !(<turno>) | damelo | dame | pasamelo | yo`,
   shiftDays: `<turno> de @when [y [el] [de] @when]+`,
@@ -61,7 +62,8 @@ export const cues = {
     | (ceder | cede~ | pasar~ a alguien) mi
     | busca~ a alguien
     | alguien lo (quiere | coge | hace)
-    | que me cambi*`,
+    | que me cambi*
+    | alguien … (tom* | cog* | coj* | se quede [con]) mi`,
   coverWanted: `me cubr* | cubrirme | trabajar | no (puedo | podre | voy a poder) | rechazalo
     | hago yo`,
   deleteShift: `<delete> | saca~
@@ -75,7 +77,8 @@ export const cues = {
     | que no (venga | trabaje) @member | @member [ya] no hace falta
     | tiene (fiesta | descanso | permiso | vacaciones)
     | ^ fuera | deja~ libre
-    | esta de (baja | vacaciones) &(@when)`,
+    | esta de (baja | vacaciones) &(@when)
+    | librar | librara`,
   changeShift: `<change> | <wholeShift> | <shiftStart> | <shiftEnd> | da~ | asigna~ | reasigna~
     | <instead> | sustitu* | cubr* | [que] lo (haga | hace | hara)
     | (hace | haga | hara | va a hacer | coge | toma | se queda [con]) el turno de
@@ -83,18 +86,21 @@ export const cues = {
     | <put> &(el <turno> | mi | a @member en el turno de)
     | reemplaz* | ponselo | entra por | va por
     | (es | va | pasa) (para | a) &(@member)
-    | (hace | haga | hara) &(@when de @member)`,
+    | (hace | haga | hara) &(@when de @member)
+    | le (hace | hara) el turno`,
   changeOrSwap: `<change>`,
   wholeShift: `mueve~ | mover~ | pasa~ | retras* | atras* | adelant* | aplaz* | pospon*
     | traslada~`,
-  shiftStart: `entra | entre !(@when) | entrar* | entro | entrada | entrando | empiez* | empiece
-    | empez* | comienz* | comience | inicio | venga | viene | llega | llegue | llegar* | venir
-    | vendra`,
+  shiftStart: `no (entra | entro | entrara | empieza | empiezo | viene | llega) hasta
+    | entra | entre !(@when) | entrar* | entro | entrada | entrando | empiez* | empiece | empez*
+    | comienz* | comience | inicio | venga | viene | llega | llegue | llegar* | venir | vendra`,
   shiftEnd: `sale | salga | salir | saldra | salgo | salida | termin* | acab* | hasta | alarg*
-    | acort* | recort* | amplia~ | extiende~ | prolonga~ | (se | me) (qued* | vaya | va) | fin
-    | final* | irse | irme | marcharse | quedarse | quedarme
+    | acort* | recort* | amplia~ | extiende~ | prolonga~ | (se | me) (qued* | vaya | va) | irse
+    | irme | marcharse | quedarse | quedarme
     | (anade~ | suma~ | agrega~) &(@duration)
-    | (se | me) <must> (ir | quedar)`,
+    | (se | me) <must> (ir | quedar) | hora (de fin | final)
+    | (fin | final) de (el | mi | su) &(<turno>)
+    | finaliz* | finalic*`,
   edgeNoun: `entrada | salida | inicio | fin | final`,
   sooner: `antes | adelant* | acort* | recort* | menos | mas (pronto | temprano)`,
 };

@@ -4,8 +4,8 @@ export const terms = {
         | a]`,
   needs: `requier* | quiero | ver
     | (manden | envien | suban | hagan | saquen)
-    | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve | lleva | anade~ | <put> | activa~
-    | hace falta
+    | ^ | necesit* | pid* | pedir | exig* | exij* | con | lleve~ | lleva~ | anade~ | <put>
+    | activa~ | hace falta
     | (<must> | que) [<clitic>] (mandar | mande~ | enviar | envie~ | subir | suba~ | hacer | haga*
         | saque* | sacar | adjunt* | llevar)`,
   proof: `(prueba | comprobacion | verificacion) (fotografica | (con | de | por) <photoNoun>)
@@ -47,8 +47,8 @@ export const cues = {
   severalTasks: `(2 | 3 | estas) tareas`,
   nextTitle: `y <verb>`,
   reminder: `(recuerdame | recordarme | recordame | me (recuerdas | recuerdes) | acuerdame
-        | me (puedes | podrias) recordar | hazme acordar | avisame &(de | para | que))
-        !(quien | cual | donde | como)
+        | me (puedes | podrias) recordar | hazme (acordar | recordar) | no dejes que (me | se me)
+        olvide | avisame &(de | para | que)) !(quien | cual | donde | como)
     | que no se me olvide | no me dejes olvidar
     | (<create> | nuevo) [un] recordatorio
     | ^ recordatorio
@@ -76,13 +76,14 @@ export const cues = {
     | pon a <who> a &(<verb>) | que no se le olvide a <who> | que <who> no se olvide de
     | que <who> se (encargue | ocupe | acuerde) de &(<verb>)
     | (asigna~ | encarga~) a <who> (para | de) &(<verb>)`,
-  duty: `(quiero | necesito | necesitamos | hace falta) que se
+  duty: `(^ [<preamble>]+ | a | dile | pidele) <who> que !(<must>)
+    | (quiero | necesito | necesitamos | hace falta) que se
     | me toca
     | ^ [<preamble>]+ @member (me | nos) &(*as | *es)
     | @member a &(<verb>)
     | [<who> | alguien] [tambien] <must>
     | (necesito | necesitamos | [hace] falta | toca | queda por) !(que)
-    | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a) | <who> que
+    | que (<who> | alguien) | (puede | podria) <who> | <who> (puede* | podria* | va a)
     | [a ver] si (alguien | <who>) (puede | pueden)
     | alguien (puede | podria | que)
     | <who> se (encarga | encargan | encargara | (va | van) a (encargar | ocupar) | ocupa
@@ -113,11 +114,13 @@ export const cues = {
     | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar $
     | cambi* (conmigo | con @member)
     | (hacer | hace | haga | hara) de @member
-    | me (cambi* | cubr* | sustitu* | haga el turno)`,
+    | me (cambi* | cubr* | sustitu* | haga el turno)
+    | (tom* | cog* | coj* | se quede [con]) mi <turno>`,
   handling: `hacer | haga* | encargarse | se encargue* | ocuparse | se ocupe* | termin* | acab*
     | empezar | empiece*`,
   assigning: `asigna~ | encarga~`,
   modal: `(puede | podria) @member`,
+  futureTense: `@member va a`,
   complaint: `<el> (!(<statement>) _)+ &(<statement>)`,
   needing: `<is> (sin | por) | hay que`,
   needsDoing: `<el> (!(<statement>) _)+ (<is> (sin | por) | hay que) !(<backReference>) <verb>`,
@@ -179,7 +182,7 @@ export const cues = {
     | le toca* a <who> | responsable … <who> | <clitic> _ yo
     | (lo | la | los | las) [va a] !(de) _ [mejor] @member $
     | que @task @member | que @member @task | para <who> $ | a (nombre | cargo) de <who>
-    | en manos de <who>`,
+    | en manos de <who> | @member &(@task <instead>) | @member va a &(@task $)`,
   unassign: `desasigna~ | sin (asignar | responsable) | quita~ … a @member`,
 
   cancelled: `(<delete> | olvida~ [de]) <thing>

@@ -58,6 +58,7 @@ export const getStem = (word: string): string =>
       /(?<=...)(?:acion|ionar|ion|amiento|eza|ura|ando|iendo|aron|ieron|[ai]mo|[ai]d[oa]|[aei]r|io|[aeio])$/,
       '',
     )
+    .replace(/(?<=...)i$/, '')
     .replace(/gu$/, 'g')
     .replace(/(?:qu|z)$/, 'c')
     .replace('ie', 'e');

@@ -1,4 +1,5 @@
 import { limits, type VoiceAction } from '@crewlark/core';
+import { likeness } from '../../names/likeness';
 import type { Mention } from '../../names/mentions';
 import { clientsIn, workIn } from '../../names/work';
 import { anyRequest, withIds } from '../../proposals/candidates';
@@ -14,7 +15,7 @@ const bestScore = (mentions: Mention[]): number =>
   Math.max(0, ...mentions.map(({ score }) => score));
 
 /** Requests are named by their client, by what they are about, or by both. */
-function requestsIn(clause: Phrase, { directory }: Scene): Mention[] {
+function findRequests(clause: Phrase, { directory }: Scene): Mention[] {
   const isStated = clause.has('requestNoun');
   if (!isStated && clause.has('surelyTask')) return [];
   const clients = clientsIn(clause, directory('clients')).filter(
@@ -23,6 +24,9 @@ function requestsIn(clause: Phrase, { directory }: Scene): Mention[] {
   const topics = workIn(clause, directory('requests'));
   const mentions = clients.length > 0 ? clients : topics;
   if (mentions.length === 0) return [];
+  // An unknown caller who shares one word with a description makes a new request.
+  const isNewCaller = clients.length === 0 && clause.has('gotInTouch') && clause.has('wants');
+  if (isNewCaller && bestScore(topics) <= likeness.same) return [];
 
   const lead =
     bestScore(clients) * 2 +
@@ -53,7 +57,7 @@ function textEditIn(phrase: Phrase): Draft<'request.update'> | undefined {
 
 /** Changes the date, status, phone, name or description of the requests that a clause names. */
 export function readRequestChange(clause: Phrase, scene: Scene): VoiceAction[] {
-  const subjects = requestsIn(clause, scene);
+  const subjects = findRequests(clause, scene);
   if (subjects.length === 0) return [];
   const phrase = clause.tag('request', subjects).trimStart('preamble');
   const textEdit = textEditIn(phrase);

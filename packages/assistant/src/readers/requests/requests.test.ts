@@ -4,6 +4,11 @@ import { parseLabelled } from '../../test/fixture';
 test.each([
   [
     'en',
+    'mr ellis rang he wants the late dinner his number is 07700 900312',
+    { clientName: 'Mr Ellis', description: 'The late dinner', clientPhone: '07700 900312' },
+  ],
+  [
+    'en',
     'New request from Amy Fox: fix a loose hinge.',
     { clientName: 'Amy Fox', description: 'Fix a loose hinge' },
   ],

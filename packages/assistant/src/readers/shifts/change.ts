@@ -56,8 +56,10 @@ function readShiftChangeType(
   // The verb of "no voy a poder venir" changes no start time.
   const changes = clause.cut(clause.find('cannotWork')).affirms('changeShift');
   // "Take an hour off it" and "take it off Tom and give it to Anna" delete nothing.
-  const keepsShift =
-    clause.first('duration') ?? (clause.has('handover') && clause.all('member').length > 1);
+  const hasNewTime =
+    !clause.has('editVerb') && clause.all('when').some(({ time, until }) => time && !until);
+  const isHandover = clause.has('handover') && clause.all('member').length > 1;
+  const keepsShift = hasNewTime || isHandover || clause.first('duration');
   if (clause.affirms('deleteShift') && !(changes && keepsShift)) return 'shift.delete';
   if (changes) return 'shift.update';
   if (clause.has('cannotWork')) return 'shift.decline';

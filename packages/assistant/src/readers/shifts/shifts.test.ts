@@ -6,6 +6,7 @@ const ownThursdayShift = { member: 'Nora Field', start: '2027-05-13T09:00' };
 const ownSaturdayShift = { member: 'Nora Field', start: '2027-05-15T10:00' };
 
 test.each([
+  ['en', 'Add a shift for Mark on Monday, 12 noon to 8.', '2027-05-17T12:00', '2027-05-17T20:00'],
   ['en', 'put mark on friday nine to five', '2027-05-14T09:00', '2027-05-14T17:00'],
   ['en', 'New shift, Mark, May 20th, 12:00 to 20:00.', '2027-05-20T12:00', '2027-05-20T20:00'],
   ['en', 'give mark a six hour shift tomorrow from 8 am', '2027-05-13T08:00', '2027-05-13T14:00'],
@@ -43,6 +44,9 @@ test.each([
   ['en', 'have liam come in an hour later on friday', { startAt: '2027-05-14T09:00' }],
   ['en', "move Liam's shift to Sunday", { startAt: '2027-05-16T08:00', endAt: '2027-05-16T16:00' }],
   ['en', "Give Liam's Friday shift to Mark.", { member: 'Mark Petrov' }],
+  ['en', "Liam's not starting till ten on Friday", { startAt: '2027-05-14T10:00' }],
+  ['en', 'liam has to take off at one on friday', { endAt: '2027-05-14T13:00' }],
+  ['es', 'liam no entra hasta las diez el viernes', { startAt: '2027-05-14T10:00' }],
   ['es', 'Liam empieza a las nueve el viernes.', { startAt: '2027-05-14T09:00' }],
   ['es', 'alarga hora y media el turno de liam', { endAt: '2027-05-14T17:30' }],
   ['es', 'Iñaki cubre a Liam el viernes.', { member: 'Iñaki Beltrán' }],
@@ -68,6 +72,7 @@ test.each([
   ['en', 'Can anyone cover my Saturday shift?', undefined],
   ['en', 'swap my saturday shift with liam', 'Liam Doyle'],
   ['es', '¿Quién me cubre el sábado?', undefined],
+  ['es', 'Necesito que alguien tome mi turno del sábado.', undefined],
   ['es', 'pidele a liam que me cambie el turno del sabado', 'Liam Doyle'],
 ])('%s: requests a swap from: %s', (language, transcript, member) => {
   expect(parseLabelled(language, transcript)).toEqual([

@@ -17,17 +17,18 @@ import type { Phrase } from '../../text/phrase';
 type Edge = 'startAt' | 'endAt';
 type Times = Partial<Record<Edge, Instant>>;
 
-/** The end of the shift that the words spoke of last. */
-function edgeIn(phrase: Phrase): Edge | undefined {
-  const [start = -1, end = -1] = (['shiftStart', 'shiftEnd'] as const).map(
-    (cue) => phrase.findAll(cue).at(-1)?.from,
+/** The edge of the shift that the phrase mentions last. "Not starting until" is its start. */
+function findLastEdge(phrase: Phrase): Edge | undefined {
+  const [startIndex = 0, endIndex = 0] = (['shiftStart', 'shiftEnd'] as const).map(
+    (cue) => phrase.findAll(cue).at(-1)?.to,
   );
-  return start === end ? undefined : start > end ? 'startAt' : 'endAt';
+  if (endIndex > startIndex) return 'endAt';
+  return startIndex > 0 ? 'startAt' : undefined;
 }
 
 /** "End an hour earlier", "two hours longer" and "make it six hours". */
 function shiftedBy(by: Duration, shift: KnownShift, clause: Phrase, now: Now): Times {
-  const edge = edgeIn(clause);
+  const edge = findLastEdge(clause);
   const sign = clause.has('sooner') ? -1 : 1;
   if (edge) return { [edge]: moved(shift[edge], by, sign, now) };
   if (sign === 1 && !clause.has('delay') && !clause.has('wholeShift'))
@@ -43,7 +44,7 @@ function atClocks(shift: KnownShift, clause: Phrase, now: Now): Times {
   for (const { inside, before } of clause.spansOf('when')) {
     const { time, until, part } = inside.first('when') ?? {};
     if (!time) continue;
-    const edge = edgeIn(before);
+    const edge = findLastEdge(before);
     // The hours that it has only tell which shift is meant.
     if (shows('startAt', time) && (until ? shows('endAt', until) : !edge)) continue;
     // "Move the start from eight to nine" is no range.

@@ -74,6 +74,7 @@ test('reads nothing inside quotes', () => {
 
 test.each([
   ['en', 'The tap is dripping, add a task to fix it.', 'Fix the tap'],
+  ['en', "The lobby's a mess, add a task to vacuum it properly.", 'Vacuum the lobby properly'],
   ['es', 'El canalón está atascado, crea una tarea para limpiarlo.', 'Limpiar el canalón'],
 ])('%s: replaces the pronoun in: %s', (language, transcript, title) => {
   expect(parseLabelled(language, transcript)).toEqual([{ type, title }]);

@@ -7,10 +7,11 @@ import type { Span } from '../../text/span';
 import { assigneesIn } from '../assignees';
 import { forceInfinitive, ownWords, startsWithVerb, toInfinitive } from '../freeText';
 import { proposeTasks, takeAssignees, takeDetails } from './draft';
-import { resolvePronoun } from './titles';
+import { readPassiveTitle, resolvePronoun } from './titles';
 
 function readTitleAfter({ before, inside, after }: Span): Phrase {
   const words = ownWords(after);
+  if (words.find('needsDoing', 'whole')) return readPassiveTitle(words) ?? words;
   const isInflected = inside.endsWith('beforeFiniteVerb') || words.startsWith('gerund');
   // After a name alone, an unknown word may not be a verb.
   const convert = inside.trimStart('preamble').length > 1 ? forceInfinitive : toInfinitive;
@@ -31,6 +32,15 @@ function isAboutExisting(frame: Span, scene: Scene): boolean {
   if (workIn(isHandedOver ? frame.phrase : after, scene.directory('tasks')).length > 0) return true;
   return (
     isOrder && (after.has('domainNoun') || clientsIn(after, scene.directory('clients')).length > 0)
+  );
+}
+
+/** "Tom will wash the towels" reassigns that task, if it exists. "Ask Tom to…" creates one. */
+function isExistingTitle({ inside, after }: Span, scene: Scene): boolean {
+  if (!inside.has('futureTense')) return false;
+  const title = ownWords(after);
+  return workIn(title, scene.directory('tasks')).some(
+    ({ span }) => span.inside.length === title.length,
   );
 }
 
@@ -58,6 +68,8 @@ export function readDelegatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
   const isReason = frame?.before.trimStart('preamble').startsWith('editVerb');
   if (!frame || isReason || isAboutExisting(frame, scene)) return [];
 
+  if (!saysAnything(details) && isExistingTitle(frame, scene)) return [];
+
   const named = assigneesIn(frame.inside, scene);
   if (!frame.inside.first('member') && !frame.inside.first('group')) {
     // "I need to cook" is small talk until it has a date.
@@ -70,5 +82,10 @@ export function readDelegatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
   }
   const { assignees, rest: body } = takeAssignees(frame.after, scene);
   const title = assignees.length > 0 ? ownWords(body) : readTitleAfter(frame);
-  return title.length > 1 ? proposeTasks(title, details, assignees) : [];
+  // With no assignee or date, only a verb of work tells "hay que…" from small talk.
+  const isWork =
+    assignees.length > 0 ||
+    saysAnything(details) ||
+    title.lexicon.isWorkWord(title.tokens[0]?.word ?? '');
+  return isWork && title.length > 1 ? proposeTasks(title, details, assignees) : [];
 }

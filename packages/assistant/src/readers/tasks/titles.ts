@@ -13,7 +13,7 @@ const lowerFirstWord = (phrase: Phrase): Phrase =>
   );
 
 /** "The carpets need shampooing" gives "shampoo the carpets". */
-function readPassiveTitle(phrase: Phrase): Phrase | undefined {
+export function readPassiveTitle(phrase: Phrase): Phrase | undefined {
   for (const { inside } of phrase.findAll('needsDoing')) {
     const verb = toInfinitive(inside.slice(-1)).tokens.map((token) => ({ ...token, gap: ' ' }));
     const object = inside.slice(0, -1).trimStart('needing').trimEnd('needing');
@@ -44,7 +44,11 @@ export function resolvePronoun(title: Phrase, earlier: Phrase): Phrase {
   if (!pronoun || pronoun.from > 1 || !referent || !verb) return title;
   // Spanish appends the pronoun to the verb: "limpiarlo".
   const raw = pronoun.from === 0 ? verb.raw.replace(/l[oa]s?$/, '') : verb.raw;
-  return title.with([{ ...verb, raw, gap: ' ' }]).concat(lowerFirstWord(referent), pronoun.after);
+  const tokens = [{ ...verb, raw, gap: ' ' }, ...lowerFirstWord(referent).tokens];
+  const spaced = tokens.map((token, index) =>
+    tokens[index + 1]?.word === "'s" ? token : { ...token, gap: token.gap || ' ' },
+  );
+  return title.with(spaced).concat(pronoun.after);
 }
 
 /** The title usually follows the words that ask for a task, but a remark may stand there. */
