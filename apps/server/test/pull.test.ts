@@ -52,7 +52,7 @@ describe('what an employee receives', () => {
     const family = { task: [taskId], checklistItem: [itemId], clientRequest: [requestId] };
     const [lost, gained] = [await ana.pull(cursor), await ben.pull(cursor)];
     expect(lost.removed).toMatchObject(family);
-    expect(lost.changes).toEqual({});
+    expect(lost.changes).toEqual({ notice: [expect.objectContaining({ read: true })] });
     for (const [entity, expected] of Object.entries(family))
       expect(ids(gained.changes[entity])).toEqual(expected);
   });
@@ -154,6 +154,19 @@ it('pages both kinds of pull, and brings a row edited meanwhile with the next', 
   await manager.edit('task', taskIds[0], { title: 'Meanwhile' });
   const last = (await manager.call('get', '/sync').query({ page: first.next })).body;
   expect((await manager.pull(last.cursor)).changes.task).toMatchObject([{ title: 'Meanwhile' }]);
+});
+
+it('ends a page at 5 MB in both kinds of pull', async () => {
+  const { manager } = await createTeam(server);
+  const { cursor } = await manager.pull();
+  const oneMegabyte = Array(50).fill({ title: 'A', checklist: Array(100).fill('x'.repeat(200)) });
+  for (let index = 0; index < 8; index++)
+    await manager.create('template', { title: 'Large', subtasks: oneMegabyte });
+
+  for (const since of [undefined, cursor]) {
+    const { pages } = await manager.pull(since);
+    expect(pages.map(({ changes }) => changes.template.length)).toEqual([6, 2]);
+  }
 });
 
 it('misses nothing while four people write at once', async () => {

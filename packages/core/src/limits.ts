@@ -33,4 +33,5 @@ export const limits = {
   editsPerPush: 2000,
   bytesPerPush: 2 * 1024 * 1024,
   rowsPerPage: 5000,
+  bytesPerPage: 5 * 1024 * 1024,
 } as const;

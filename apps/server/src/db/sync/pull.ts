@@ -47,10 +47,13 @@ export type Position = [key: string, id: string];
 export interface Range {
   after?: Position;
   limit: number;
+  /** A slice ends with the row at which its JSON reaches this size. */
+  maxBytes: number;
 }
 
 export interface Slice {
   count: number;
+  byteCount: number;
   /** The rows as JSON objects with commas between, which are sent on without being parsed. */
   json: string | null;
   /** Rows that changed, and that the viewer may not see. */
@@ -66,20 +69,27 @@ interface Selection {
 }
 
 function selectSlice(viewer: Viewer, entity: Entity, selection: Selection & Range): Sql {
-  const { where, visible = sql`true`, after, limit } = selection;
+  const { where, visible = sql`true`, after, limit, maxBytes } = selection;
   const key = raw(selection.key);
-  const keyText = selection.key === 't.stamp' ? isoText('t.stamp', 'US') : sql`${key}::text`;
+  const keyText = selection.key === 't.stamp' ? isoText('sort_key', 'US') : sql`sort_key::text`;
+  // OFFSET 0 prevents inlining, which would serialise a row once for each use of `json`.
+  const serializedRows = sql`
+    SELECT t.id, ${key} AS sort_key, CASE WHEN ${visible} THEN row_to_json(r)::text ELSE '' END AS json
+    FROM (SELECT * FROM ${tables[entity].name} t
+          WHERE t.workspace_id = ${viewer.workspaceId} AND ${where}
+            ${after ? sql`AND (${key}, t.id) > (${after[0]}, ${after[1]})` : empty}
+          ORDER BY ${key}, t.id LIMIT ${limit}) t,
+         LATERAL (SELECT ${fieldsFor(viewer, entity)}) r
+    OFFSET 0`;
   return sql`
-    SELECT count(*)::integer,
-           string_agg(row_to_json(r)::text, ',') FILTER (WHERE visible) AS json,
-           json_agg(t.id) FILTER (WHERE visible IS NOT TRUE) AS hidden,
-           max(ARRAY[${keyText}, t.id::text]) FILTER (WHERE place = ${limit}) AS last
-    FROM (SELECT t.*, ${visible} AS visible, row_number() OVER () AS place
-          FROM (SELECT * FROM ${tables[entity].name} t
-                WHERE t.workspace_id = ${viewer.workspaceId} AND ${where}
-                  ${after ? sql`AND (${key}, t.id) > (${after[0]}, ${after[1]})` : empty}
-                ORDER BY ${key}, t.id LIMIT ${limit}) t) t,
-         LATERAL (SELECT ${fieldsFor(viewer, entity)}) r`;
+    SELECT count(*)::integer, coalesce(max(end_offset), 0)::integer AS "byteCount",
+           string_agg(json, ',') FILTER (WHERE json <> '') AS json,
+           json_agg(id) FILTER (WHERE json = '') AS hidden,
+           max(ARRAY[${keyText}, id::text])
+             FILTER (WHERE row_number = ${limit} OR end_offset >= ${maxBytes}) AS last
+    FROM (SELECT *, row_number() OVER running, sum(octet_length(json)) OVER running AS end_offset
+          FROM (${serializedRows}) t WINDOW running AS (ROWS UNBOUNDED PRECEDING)) t
+    WHERE end_offset - octet_length(json) < ${maxBytes}`;
 }
 
 /** The rows of one entity that were written after `since`. */

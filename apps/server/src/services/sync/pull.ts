@@ -19,7 +19,10 @@ import { type PullFrom, toPageToken } from './pageToken';
 import type { RawPull } from './reply';
 
 /** Adds part of one source to the page, and says how far it got. */
-type Reader = (source: Source, range: Range) => Promise<Pick<Slice, 'count' | 'last'>>;
+type Reader = (
+  source: Source,
+  range: Range,
+) => Promise<Pick<Slice, 'count' | 'byteCount' | 'last'>>;
 
 const THE_BEGINNING = '-infinity';
 
@@ -42,7 +45,7 @@ const changesReader =
     const tombstones = await readTombstones(db, viewer, { ...range, since });
     for (const { entity, id } of tombstones) (page.removed[entity] ??= []).push(id);
     const last = tombstones[range.limit - 1];
-    return { count: tombstones.length, last: last ? [last.stamp, last.id] : null };
+    return { count: tombstones.length, byteCount: 0, last: last ? [last.stamp, last.id] : null };
   };
 
 async function freshCopyReader(db: Db, viewer: Viewer, page: RawPull): Promise<Reader> {
@@ -50,7 +53,7 @@ async function freshCopyReader(db: Db, viewer: Viewer, page: RawPull): Promise<R
   const held = await heldTasks(db, viewer, window);
   return async (entity, range) =>
     entity === 'tombstone'
-      ? { count: 0, last: null }
+      ? { count: 0, byteCount: 0, last: null }
       : addSlice(page, entity, await readHeld(db, viewer, { ...range, entity, window, held }));
 }
 
@@ -79,13 +82,16 @@ async function readPage(
     ? changesReader(db, viewer, { page, since })
     : await freshCopyReader(db, viewer, page);
   const first = from.source ? sources.indexOf(from.source) : 0;
-  let room: number = limits.rowsPerPage;
+  let remainingRows: number = limits.rowsPerPage;
+  let remainingBytes = limits.bytesPerPage;
   for (const source of sources.filter((_, index) => index >= first && head.touched[index])) {
     const after = source === from.source ? from.after : undefined;
-    const { count, last } = await read(source, { after, limit: room });
+    const range = { after, limit: remainingRows, maxBytes: remainingBytes };
+    const { count, byteCount, last } = await read(source, range);
     if (last)
       return { ...page, next: toPageToken({ since, cursor: page.cursor, source, after: last }) };
-    room -= count;
+    remainingRows -= count;
+    remainingBytes -= byteCount;
   }
   return page;
 }
