@@ -15,7 +15,7 @@ import { segmentsOf } from './segments';
 const MAX_ACTIONS = 30;
 
 /** The transcript with its phone numbers, people, groups and dates each as one token. */
-export function annotate(transcript: string, scene: Scene): Phrase {
+function annotateTranscript(transcript: string, scene: Scene): Phrase {
   const words = withoutFillers(tokenize(transcript.slice(0, limits.transcript), scene.lexicon));
   const named = tagQuotes(tagPeople(tagPhones(words), scene.directory));
   const monthFirst = scene.language === 'en' && /^(America|US)\//.test(scene.now.timezone);
@@ -26,7 +26,10 @@ export function annotate(transcript: string, scene: Scene): Phrase {
 export function parse(transcript: string, context: CommandContext): VoiceAction[] {
   const scene = sceneOf(context);
   try {
-    return readSegments(segmentsOf(annotate(transcript, scene)), scene).slice(0, MAX_ACTIONS);
+    return readSegments(segmentsOf(annotateTranscript(transcript, scene)), scene).slice(
+      0,
+      MAX_ACTIONS,
+    );
   } catch (error) {
     if (error instanceof DurationRangeError) return [];
     throw error;

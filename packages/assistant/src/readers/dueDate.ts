@@ -4,7 +4,7 @@ import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 
 /** "The Sunday menu", "tomorrow's bookings" and "print Monday labels" describe a thing. */
-export function describesThing({ inside, leadIn, followOn }: Span): boolean {
+function isAttributiveDate({ inside, leadIn, followOn }: Span): boolean {
   if (followOn.startsWith('possessive')) return true;
   const beforeNoun = followOn.slice(0, 1).hasFreeWord && !followOn.tokens[0]?.meaning;
   if (inside.slice(0, -1).endsWith('article')) return beforeNoun;
@@ -27,7 +27,7 @@ export function takeDueDate(phrase: Phrase, now: Now): { when?: When; rest: Phra
   const reasonAt = phrase.find('reason')?.from ?? phrase.length;
   const dates = phrase
     .findAll('dueDate')
-    .filter((span) => !describesThing(span))
+    .filter((span) => !isAttributiveDate(span))
     .sort(
       (a, b) =>
         rankOf(b) - rankOf(a) ||
