@@ -31,7 +31,6 @@ export { EmptyState, ErrorState, NoMatchState } from './feedback/states';
 export { Checkbox } from './fields/Checkbox';
 export { DeadlineField } from './fields/DeadlineField';
 export { Field } from './fields/Field';
-export { FieldButton } from './fields/FieldButton';
 export { Input } from './fields/Input';
 export { SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
