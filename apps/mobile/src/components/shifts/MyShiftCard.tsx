@@ -1,10 +1,10 @@
 import { currentOrNextShift, DAY, type Shift, shiftLength, timeBetween } from '@crewlark/core';
 import { type ReactNode, useMemo } from 'react';
 import { GradientCard, Icon, Pill, ProgressBar, Row, Stack, Text } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useAll, useMay, useMe, useRow } from '@/store';
-import { dotted, shiftTimes } from './wording';
+import { shiftTimes } from './wording';
 
 /** The shift that the user is working, or else their next one. */
 export function MyShiftCard(): ReactNode {
@@ -38,8 +38,12 @@ function ShiftAhead({ shift }: { shift: Shift }): ReactNode {
       <Stack gap={0}>
         <Text variant="caption" weight="medium" color="onFill" lines={1}>
           {underWay
-            ? dotted(t('shifts.mine.onShift'), group?.name)
-            : dotted(t('shifts.mine.next'), format.day(format.dayOf(shift.startAt)), group?.name)}
+            ? joinDetails(t('shifts.mine.onShift'), group?.name)
+            : joinDetails(
+                t('shifts.mine.next'),
+                format.day(format.dayOf(shift.startAt)),
+                group?.name,
+              )}
         </Text>
         <Row wrap gap={4} justify="between">
           <Text variant="title" color="onFill">

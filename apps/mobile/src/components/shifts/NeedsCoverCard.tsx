@@ -1,10 +1,9 @@
 import { daysBetween, type Shift, weekdayOf } from '@crewlark/core';
 import { memo, type ReactNode } from 'react';
-import { type Format, useFormat, useTranslation } from '@/i18n';
+import { type Format, joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useCoverReason, useShiftsToCover } from './cover';
 import { PromptCard } from './PromptCard';
-import { dotted } from './wording';
 
 const MAX_SUMMARIES = 2;
 
@@ -34,7 +33,7 @@ export const NeedsCoverCard = memo(function NeedsCoverCard(): ReactNode {
       icon="swap-horizontal"
       tone="amber"
       title={t('shifts.cover.count', { count: shifts.length })}
-      subtitle={dotted(
+      subtitle={joinDetails(
         ...summaries,
         remainingCount > 0 && t('shifts.cover.more', { count: remainingCount }),
       )}

@@ -3,11 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { ListRow } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { joinDetails, useFormat } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRow } from '@/store';
 import { ShiftStatusPill } from './ShiftStatusPill';
-import { dotted, shiftTimes } from './wording';
+import { shiftTimes } from './wording';
 
 interface Props {
   shiftId: string;
@@ -28,7 +28,10 @@ export const ShiftRow = memo(function ShiftRow({ shiftId, showMember }: Props): 
       {...nav.link('Shift', { id: shiftId })}
       leading={showMember && <MemberAvatar memberId={shift.memberId} />}
       title={showMember ? names.full(shift.memberId) : format.day(format.dayOf(shift.startAt))}
-      subtitle={dotted(shiftTimes(format, shift), group?.name ?? format.hours(shiftLength(shift)))}
+      subtitle={joinDetails(
+        shiftTimes(format, shift),
+        group?.name ?? format.hours(shiftLength(shift)),
+      )}
       trailing={<ShiftStatusPill shift={shift} />}
       chevron={false}
     />

@@ -11,7 +11,3 @@ export const shiftTimes = (format: Format, span: Span): string =>
 /** "Tomorrow, 09:00 – 17:00". */
 export const shiftWhen = (format: Format, span: Span): string =>
   `${format.day(format.dayOf(span.startAt))}, ${shiftTimes(format, span)}`;
-
-/** The parts that are there, with a dot between each two. */
-export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(' · ');

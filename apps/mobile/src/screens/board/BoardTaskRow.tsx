@@ -1,9 +1,8 @@
 import { awaitsWork, isOverdue, type Task, type TaskStatus } from '@crewlark/core';
 import { memo, type ReactNode } from 'react';
-import { dotted } from '@/components/shifts/wording';
 import { taskStatusTones } from '@/components/tasks/TaskStatusPill';
 import { Icon, type IconName, ListRow, Text } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 
 const STATUS_ICONS: Record<TaskStatus, IconName> = {
@@ -48,7 +47,7 @@ export const BoardTaskRow = memo(function BoardTaskRow({ task }: { task: Task })
             </Text>
           </>
         ) : (
-          dotted(statusLabel, formatTime())
+          joinDetails(statusLabel, formatTime())
         )
       }
       lines={2}

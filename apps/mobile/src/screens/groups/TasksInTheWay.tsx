@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { Button, ListCard, ListRow, type Press, Sheet } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 
 const MOST_NAMED = 20;
@@ -53,9 +53,7 @@ export function TasksInTheWay({ group, tasks, onClose }: Props): ReactNode {
               {...leaving(nav.link('Task', { id }))}
               leading={<MemberAvatar memberId={assigneeId} />}
               title={title}
-              subtitle={[names.short(assigneeId), deadline && format.deadline(deadline)]
-                .filter(Boolean)
-                .join(' · ')}
+              subtitle={joinDetails(names.short(assigneeId), deadline && format.deadline(deadline))}
             />
           ))}
       </ListCard>

@@ -4,7 +4,7 @@ import { useDisplayName } from '@/components/people/members';
 import { RequestStatusPill } from '@/components/requests/RequestStatusPill';
 import { TaskStatusPill } from '@/components/tasks/TaskStatusPill';
 import { Card, IconBadge, Row, Stack, Text } from '@/components/ui';
-import { useFormat } from '@/i18n';
+import { joinDetails, useFormat } from '@/i18n';
 import { useNav } from '@/navigation';
 import type { Result } from './useResults';
 
@@ -35,7 +35,7 @@ export const ResultCard = memo(function ResultCard({
   const when = row.closedAt
     ? format.day(format.dayOf(row.closedAt))
     : dueAt && format.deadline(dueAt);
-  const facts = [when, assignee].filter(Boolean).join(' · ');
+  const facts = joinDetails(when, assignee);
 
   return (
     <Card {...nav.link(isTask ? 'Task' : 'Request', { id: row.id })} padding={12}>

@@ -1,7 +1,6 @@
 import { createZoneSearch, fold, getZoneCity, type TimeZoneInfo } from '@crewlark/core';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dotted } from '@/components/shifts/wording';
 import {
   ErrorState,
   LoadingState,
@@ -14,7 +13,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
-import { deviceCalendar, useFormat, useTranslation } from '@/i18n';
+import { deviceCalendar, joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useTimeZonesQuery } from '@/store/remote/timeZones';
 
 const MAX_RESULTS = 20;
@@ -91,7 +90,7 @@ function ZoneResults({ zones, query, value, onSelect }: ResultsProps): ReactNode
             <OptionRow
               key={zone.name}
               title={city}
-              subtitle={dotted(zone.country, otherCities.join(', '))}
+              subtitle={joinDetails(zone.country, otherCities.join(', '))}
               lines={2}
               active={zone.aliases.includes(value)}
               trailing={

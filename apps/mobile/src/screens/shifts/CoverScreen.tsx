@@ -5,9 +5,9 @@ import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { useCoverReason, useOffersWords, useShiftsToCover } from '@/components/shifts/cover';
 import { statusLook } from '@/components/shifts/statusLook';
-import { dotted, shiftTimes } from '@/components/shifts/wording';
+import { shiftTimes } from '@/components/shifts/wording';
 import { Button, Card, EmptyState, List, ListRow, Meta, Pill, Row, Screen } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMay, useMe, useRow } from '@/store';
 import { OfferButton } from './detail/OfferButton';
@@ -53,7 +53,7 @@ function CoverCard({ shift }: { shift: Shift }): ReactNode {
           {...nav.link('Shift', { id: shift.id })}
           leading={<MemberAvatar memberId={shift.memberId} />}
           title={format.day(format.dayOf(shift.startAt))}
-          subtitle={dotted(shiftTimes(format, shift), group?.name)}
+          subtitle={joinDetails(shiftTimes(format, shift), group?.name)}
         />
       </View>
       <Row wrap>

@@ -1,9 +1,8 @@
 import { field, plusDays, weekStartOf } from '@crewlark/core';
 import { type ReactNode, useCallback, useState } from 'react';
 import { NeedsCoverCard } from '@/components/shifts/NeedsCoverCard';
-import { dotted } from '@/components/shifts/wording';
 import { Screen } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useMay, useRow, useWorkspace } from '@/store';
 import { useDensity } from './grid/density';
@@ -53,7 +52,7 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
   return (
     <Screen
       title={isExpanded ? range : t('shifts.title')}
-      eyebrow={isExpanded ? dotted(t('shifts.title'), plannedHours) : undefined}
+      eyebrow={isExpanded ? joinDetails(t('shifts.title'), plannedHours) : undefined}
       body="list"
       width={canSeeTeam ? 'full' : 'readable'}
       actions={

@@ -1,9 +1,8 @@
 import { editRow, type Shift, tasksDueDuring } from '@crewlark/core';
 import { useCommit } from '@/components/changes/useCommit';
 import { useMemberNames } from '@/components/people/members';
-import { dotted } from '@/components/shifts/wording';
 import { useConfirm } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useReplica } from '@/store';
 
 const MOST_NAMED = 4;
@@ -23,7 +22,7 @@ export function useTaskHandover(): Handover {
     const tasks = tasksDueDuring(store.getState().replica.rows, shift, timezone);
     if (tasks.length === 0) return;
     const words = { count: tasks.length, name: names.short(memberId) };
-    const titles = dotted(
+    const titles = joinDetails(
       ...tasks.slice(0, MOST_NAMED).map(({ title }) => title),
       tasks.length > MOST_NAMED && t('shifts.cover.more', { count: tasks.length - MOST_NAMED }),
     );

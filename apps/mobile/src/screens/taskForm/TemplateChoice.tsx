@@ -2,7 +2,7 @@ import { byTitle, draftFromTemplate, type TaskDraft, withTemplate } from '@crewl
 import { type ReactNode, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Chip, OptionSheet } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useAll } from '@/store';
 import { getTemplateFacts } from '../templates/templateFacts';
 import { useDraftContext } from './draftHooks';
@@ -41,9 +41,7 @@ export function TemplateChoice(): ReactNode {
           options={[...templates].sort(byTitle).map((template) => ({
             value: template.id,
             label: template.title,
-            hint: getTemplateFacts(template, t, format)
-              .map((fact) => fact.text)
-              .join(' · '),
+            hint: joinDetails(...getTemplateFacts(template, t, format).map(({ text }) => text)),
           }))}
           value={used?.id}
           onChange={applyTemplate}

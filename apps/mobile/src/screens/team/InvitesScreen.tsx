@@ -2,9 +2,8 @@ import type { Invite } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
-import { dotted } from '@/components/shifts/wording';
 import { Button, EmptyState, ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { formatInviteCode, InviteCard } from './InviteCard';
 import { NewInviteSheet } from './NewInviteSheet';
 import { useInvites } from './useInvites';
@@ -60,7 +59,7 @@ function ClosedInviteRow({ invite }: { invite: Invite }): ReactNode {
     <ListRow
       leading={<MemberAvatar memberId={usedBy} />}
       title={usedBy ? names.full(usedBy) : formatInviteCode(code)}
-      subtitle={dotted(
+      subtitle={joinDetails(
         t(`common.roles.${role}`),
         t(usedBy ? 'team.joined' : 'team.invites.expired', { date }),
       )}

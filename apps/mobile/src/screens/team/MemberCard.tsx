@@ -1,9 +1,8 @@
 import { type Member, shiftAt } from '@crewlark/core';
 import { memo, type ReactNode } from 'react';
 import { PresenceAvatar } from '@/components/monitoring/PresenceAvatar';
-import { dotted } from '@/components/shifts/wording';
 import { Card, Pill, Row, Stack, Text } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMe, useRows } from '@/store';
 import { useCurrentMonth, useMonthPoints } from '../points/hooks';
@@ -22,7 +21,7 @@ export const MemberCard = memo(function MemberCard({ member, selected }: Props):
   const isSelf = useMe().id === id;
   const isOnShift = useRows((rows) => active && shiftAt(rows, id, now) !== undefined);
   const points = useMonthPoints(id, useCurrentMonth());
-  const subtitle = dotted(
+  const subtitle = joinDetails(
     t(`common.roles.${role}`),
     isSelf && t('common.you'),
     isOnShift && t('today.team.onShift'),
@@ -31,7 +30,7 @@ export const MemberCard = memo(function MemberCard({ member, selected }: Props):
   return (
     <Card
       {...nav.link('Member', { id })}
-      label={dotted(displayName, subtitle, active && t('team.monthPoints', { count: points }))}
+      label={joinDetails(displayName, subtitle, active && t('team.monthPoints', { count: points }))}
       selected={selected}
       padding={12}
     >

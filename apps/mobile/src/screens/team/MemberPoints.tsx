@@ -1,8 +1,7 @@
 import type { Member } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { dotted } from '@/components/shifts/wording';
 import { ListCard, ListRow, ProgressBar } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useBonusRule, useCurrentMonth, useMonthPoints } from '../points/hooks';
 
@@ -26,7 +25,7 @@ export function MemberPoints({ member, showDetails }: Props): ReactNode {
         icon="star"
         tone="violet"
         title={t('team.monthPoints', { count: monthPoints })}
-        subtitle={dotted(
+        subtitle={joinDetails(
           hasTarget && t('team.points.target', { points: format.number(target) }),
           showDetails && t('team.points.total', { points: format.number(member.points) }),
         )}

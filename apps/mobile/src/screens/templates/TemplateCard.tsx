@@ -4,7 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
 import { Button, Card, MenuButton, Row, Tappable, Text, useConfirm } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { joinDetails, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRow } from '@/store';
 import { TemplateMeta } from './TemplateMeta';
@@ -19,7 +19,7 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
   const template = useRow('template', props.templateId);
   if (!template) return null;
   const { id, title, description, checklist } = template;
-  const summary = description || checklist.slice(0, SUMMARY_ITEM_COUNT).join(' · ');
+  const summary = description || joinDetails(...checklist.slice(0, SUMMARY_ITEM_COUNT));
 
   async function deleteTemplate(): Promise<void> {
     const confirmed = await confirm({

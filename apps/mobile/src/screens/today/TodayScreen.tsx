@@ -2,9 +2,8 @@ import type { WallTime } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useColumnCount } from '@/components/monitoring/useColumnCount';
 import { useMemberNames } from '@/components/people/members';
-import { dotted } from '@/components/shifts/wording';
 import { Fab, IconButton, Meta, Screen } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMay, useMe, useWorkspace } from '@/store';
 import { Bell } from '../notices/Bell';
@@ -29,7 +28,7 @@ export function TodayScreen(): ReactNode {
 
   return (
     <Screen
-      eyebrow={dotted(format.date(format.today), workspace.name)}
+      eyebrow={joinDetails(format.date(format.today), workspace.name)}
       title={t(`today.greeting.${getDayPeriod(time)}`, { name })}
       width={hasTwoColumns ? 'full' : 'readable'}
       actions={

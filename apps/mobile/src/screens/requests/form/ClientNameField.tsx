@@ -1,7 +1,7 @@
 import { type ClientDetails, limits, suggestClients } from '@crewlark/core';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { Avatar, FormTextField, ListCard, ListRow, Stack } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { joinDetails, useTranslation } from '@/i18n';
 import { useRequestsWithClients } from '@/store/remote/records';
 import type { RequestFormState } from './useRequestForm';
 
@@ -55,7 +55,7 @@ export function ClientNameField({
               <ListRow
                 key={client.clientName}
                 title={client.clientName}
-                subtitle={[client.clientPhone, client.address].filter(Boolean).join(' · ')}
+                subtitle={joinDetails(client.clientPhone, client.address)}
                 leading={<Avatar name={client.clientName} />}
                 chevron={false}
                 onPress={() => pick(client)}

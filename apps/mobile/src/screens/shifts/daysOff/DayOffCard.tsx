@@ -4,9 +4,8 @@ import { useCommit } from '@/components/changes/useCommit';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { ShiftRow } from '@/components/shifts/ShiftRow';
-import { dotted } from '@/components/shifts/wording';
 import { Button, Card, Meta, Pill, Row, Stack, Text, useConfirm } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useAll, useMay } from '@/store';
 
 const MOST_SHIFTS = 3;
@@ -33,7 +32,7 @@ export function DayOffCard({ dayOff }: { dayOff: DayOff }): ReactNode {
             <Pill label={t(`shifts.daysOff.status.${status}`)} tone={tones[status]} />
           </Row>
           <Text variant="caption" color="quiet">
-            {dotted(plans && names.full(memberId), length)}
+            {joinDetails(plans && names.full(memberId), length)}
           </Text>
         </Stack>
       </Row>

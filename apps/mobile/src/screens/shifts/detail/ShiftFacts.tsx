@@ -5,7 +5,7 @@ import { useMemberNames } from '@/components/people/members';
 import { ShiftStatusPill } from '@/components/shifts/ShiftStatusPill';
 import { endsNextDay } from '@/components/shifts/wording';
 import { Card, Divider, Meta, Row, Stack, Text } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useRow, useRows } from '@/store';
 
 export function ShiftFacts({ shift }: { shift: Shift }): ReactNode {
@@ -25,7 +25,7 @@ export function ShiftFacts({ shift }: { shift: Shift }): ReactNode {
         <ShiftStatusPill shift={shift} />
       </Row>
       <Stack gap={0}>
-        <Text color="quiet">{[...new Set([format.day(day), format.date(day)])].join(' · ')}</Text>
+        <Text color="quiet">{joinDetails(...new Set([format.day(day), format.date(day)]))}</Text>
         <Text variant="title" level={2}>
           {format.timeRange(shift.startAt, shift.endAt)}
         </Text>

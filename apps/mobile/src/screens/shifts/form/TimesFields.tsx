@@ -7,9 +7,9 @@ import {
   spanFault,
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { dotted, endsNextDay } from '@/components/shifts/wording';
+import { endsNextDay } from '@/components/shifts/wording';
 import { Chip, ChipRow, Field, Row, TimeField } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 
 interface Props {
   times: ShiftTimes;
@@ -33,7 +33,7 @@ export function TimesFields({ times, onChange, usual, span }: Props): ReactNode 
   return (
     <Field
       label={t('shifts.form.usual')}
-      hint={dotted(
+      hint={joinDetails(
         length,
         span && endsNextDay(format, span) && t('shifts.nextDay'),
         format.zoneNote,

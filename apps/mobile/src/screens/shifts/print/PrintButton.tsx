@@ -1,9 +1,8 @@
 import type { Group, Rota } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useMemberNames } from '@/components/people/members';
-import { dotted } from '@/components/shifts/wording';
 import { IconButton, Menu, useToast } from '@/components/ui';
-import { useFormat, useNow, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { type Printing, printing } from '@/platform/printing';
 import { useAll, useWorkspace } from '@/store';
 import { renderRotaPage } from './rotaPage';
@@ -17,7 +16,7 @@ export function PrintButton({ rota, group }: { rota?: Rota; group?: Group }): Re
   const toast = useToast();
   const names = useMemberNames();
   const groups = useAll('group');
-  const heading = dotted(useWorkspace().name, group?.name);
+  const heading = joinDetails(useWorkspace().name, group?.name);
   const [isMenuOpen, setMenuOpen] = useState(false);
 
   function exportWeek(outputPage: Printing['print']): void {

@@ -1,7 +1,6 @@
 import { type Instant, type Rota, weekdayOf } from '@crewlark/core';
 import escapeHtml from 'escape-html';
-import { dotted } from '@/components/shifts/wording';
-import type { TFunction } from '@/i18n';
+import { joinDetails, type TFunction } from '@/i18n';
 import type { PrintedPage } from '@/platform/printing';
 import { choosePageLayout, countNameLines } from './pageLayout';
 import {
@@ -61,7 +60,7 @@ export function renderRotaPage(rota: Rota, context: PageContext): PrintedPage {
 
   const [firstDay = '', lastDay = ''] = [rota.days[0], rota.days.at(-1)];
   const range = format.dayRange(firstDay, lastDay);
-  const title = dotted(t('shifts.title'), range, heading);
+  const title = joinDetails(t('shifts.title'), range, heading);
   const printedAt = `${format.shortDate(format.dayOf(now))}, ${format.time(now)}`;
   const columnHeaders = [
     t('shifts.form.person'),

@@ -12,9 +12,9 @@ import { View } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
-import { dotted, shiftTimes, shiftWhen } from '@/components/shifts/wording';
+import { shiftTimes, shiftWhen } from '@/components/shifts/wording';
 import { Banner, Button, ListRow, Meta, SectionHeader, Sheet, SwitchRow } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNewId, useRows } from '@/store';
 
 interface Props {
@@ -51,7 +51,7 @@ export function CopyWeekSheet({ weekStart, group, onClose }: Props): ReactNode {
     <Sheet
       open
       title={t('shifts.copy.title')}
-      subtitle={dotted(group?.name, t('shifts.copy.into', { week: range }))}
+      subtitle={joinDetails(group?.name, t('shifts.copy.into', { week: range }))}
       onClose={onClose}
       footer={
         count > 0 && (

@@ -2,9 +2,9 @@ import { type RotaCell, type RotaLine, type Shift, shiftLength } from '@crewlark
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ShiftStatusPill } from '@/components/shifts/ShiftStatusPill';
-import { dotted, shiftTimes } from '@/components/shifts/wording';
+import { shiftTimes } from '@/components/shifts/wording';
 import { ListCard, Meta, Row, Stack, Tappable, Text } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRow } from '@/store';
 import { DayHead } from '../grid/DayHead';
@@ -66,7 +66,7 @@ function MyShift({ shift, held }: { shift: Shift; held: boolean }): ReactNode {
         <ShiftStatusPill shift={shift} />
       </Row>
       <Text variant="caption" color="quiet" lines={2}>
-        {dotted(format.hours(shiftLength(shift)), group?.name, shift.note)}
+        {joinDetails(format.hours(shiftLength(shift)), group?.name, shift.note)}
       </Text>
     </Tappable>
   );

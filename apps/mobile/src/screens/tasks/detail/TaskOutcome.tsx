@@ -1,7 +1,7 @@
 import { payoutId, type Task } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { joinDetails, useFormat, useTranslation } from '@/i18n';
 import { useRow } from '@/store';
 
 /** How a closed task ended, and what it paid. */
@@ -28,7 +28,7 @@ export function TaskOutcome({ task }: { task: Task }): ReactNode {
     <Banner
       tone="green"
       title={t('tasks.detail.completed')}
-      message={[format.dayAndTime(at), timing].filter(Boolean).join(' · ')}
+      message={joinDetails(format.dayAndTime(at), timing)}
       note={
         paid
           ? t('tasks.detail.points', { count: Math.abs(paid), points: format.signed(paid) })

@@ -1,8 +1,8 @@
 import { byDeadline, byStart, clip, isOpen, type Snapshot } from '@crewlark/core';
 import type { MemberNames } from '@/components/people/members';
-import { dotted, shiftWhen } from '@/components/shifts/wording';
+import { shiftWhen } from '@/components/shifts/wording';
 import type { Option } from '@/components/ui';
-import type { Format } from '@/i18n';
+import { type Format, joinDetails } from '@/i18n';
 
 const HINT_MAX_LENGTH = 60;
 
@@ -36,7 +36,7 @@ export function getRowOptions(
         .map(({ id, title, assigneeId, deadline }) => ({
           value: id,
           label: title,
-          hint: dotted(names.short(assigneeId), deadline && format.deadline(deadline)),
+          hint: joinDetails(names.short(assigneeId), deadline && format.deadline(deadline)),
         }));
     case 'requestId':
       return rows
@@ -45,7 +45,7 @@ export function getRowOptions(
         .map(({ id, clientName, description, dueAt }) => ({
           value: id,
           label: clientName,
-          hint: dotted(clip(description, HINT_MAX_LENGTH), dueAt && format.deadline(dueAt)),
+          hint: joinDetails(clip(description, HINT_MAX_LENGTH), dueAt && format.deadline(dueAt)),
         }))
         .sort(compareLabels);
     case 'shiftId':
