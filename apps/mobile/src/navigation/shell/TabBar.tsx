@@ -55,9 +55,11 @@ function Tab({ tab: { name, icon, useCount }, params, active }: TabProps): React
       active={active}
       style={styles.tab}
     >
-      <View style={styles.icon}>
+      <View>
         <Icon name={active ? icon : `${icon}-outline`} size={24} color={ink} />
-        <CountBubble count={count} corner />
+        <View style={styles.count}>
+          <CountBubble count={count} />
+        </View>
       </View>
       <Text variant="micro" weight={active ? 'semibold' : 'regular'} color={ink} lines={1}>
         {title}
@@ -83,5 +85,6 @@ const useStyles = makeStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  icon: { paddingHorizontal: 8 },
+  // Anchored by its left edge, so that a longer count grows away from the icon.
+  count: { position: 'absolute', top: -6, left: 20, width: 48, alignItems: 'flex-start' },
 }));

@@ -1,13 +1,16 @@
-import { brand, radii } from '@crewlark/theme';
+import { brand, radii, type Tone } from '@crewlark/theme';
 import type { ReactNode } from 'react';
 import { Icon, type IconName } from '../content/Icon';
 import { Text } from '../content/Text';
 import { makeStyles } from '../theme/theme';
+import { useTints } from '../theme/tints';
 import { type Action, Tappable } from './Tappable';
 
 interface Props extends Action {
   selected?: boolean;
   disabled?: boolean;
+  /** Tints a chip that needs attention. */
+  tone?: Tone;
   /** In place of an icon, such as a small avatar. */
   leading?: ReactNode;
   trailingIcon?: IconName;
@@ -22,17 +25,24 @@ export function Chip({
   leading,
   trailingIcon,
   selected,
+  tone,
   ...press
 }: Props): ReactNode {
   const styles = useStyles();
-  const ink = selected ? 'onFill' : 'text';
+  const tints = useTints();
+  const ink = selected ? 'onFill' : (tone ?? 'text');
   return (
     <Tappable
       {...press}
       slim
       label={spokenLabel}
       active={selected}
-      style={[styles.chip, !!leading && styles.led, selected && styles.selected]}
+      style={[
+        styles.chip,
+        !!leading && styles.led,
+        tone && tints[tone],
+        selected && styles.selected,
+      ]}
     >
       {icon ? <Icon name={icon} size={16} color={ink} /> : leading}
       <Text variant="label" color={ink} lines={1}>
