@@ -17,6 +17,7 @@ CREATE TABLE notice (
 CREATE INDEX ON notice (workspace_id, member_id, stamp);
 CREATE INDEX ON notice (workspace_id, task_id) WHERE task_id IS NOT NULL;
 CREATE INDEX ON notice (workspace_id, request_id) WHERE request_id IS NOT NULL;
+CREATE INDEX ON notice (workspace_id, shift_id) WHERE shift_id IS NOT NULL;
 
 -- Jobs query across all workspaces, so these two indexes lead with the timestamp.
 CREATE INDEX ON notice (created_at) WHERE NOT read;

@@ -32,6 +32,7 @@ export const scopes = {
   memberDaysOff: scope('dayOff', (dayOff) => dayOff.memberId),
   taskNotices: scope('notice', (notice) => notice.taskId),
   requestNotices: scope('notice', (notice) => notice.requestId),
+  shiftNotices: scope('notice', (notice) => notice.shiftId),
   memberNotices: scope('notice', (notice) => notice.memberId),
   memberVoiceCommands: scope('voiceCommand', (command) => command.memberId),
 };

@@ -38,6 +38,7 @@ const scopeConditions: Record<Scope, (keys: string[]) => Sql> = {
   memberDaysOff: (ids) => sql`member_id = ANY(${ids})`,
   taskNotices: (ids) => sql`task_id = ANY(${ids})`,
   requestNotices: (ids) => sql`request_id = ANY(${ids})`,
+  shiftNotices: (ids) => sql`shift_id = ANY(${ids})`,
   memberNotices: (ids) => sql`member_id = ANY(${ids})`,
   memberVoiceCommands: (ids) => sql`member_id = ANY(${ids})`,
 };

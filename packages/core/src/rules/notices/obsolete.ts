@@ -10,8 +10,9 @@ const ASSIGNMENT_KINDS: readonly NoticeKind[] = [
   'task_postponed',
   'proof_rejected',
 ];
+const COVER_KINDS: readonly NoticeKind[] = ['swap_asked', 'shift_declined', 'cover_offered'];
 
-function markNoticesRead(tx: Transaction, notices: readonly Notice[]): void {
+export function markNoticesRead(tx: Transaction, notices: readonly Notice[]): void {
   for (const notice of notices) {
     if (!notice.read) tx.update('notice', notice.id, { read: true });
   }
@@ -39,4 +40,10 @@ export function markAssignmentNoticesRead(tx: Transaction, taskId: string): void
 /** Call when the request is closed. */
 export function markRequestNoticesRead(tx: Transaction, requestId: string): void {
   markNoticesRead(tx, tx.list('requestNotices', requestId));
+}
+
+/** Call when the shift no longer needs cover. */
+export function markCoverNoticesRead(tx: Transaction, shiftId: string): void {
+  const notices = tx.list('shiftNotices', shiftId).filter(({ kind }) => COVER_KINDS.includes(kind));
+  markNoticesRead(tx, notices);
 }

@@ -3,6 +3,7 @@ import { refuse } from '../../changes/refusal';
 import { editRow, type Step } from '../../changes/steps';
 import type { Transaction } from '../../changes/transaction';
 import type { Shift, ShiftStatus } from '../../entities/shift';
+import { markCoverNoticesRead } from '../notices/obsolete';
 import { managerIds, tell } from '../notices/tell';
 import { checkMember } from '../references';
 import { shiftNews } from './news';
@@ -71,5 +72,6 @@ export function finishShift(tx: Transaction, shiftId: string): void {
   const shift = tx.get('shift', shiftId);
   if (shift && shiftStatusAt(shift, tx.now) !== shift.status) {
     tx.update('shift', shiftId, { status: 'done', ...noCover });
+    if (needsCover(shift)) markCoverNoticesRead(tx, shiftId);
   }
 }

@@ -4,6 +4,7 @@ import { refuse } from '../../changes/refusal';
 import { changedFields } from '../../changes/steps';
 import type { Transaction } from '../../changes/transaction';
 import type { Shift } from '../../entities/shift';
+import { markCoverNoticesRead } from '../notices/obsolete';
 import { tell } from '../notices/tell';
 import { checkGroup, checkMember } from '../references';
 import type { Rule } from '../rule';
@@ -69,15 +70,17 @@ export const shiftRule: Rule<'shift'> = {
       tell(tx, [changed.coverById], shiftNews(tx, 'swap_asked', merged));
     }
 
-    const current = (): Shift => tx.find('shift', before.id);
-    if (step.set.status) answerShift(tx, current(), step.set.status);
-    if (step.set.offerCover === true) offerCover(tx, current());
-    if (step.set.offerCover === false) withdrawCover(tx, current(), tx.actor.id);
+    const getShift = (): Shift => tx.find('shift', before.id);
+    if (step.set.status) answerShift(tx, getShift(), step.set.status);
+    if (step.set.offerCover === true) offerCover(tx, getShift());
+    if (step.set.offerCover === false) withdrawCover(tx, getShift(), tx.actor.id);
+    if (needsCover(before) && !needsCover(getShift())) markCoverNoticesRead(tx, before.id);
   },
 
   remove(tx, shift) {
     demand(tx, 'shift.manage');
     tx.remove('shift', shift.id);
+    if (needsCover(shift)) markCoverNoticesRead(tx, shift.id);
     if (isWorked(shift)) tell(tx, [shift.memberId], shiftNews(tx, 'shift_removed', shift));
   },
 };
