@@ -45,7 +45,7 @@ export { MultiOptionSheet, OptionSheet } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/toast';
 export { ToastOutlet } from './overlays/ToastOutlet';
-export { useConfirmDiscard, useDiscardGuard } from './overlays/useDiscardGuard';
+export { useDiscardGuard } from './overlays/useDiscardGuard';
 export { ContentInsetsContext, type Frame, FrameContext } from './screen/frame';
 export { List, type Section, SectionedList } from './screen/List';
 export { Screen } from './screen/Screen';

@@ -11,15 +11,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useCommit } from '@/components/changes/useCommit';
 import { useActiveMembers, useMemberNames } from '@/components/people/members';
-import {
-  Avatar,
-  Button,
-  Field,
-  FormTextField,
-  MultiChips,
-  Sheet,
-  useConfirmDiscard,
-} from '@/components/ui';
+import { Avatar, Button, Field, FormTextField, MultiChips, Sheet } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
 import { useAll, useNewId } from '@/store';
 
@@ -34,7 +26,6 @@ interface Props {
 export function GroupSheet({ group, draft, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
-  const confirmDiscard = useConfirmDiscard();
   const newId = useNewId();
   const names = useMemberNames();
   const members = useActiveMembers();
@@ -47,7 +38,6 @@ export function GroupSheet({ group, draft, onClose }: Props): ReactNode {
     name: draft?.name ?? group?.name ?? '',
     memberIds: draft?.memberIds ?? [],
   });
-  const { isDirty } = formState;
   const { value, onChange } = useController({ control, name: 'memberIds' }).field;
 
   const saveGroup = handleSubmit((fields) => {
@@ -58,14 +48,11 @@ export function GroupSheet({ group, draft, onClose }: Props): ReactNode {
     if (commit(step, { done }).status === 'applied') onClose();
   });
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       open
-      onClose={closeSheet}
+      onClose={onClose}
+      isDirty={formState.isDirty}
       title={t(group ? 'groups.rename' : 'groups.new')}
       footer={
         <Button label={t(group ? 'common.save' : 'groups.create')} onPress={() => saveGroup()} />

@@ -12,7 +12,6 @@ import {
   SelectField,
   Sheet,
   Stack,
-  useConfirmDiscard,
   useToast,
 } from '@/components/ui';
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
@@ -34,7 +33,6 @@ export function AwardSheet({ initialMemberId = '', onSaved, onCancel }: Props): 
   const format = useFormat();
   const commit = useCommit();
   const showToast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const createId = useNewId();
   const names = useMemberNames();
   const recipients = useAwardRecipients();
@@ -44,7 +42,6 @@ export function AwardSheet({ initialMemberId = '', onSaved, onCancel }: Props): 
     amount: '10',
     reason: '',
   });
-  const { isDirty } = formState;
   const recipient = useController({ control, name: 'memberId' });
   const [direction, amountText] = useWatch({ control, name: ['direction', 'amount'] });
 
@@ -72,14 +69,11 @@ export function AwardSheet({ initialMemberId = '', onSaved, onCancel }: Props): 
     setValue('amount', text.replace(LEADING_MINUS, ''), { shouldValidate: formState.isSubmitted });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onCancel();
-  }
-
   return (
     <Sheet
       open
-      onClose={requestClose}
+      onClose={onCancel}
+      isDirty={formState.isDirty}
       title={t(`points.form.${direction}.title`)}
       footer={
         <Button

@@ -2,7 +2,7 @@ import { type BonusRule, bonusRuleFields, changedFields, editRow, limits } from 
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useCommit } from '@/components/changes/useCommit';
-import { Banner, Button, Sheet, Stack, Stepper, useConfirmDiscard } from '@/components/ui';
+import { Banner, Button, Sheet, Stack, Stepper } from '@/components/ui';
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
 
 const EXAMPLE_TASK_POINTS = 10;
@@ -23,10 +23,8 @@ export function BonusRuleSheet({ rule, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const commit = useCommit();
-  const confirmDiscard = useConfirmDiscard();
   const [initialValues] = useState(() => ruleSchema.parse(rule));
   const { control, handleSubmit, formState } = useSchemaForm(ruleSchema, initialValues);
-  const { isDirty } = formState;
   const { pointsOnTime = 0, pointsLatePenalty = 0 } = useWatch({ control });
 
   const saveRule = handleSubmit((values) => {
@@ -34,14 +32,11 @@ export function BonusRuleSheet({ rule, onClose }: Props): ReactNode {
     if (commit(step, { done: t('points.rule.saved') }).status === 'applied') onClose();
   });
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       open
-      onClose={requestClose}
+      onClose={onClose}
+      isDirty={formState.isDirty}
       title={t('points.rule.title')}
       subtitle={t('points.rule.appliesFromNow')}
       footer={<Button label={t('common.save')} onPress={() => saveRule()} />}

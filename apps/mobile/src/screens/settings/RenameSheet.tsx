@@ -1,7 +1,7 @@
 import { field } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
-import { Button, FormTextField, Sheet, useConfirmDiscard } from '@/components/ui';
+import { Button, FormTextField, Sheet } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
 import type { Committed } from '@/store';
 
@@ -25,24 +25,19 @@ export function RenameSheet({
   onClose,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirmDiscard = useConfirmDiscard();
   const schema = z.object({ name: field.requiredText(maxLength) });
   const { control, handleSubmit, formState } = useSchemaForm(schema, { name });
-  const { isDirty } = formState;
 
   const saveName = handleSubmit((values) => {
     if (values.name === name || onSave(values.name).status === 'applied') onClose();
   });
 
-  async function closeSheet(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       open
       title={title}
-      onClose={closeSheet}
+      onClose={onClose}
+      isDirty={formState.isDirty}
       footer={<Button label={t('common.save')} onPress={() => saveName()} />}
     >
       <FormTextField

@@ -23,13 +23,16 @@ function toneOf(name: string): Tone {
   return personalTones[sum % personalTones.length] ?? 'blue';
 }
 
-const initialsOf = (name: string): string =>
-  name
-    .trim()
-    .split(/\s+/, 2)
+/** Skips lower-case particles, as in "María de los Ángeles", if two words are capitalised. */
+function getInitials(name: string): string {
+  const words = name.trim().split(/\s+/);
+  const capitalisedWords = words.filter((word) => word !== word.toLowerCase());
+  return (capitalisedWords.length > 1 ? capitalisedWords : words)
+    .slice(0, 2)
     .map(([letter]) => letter)
     .join('')
     .toUpperCase();
+}
 
 interface Props {
   /** Null for nobody, or for someone who has left. */
@@ -52,7 +55,7 @@ export function Avatar({ name, size = 'medium', labelled }: Props): ReactNode {
     >
       {name ? (
         <Text allowFontScaling={false} style={[letters[size], inks[tone]]}>
-          {initialsOf(name)}
+          {getInitials(name)}
         </Text>
       ) : (
         <Icon name="person-outline" size={size === 'small' ? 14 : 18} color={tone} />

@@ -7,6 +7,7 @@ import { Text } from '../content/Text';
 import { IconButton } from '../controls/IconButton';
 import { makeStyles } from '../theme/theme';
 import { SheetSurface } from './SheetSurface';
+import { useConfirmDiscard } from './useDiscardGuard';
 
 export interface Openable {
   open: boolean;
@@ -19,6 +20,8 @@ interface Props extends Openable {
   /** These two stay in view, above and below the content that scrolls. */
   toolbar?: ReactNode;
   footer?: ReactNode;
+  /** Asks for confirmation before `onClose`, because the sheet holds unsaved input. */
+  isDirty?: boolean;
   children?: ReactNode;
 }
 
@@ -27,9 +30,16 @@ export function Sheet(props: Props): ReactNode {
   return props.open && <OpenSheet {...props} />;
 }
 
-function OpenSheet({ onClose, title, subtitle, toolbar, footer, children }: Props): ReactNode {
+function OpenSheet(props: Props): ReactNode {
+  const { onClose, title, subtitle, toolbar, footer, isDirty, children } = props;
   const { t } = useTranslation();
   const styles = useStyles();
+  const confirmDiscard = useConfirmDiscard();
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   const header = (
     <Row style={styles.header}>
       <Stack gap={0} grow>
@@ -38,16 +48,11 @@ function OpenSheet({ onClose, title, subtitle, toolbar, footer, children }: Prop
         </Text>
         {!!subtitle && <Text color="quiet">{subtitle}</Text>}
       </Stack>
-      <IconButton
-        icon="close"
-        variant="plain"
-        label={t('common.close')}
-        onPress={() => onClose()}
-      />
+      <IconButton icon="close" variant="plain" label={t('common.close')} onPress={requestClose} />
     </Row>
   );
   return (
-    <SheetSurface label={title} onClose={onClose} header={header}>
+    <SheetSurface label={title} onClose={requestClose} header={header}>
       {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {children}

@@ -11,6 +11,8 @@ export interface Section<Item> {
   title?: string;
   /** The tone of its count. */
   tone?: Tone;
+  /** A few words at the right of the heading. */
+  note?: string;
   items: readonly Item[];
 }
 
@@ -28,14 +30,15 @@ interface Props<Item> {
 }
 
 type Entry<Item> = { key: string } & (
-  { type: 'heading'; title: string; count: number; tone?: Tone } | { type: 'item'; item: Item }
+  | { type: 'heading'; title: string; count: number; tone?: Tone; note?: string }
+  | { type: 'item'; item: Item }
 );
 
-function entriesOf<Item extends { id: string }>(section: Section<Item>): Entry<Item>[] {
-  const { key, title, tone, items } = section;
+function getEntries<Item extends { id: string }>(section: Section<Item>): Entry<Item>[] {
+  const { key, title, tone, note, items } = section;
   const rows = items.map((item): Entry<Item> => ({ type: 'item', key: `${key}/${item.id}`, item }));
   return title && rows.length > 0
-    ? [{ type: 'heading', key, title, tone, count: rows.length }, ...rows]
+    ? [{ type: 'heading', key, title, tone, note, count: rows.length }, ...rows]
     : rows;
 }
 
@@ -55,14 +58,19 @@ export function SectionedList<Item extends { id: string }>({
   subject,
 }: Props<Item> & { sections: readonly Section<Item>[] }): ReactNode {
   const { column, bottom } = use(ContentInsetsContext);
-  const entries = useMemo(() => sections.flatMap(entriesOf), [sections]);
+  const entries = useMemo(() => sections.flatMap(getEntries), [sections]);
   const renderEntry = useCallback<ListRenderItem<Entry<Item>>>(
     ({ item: entry }) => (
       <View style={[column, styles.entry]}>
         {entry.type === 'item' ? (
           renderItem(entry.item)
         ) : (
-          <SectionHeader title={entry.title} count={entry.count} countTone={entry.tone} />
+          <SectionHeader
+            title={entry.title}
+            count={entry.count}
+            countTone={entry.tone}
+            note={entry.note}
+          />
         )}
       </View>
     ),

@@ -2,7 +2,7 @@ import { checklistDraft, checklistSteps, draftOfChecklist } from '@crewlark/core
 import { type ReactNode, useState } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
 import { ChecklistEditor } from '@/components/checklist/ChecklistEditor';
-import { Button, Sheet, useConfirmDiscard } from '@/components/ui';
+import { Button, Sheet } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useRows } from '@/store';
 
@@ -15,7 +15,6 @@ export function ChecklistSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
-  const confirmDiscard = useConfirmDiscard();
   const rows = useRows((current) => current);
   const [before] = useState(() => draftOfChecklist(rows, taskId));
   const [draft, setDraft] = useState(before);
@@ -26,15 +25,12 @@ export function ChecklistSheet({
       onClose();
   }
 
-  async function requestClose(): Promise<void> {
-    if (draft === before || (await confirmDiscard())) onClose();
-  }
-
   return (
     <Sheet
       open
       title={t('tasks.checklist.title')}
-      onClose={requestClose}
+      onClose={onClose}
+      isDirty={draft !== before}
       footer={<Button label={t('common.save')} disabled={!after} onPress={saveChecklist} />}
     >
       <ChecklistEditor value={draft} onChange={setDraft} autoFocus={before.length === 0} />
