@@ -96,6 +96,7 @@ export * from './text/fold';
 export * from './time/days';
 export * from './time/instants';
 export * from './time/zoned';
+export { isTimeZone } from './time/zoneData';
 export * from './time/zoneSearch';
 export * from './rules/people/groupNames';
 export * from './rules/voice/commandRule';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { limits } from '../limits';
-import { isTimeZone } from '../time/zoned';
+import { isTimeZone } from '../time/zoneData';
 import { baseRow, flag, id, requiredText, weekday } from './fields';
 
 export const workspaceFields = z.object({

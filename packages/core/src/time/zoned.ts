@@ -1,6 +1,6 @@
-import { tzOffset } from '@date-fns/tz';
 import { type Day, plusDays } from './days';
 import { DAY, type Instant, MINUTE, toInstant } from './instants';
+import { getOffsetMinutes } from './zoneData';
 
 /** A time on the wall clock, `HH:mm`. */
 export type WallTime = string;
@@ -8,22 +8,12 @@ export type WallTime = string;
 /** The time of a deadline that was given as a day alone. */
 export const END_OF_DAY: WallTime = '23:59';
 
-export function isTimeZone(zone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone: zone });
-  } catch {
-    return false;
-  }
-  // Newer engines also take offsets such as +01:00, whose sign PostgreSQL reads the other way.
-  return /^[a-z]/i.test(zone);
-}
-
-const offsetAt = (time: number, zone: string): number => tzOffset(zone, new Date(time)) * MINUTE;
+const getOffsetMs = (time: number, zone: string): number => getOffsetMinutes(zone, time) * MINUTE;
 
 /** What the zone's clocks show, as `YYYY-MM-DDTHH:mm:ss.sss`. */
 function wallClock(instant: Instant, zone: string): string {
   const time = Date.parse(instant);
-  return toInstant(time + offsetAt(time, zone)).slice(0, -1);
+  return toInstant(time + getOffsetMs(time, zone)).slice(0, -1);
 }
 
 export const dayOf = (instant: Instant, zone: string): Day => wallClock(instant, zone).slice(0, 10);
@@ -34,7 +24,7 @@ export const timeOf = (instant: Instant, zone: string): WallTime =>
 /** ISO 8601 to the minute, with the UTC offset of `zone`: `2027-07-05T09:00+02:00`. */
 export function formatWithOffset(instant: Instant, zone: string): string {
   const time = Date.parse(instant);
-  const offset = offsetAt(time, zone);
+  const offset = getOffsetMs(time, zone);
   const localTime = toInstant(time + offset).slice(0, 16);
   return `${localTime}${offset < 0 ? '-' : '+'}${toInstant(Math.abs(offset)).slice(11, 16)}`;
 }
@@ -50,9 +40,9 @@ export const monthOf = (instant: Instant, zone: string): string =>
  */
 export function instantAt(day: Day, time: WallTime, zone: string): Instant {
   const wall = Date.parse(`${day}T${time}Z`);
-  const byOldOffset = wall - offsetAt(wall - DAY, zone);
-  const byNewOffset = wall - offsetAt(wall + DAY, zone);
-  const shows = (guess: number): boolean => guess + offsetAt(guess, zone) === wall;
+  const byOldOffset = wall - getOffsetMs(wall - DAY, zone);
+  const byNewOffset = wall - getOffsetMs(wall + DAY, zone);
+  const shows = (guess: number): boolean => guess + getOffsetMs(guess, zone) === wall;
   const clocksHaveChanged =
     byOldOffset !== byNewOffset && !shows(byOldOffset) && shows(byNewOffset);
   return toInstant(clocksHaveChanged ? byNewOffset : byOldOffset);
