@@ -1,3 +1,4 @@
+import { devices } from '@playwright/test';
 import { expect, newEmail, signIn, test } from './support';
 
 test('says why a sign-in did not work', async ({ device, allowConsoleError }) => {
@@ -30,6 +31,15 @@ test('an invite link keeps its code through sign-in', async ({ device, server, t
   await page.getByRole('button', { name: 'Join' }).click();
   await page.getByRole('navigation').getByRole('link', { name: 'More' }).click();
   await expect(page.getByText('Employee · Cafe Aurora')).toBeVisible();
+});
+
+test('an invite link in a phone’s browser links to the installed app', async ({ device }) => {
+  const { userAgent } = devices['Pixel 7'];
+  const page = await device(undefined, { path: '/join/FW4T39E7', userAgent });
+  await expect(page.getByRole('link', { name: 'Open in the app' })).toHaveAttribute(
+    'href',
+    'crewlark://join/FW4T39E7',
+  );
 });
 
 test('Back leads up from a screen that a link opened', async ({ device, team }) => {

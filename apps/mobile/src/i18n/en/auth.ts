@@ -41,6 +41,7 @@ export const auth = {
     code: 'Invite code',
     submit: 'Join',
   },
+  openInApp: { question: 'Have the Crewlark app?', action: 'Open in the app' },
   yourName: 'Your name',
   yourNameHint: 'As your team will see it',
   signedInAs: 'Signed in as {{address}}',

@@ -44,6 +44,7 @@ export const auth: Translation<'auth'> = {
     code: 'Código de invitación',
     submit: 'Unirme',
   },
+  openInApp: { question: '¿Tienes la app de Crewlark?', action: 'Abrir en la app' },
   yourName: 'Tu nombre',
   yourNameHint: 'Tal como lo verá tu equipo',
   signedInAs: 'Has entrado como {{address}}',

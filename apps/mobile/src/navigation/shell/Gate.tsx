@@ -3,9 +3,11 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { Stack } from '@/components/ui';
 import { FirstLoadScreen } from '@/screens/auth/FirstLoadScreen';
 import { JoinScreen } from '@/screens/auth/JoinScreen';
+import { OpenInAppBar } from '@/screens/auth/OpenInAppBar';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { useMembership, useSession, WorkspaceProvider } from '@/store';
+import { pathOf } from '../links';
 import { TABS } from '../places';
 import { AppFrame } from './AppFrame';
 
@@ -39,7 +41,8 @@ export function Gate({ state, children }: Props): ReactNode {
       <WelcomeScreen />
     );
   return (
-    <Stack role="main" grow>
+    <Stack role="main" gap={0} grow>
+      {route?.name === 'Join' && <OpenInAppBar path={pathOf(route.name, route.params)} />}
       {signedIn ? wayIn : <SignInScreen />}
     </Stack>
   );
