@@ -1,7 +1,7 @@
 import type { CameraAccess } from './cameraAccess';
 
 // In browsers expo-image-picker always answers "granted".
-export async function cameraAccess(): Promise<CameraAccess> {
+export async function getCameraAccess(): Promise<CameraAccess> {
   // Over plain HTTP the answer is always "denied", though a file input still opens the camera.
   const permission = window.isSecureContext
     ? await navigator.permissions.query({ name: 'camera' }).catch(() => undefined)

@@ -25,9 +25,15 @@ const task = rowOf(taskRow, {
 const rows = { task: [task] };
 const pickerResult = { canceled: false, assets: [{ uri: 'file:///picked.jpg' }] };
 
+test('the camera is offered while the system can still prompt for it', async () => {
+  picker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  await renderApp({ path: `/proof/${task.id}`, me, rows });
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
 describe('with the camera permission denied', () => {
   beforeEach(async () => {
-    picker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
+    picker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: false });
     await renderApp({ path: `/proof/${task.id}`, me, rows });
   });
 

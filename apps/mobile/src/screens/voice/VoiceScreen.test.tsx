@@ -11,13 +11,17 @@ jest.mock('@/platform/recordingFile', () => ({
   deleteRecording: jest.fn(),
 }));
 
-const { requestRecordingPermissionsAsync, useAudioRecorder: getRecorder } =
-  jest.requireMock('expo-audio');
+const {
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+  useAudioRecorder: getRecorder,
+} = jest.requireMock('expo-audio');
 const recorder = getRecorder();
 
 beforeEach(() => {
   postRecording.mockReset().mockResolvedValue('');
   deleteRecording.mockClear();
+  requestRecordingPermissionsAsync.mockClear();
   jest.spyOn(recorder, 'getStatus').mockReturnValue({ durationMillis: 2000, metering: -20 });
 });
 
@@ -49,7 +53,13 @@ it('reports a recording without speech', async () => {
   expect(screen.getByText(/We didn’t hear anything/)).toBeTruthy();
 });
 
+it('does not request a permission that is already granted', async () => {
+  await startRecording();
+  expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
+});
+
 it('links to Settings if the microphone is denied', async () => {
+  getRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await startRecording();

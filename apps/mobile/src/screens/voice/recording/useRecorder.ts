@@ -2,6 +2,7 @@ import { limits } from '@crewlark/core';
 import { useIsFocused } from '@react-navigation/native';
 import {
   type AudioRecorder,
+  getRecordingPermissionsAsync,
   RecordingPresets,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
@@ -34,6 +35,12 @@ export interface Recorder {
   discardRecording: () => void;
 }
 
+/** On Android every request pauses the activity, even if already granted, which can end the press. */
+async function ensureMicrophonePermission(): Promise<boolean> {
+  const current = await getRecordingPermissionsAsync();
+  return current.granted || (await requestRecordingPermissionsAsync()).granted;
+}
+
 /** Records one clip at a time, for at most `limits.recordingSeconds`. `onRecorded` owns the file. */
 export function useRecorder(onRecorded: (uri: string) => void): Recorder {
   const audioRecorder = useAudioRecorder(recordingOptions);
@@ -45,7 +52,7 @@ export function useRecorder(onRecorded: (uri: string) => void): Recorder {
 
   async function openMicrophone(): Promise<boolean> {
     try {
-      const { granted } = await requestRecordingPermissionsAsync();
+      const granted = await ensureMicrophonePermission();
       setError(granted ? undefined : 'denied');
       if (!granted) return false;
       // iOS mutes haptics while it records.
