@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   slug: 'crewlark',
   scheme: 'crewlark',
   version,
+  // Layouts handle only the top and bottom safe-area insets. iPads rotate regardless.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   primaryColor: '#007adf',
   userInterfaceStyle: 'automatic',
@@ -41,7 +43,6 @@ const config: ExpoConfig = {
       backgroundImage: './assets/adaptive-background.png',
       monochromeImage: './assets/adaptive-foreground.png',
     },
-    softwareKeyboardLayoutMode: 'resize',
     // The offline copy holds clients' details, and the server can always send it again.
     allowBackup: false,
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
