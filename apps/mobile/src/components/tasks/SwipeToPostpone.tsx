@@ -52,7 +52,8 @@ export function SwipeToPostpone({ enabled, onPostpone, children }: Props): React
   );
 
   return (
-    <View ref={claimLinkGestures} style={swiping && styles.track}>
+    // A flattened view remounts its native children when it gains `overflow`, which cancels the pan.
+    <View ref={claimLinkGestures} collapsable={false} style={swiping && styles.track}>
       {swiping && (
         <Stack aria-hidden align="end" justify="center" style={StyleSheet.absoluteFill}>
           <Stack gap={2} align="center" style={styles.promise}>

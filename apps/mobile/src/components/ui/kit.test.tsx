@@ -1,7 +1,7 @@
 import { taskFields } from '@crewlark/core';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { i18n, useSchemaForm } from '@/i18n';
 import {
   Button,
@@ -11,6 +11,7 @@ import {
   KitProvider,
   MenuButton,
   Stepper,
+  TextField,
   useConfirm,
 } from '.';
 
@@ -104,4 +105,10 @@ it('keeps a typed number within its limits', async () => {
   fireEvent.changeText(screen.getByLabelText('Points'), '250');
   fireEvent.changeText(screen.getByLabelText('Points'), '');
   expect(onChange.mock.calls).toEqual([[100], [1]]);
+});
+
+it('announces a field’s error to screen readers', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+  await show(<TextField label="Title" error="Too long" />);
+  expect(announce).toHaveBeenCalledWith('Too long');
 });

@@ -41,7 +41,7 @@ export function SideBar({ state }: { state: NavigationState }): ReactNode {
       aria-label={t('nav.main')}
       style={[styles.bar, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
-      <ScrollView contentContainerStyle={styles.entries}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.entries}>
         <Tappable {...nav.link('Workspaces')} style={styles.brand}>
           <BrandMark size={36} />
           <Stack gap={0} grow>

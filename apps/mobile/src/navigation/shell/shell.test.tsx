@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { memberWith, press, renderApp } from '../../../test/renderApp';
 
 it('opens a link after sign-in, and goes back to its parent', async () => {
@@ -19,3 +20,12 @@ it('leads from an unknown link to the tabs', async () => {
   await press('button', 'More');
   expect(screen.getByText('Manager · Cafe Aurora')).toBeTruthy();
 });
+
+if (Platform.OS === 'android') {
+  it('returns to the previous onboarding step on hardware Back', async () => {
+    await renderApp({ path: '/welcome' });
+    await press('button', /Create a workspace/);
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.getByRole('button', { name: /Create a workspace/ })).toBeOnTheScreen();
+  });
+}

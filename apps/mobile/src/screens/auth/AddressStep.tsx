@@ -1,5 +1,6 @@
 import { type Contact, languages } from '@crewlark/core';
 import type { ReactNode } from 'react';
+import { Keyboard } from 'react-native';
 import { useServerCall } from '@/components/changes/useServerCall';
 import { Banner, Button, FormTextField, Row, TextButton } from '@/components/ui';
 import { languageNames, useFormat, useSchemaForm, useTranslation } from '@/i18n';
@@ -20,7 +21,9 @@ export function AddressStep({ address, onSent }: Props): ReactNode {
   const { run, busy, error } = useServerCall();
   const { control, handleSubmit } = useSchemaForm(contactForm(capabilities.sms), { address });
 
-  const send = handleSubmit(async ({ address: contact }) => {
+  const sendCode = handleSubmit(async ({ address: contact }) => {
+    // The next step's KeyboardAvoidingView ignores a keyboard that was open before it mounted.
+    Keyboard.dismiss();
     if (await run(() => client.requestCode(contact, language))) onSent(contact);
   });
 
@@ -61,10 +64,10 @@ export function AddressStep({ address, onSent }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onSubmitEditing={send}
+        onSubmitEditing={sendCode}
       />
       {error && <Banner tone="red" title={error} />}
-      <Button label={t('auth.signIn.send')} busy={busy} onPress={send} />
+      <Button label={t('auth.signIn.send')} busy={busy} onPress={sendCode} />
     </AuthLayout>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BrandMark, Card, IconButton, makeStyles, Row, Stack, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { declareTitle } from '@/platform/page';
+import { useAndroidBack } from '@/platform/useAndroidBack';
 
 interface Props {
   title: string;
@@ -21,6 +22,7 @@ export function AuthLayout({ title, hint, onBack, footer, children }: Props): Re
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useEffect(() => declareTitle(title), [title]);
+  useAndroidBack(onBack);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top }]}>
       <ScrollView

@@ -88,7 +88,14 @@ export function Tappable(props: Props): ReactNode {
       {...stateProps(props)}
       {...spaceKeyProps(props)}
     >
-      {slim ? (state) => <View style={look(state)}>{children}</View> : children}
+      {/* Without `collapsable={false}`, the opacity change would remount the touched native view. */}
+      {slim
+        ? (state) => (
+            <View collapsable={false} style={look(state)}>
+              {children}
+            </View>
+          )
+        : children}
     </Pressable>
   );
 }

@@ -7,6 +7,7 @@ import { Text } from '../content/Text';
 import type { Action } from '../controls/Tappable';
 import { TextButton } from '../controls/TextButton';
 import { useTints } from '../theme/tints';
+import { useAnnouncement } from './useAnnouncement';
 
 export const toneIcons: Record<Tone, IconName> = {
   neutral: 'information-circle',
@@ -31,6 +32,7 @@ interface Props {
 /** Something to know before going on. Screen readers announce a red one. */
 export function Banner({ tone, title, message, icon, note, action, children }: Props): ReactNode {
   const tints = useTints();
+  useAnnouncement(tone === 'red' ? title : undefined);
   return (
     <Row
       align="start"

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '../content/Icon';
 import { Row, Stack } from '../content/layout';
 import { Text } from '../content/Text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { fonts } from '../theme/fonts';
 import { makeStyles } from '../theme/theme';
 
@@ -23,6 +24,7 @@ export function Field({
   grow,
   children,
 }: FieldProps & { note?: ReactNode; children: ReactNode }): ReactNode {
+  useAnnouncement(error);
   return (
     <Stack gap={4} grow={grow}>
       <Row justify="between">
@@ -31,7 +33,7 @@ export function Field({
       </Row>
       {children}
       {error ? (
-        <Row gap={4} role="alert" aria-live="polite">
+        <Row gap={4} role="alert">
           <Icon name="alert-circle" size={14} color="red" />
           <Text variant="caption" color="red">
             {error}

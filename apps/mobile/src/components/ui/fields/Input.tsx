@@ -53,6 +53,8 @@ export function Input({
         maxFontSizeMultiplier={2}
         // iOS moves a multiline input above the keyboard only if the input itself cannot scroll.
         scrollEnabled={!input.multiline}
+        // The default blurs first, which closes and reopens the keyboard between fields.
+        submitBehavior={input.enterKeyHint === 'next' ? 'submit' : undefined}
         {...input}
         onFocus={(event) => {
           setFocused(true);

@@ -51,6 +51,8 @@ export function Stepper({ value, onChange, min = 0, max, step = 1, ...content }:
           <TextInput
             aria-label={label}
             inputMode="numeric"
+            // The iOS number pad has no return key; this adds a Done button above it.
+            enterKeyHint="done"
             selectTextOnFocus
             maxFontSizeMultiplier={1.3}
             value={unfinished ?? String(value)}

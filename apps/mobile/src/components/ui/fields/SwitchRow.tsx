@@ -31,7 +31,8 @@ export function SwitchRow({ value, onChange, disabled, ...content }: Props): Rea
         <ListRow {...content} />
       </Pressable>
       <Switch
-        aria-label={content.title}
+        // The native Switch ignores `aria-label`.
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -13,13 +13,14 @@ import { Overlay } from '@/platform/Overlay';
 import { nativeDriver, useEntrance } from '../theme/motion';
 import { makeStyles } from '../theme/theme';
 import { useWide } from '../theme/useWide';
+import { OverlayToastOutlet } from './ToastOutlet';
 
-const CLOSING_PULL = 80;
+const DISMISS_DISTANCE = 80;
 
 interface Props {
   label: string;
   onClose: () => void;
-  /** On phones, pulling it down closes the sheet. */
+  /** On phones, dragging it down closes the sheet. */
   header?: ReactNode;
   children: ReactNode;
 }
@@ -30,32 +31,38 @@ export function SheetSurface({ label, onClose, header, children }: Props): React
   const wide = useWide();
   const insets = useSafeAreaInsets();
   const entrance = useEntrance();
-  const [pull] = useState(() => new Animated.Value(0));
+  const [dragOffset] = useState(() => new Animated.Value(0));
   const [translateY] = useState(() =>
-    Animated.add(pull, entrance.interpolate({ inputRange: [0, 1], outputRange: [48, 0] })),
+    Animated.add(dragOffset, entrance.interpolate({ inputRange: [0, 1], outputRange: [48, 0] })),
   );
-  const pulling = useMemo(
+  const panResponder = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_, { dy }) => dy > 8,
-        onPanResponderMove: (_, { dy }) => pull.setValue(Math.max(dy, 0)),
+        // `Overlay` claims every unclaimed touch at its start, and descendants cannot claim it later.
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_, { dy }) => dragOffset.setValue(Math.max(dy, 0)),
         onPanResponderTerminationRequest: () => false,
         onPanResponderEnd(_, { dy }) {
-          if (dy > CLOSING_PULL) onClose();
-          Animated.spring(pull, {
+          if (dy > DISMISS_DISTANCE) onClose();
+          Animated.spring(dragOffset, {
             toValue: 0,
             bounciness: 0,
             useNativeDriver: nativeDriver,
           }).start();
         },
       }),
-    [pull, onClose],
+    [dragOffset, onClose],
   );
 
   return (
     <Overlay label={label} onRequestClose={onClose}>
       <Animated.View style={[styles.scrim, { opacity: entrance }]} />
-      <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the bottom inset that the panel is padded by.
+        keyboardVerticalOffset={wide ? 0 : -insets.bottom}
+        style={styles.window}
+      >
         <View style={[styles.stage, wide && styles.wideStage, { paddingTop: insets.top + 24 }]}>
           <Animated.View
             style={[
@@ -64,7 +71,7 @@ export function SheetSurface({ label, onClose, header, children }: Props): React
               { transform: [{ translateY }] },
             ]}
           >
-            <View {...(!wide && pulling.panHandlers)}>
+            <View {...(!wide && panResponder.panHandlers)}>
               {!wide && <View style={styles.grip} />}
               {header}
             </View>
@@ -74,6 +81,7 @@ export function SheetSurface({ label, onClose, header, children }: Props): React
           <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={styles.outside} />
         </View>
       </KeyboardAvoidingView>
+      <OverlayToastOutlet />
     </Overlay>
   );
 }

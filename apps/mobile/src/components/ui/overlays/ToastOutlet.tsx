@@ -1,6 +1,7 @@
 import { measures, palettes, radii, shadows } from '@crewlark/theme';
 import { type ReactNode, use, useEffect, useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../content/Icon';
 import { Row } from '../content/layout';
 import { Text } from '../content/Text';
@@ -9,16 +10,31 @@ import { toneIcons } from '../feedback/Banner';
 import { nativeDriver, useEntrance, useReducedMotion } from '../theme/motion';
 import { SchemeContext } from '../theme/theme';
 import { type ShownToast, ShownToastContext } from './toast';
+import { useIsTopmostOutlet } from './useIsTopmostOutlet';
 
-/** Where the toast is drawn. `Screen` puts it clear of its own buttons. */
+/** Renders the toast, unless a later outlet is mounted. `Screen` positions it above its buttons. */
 export function ToastOutlet(): ReactNode {
   const toast = use(ShownToastContext);
+  if (!useIsTopmostOutlet()) return null;
   return (
     <View role="status" style={styles.outlet}>
       {/* Dark in both schemes, to stand apart from the cards under it. */}
       <SchemeContext value="dark">
         {toast && <Toast key={toast.shownAt} {...toast} />}
       </SchemeContext>
+    </View>
+  );
+}
+
+/** Renders toasts raised while an overlay covers the screen's outlet, at the top of the window. */
+export function OverlayToastOutlet(): ReactNode {
+  const toast = use(ShownToastContext);
+  const [initialToast] = useState(toast);
+  const insets = useSafeAreaInsets();
+  if (!toast || toast === initialToast) return null;
+  return (
+    <View style={[styles.overlayOutlet, { top: insets.top + 8 }]}>
+      <ToastOutlet />
     </View>
   );
 }
@@ -69,6 +85,12 @@ function Countdown({ shownAt, duration }: Pick<ShownToast, 'shownAt' | 'duration
 
 const styles = StyleSheet.create({
   outlet: { alignItems: 'center', pointerEvents: 'box-none' },
+  overlayOutlet: {
+    position: 'absolute',
+    left: measures.margin,
+    right: measures.margin,
+    pointerEvents: 'box-none',
+  },
   // Only its action takes a press: the rest lets presses through to what it covers.
   toast: {
     flexDirection: 'row',

@@ -58,7 +58,7 @@ function ConfirmDialog(props: Question & { onAnswer: Answer }): ReactNode {
   const { t } = useTranslation();
   return (
     <SheetSurface label={title} onClose={() => onAnswer(false)}>
-      <ScrollView contentContainerStyle={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.dialog}>
         <Stack align="center" gap={8}>
           <IconBadge
             icon={icon ?? (danger ? 'warning' : 'help-circle')}

@@ -52,6 +52,8 @@ export function Screen({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, so it may overlap the padding reserved for that.
+      keyboardVerticalOffset={Math.min(12 - homeBar, 0)}
       style={[styles.screen, { paddingTop: insets.top + (wide ? 24 : 12) }]}
     >
       <View style={[content.column, styles.top]}>

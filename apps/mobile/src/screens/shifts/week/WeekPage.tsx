@@ -17,7 +17,7 @@ export function WeekPage({ children, heads, lines }: Props): ReactNode {
   const { column, bottom } = use(ContentInsetsContext);
   const gridColumn = [column, !useWide() && styles.nearEdge];
   return (
-    <ScrollView stickyHeaderIndices={HEADS} tabIndex={0}>
+    <ScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={HEADS} tabIndex={0}>
       <View style={[column, styles.top]}>{children}</View>
       <View style={styles.heads}>
         <View style={gridColumn}>{heads}</View>

@@ -28,7 +28,7 @@ export function Blockers({ taskId, onShowItem }: Props): ReactNode {
         icon="lock-closed"
         title={t('tasks.detail.finishFirst', { count: blockers.length })}
       >
-        <ScrollView style={{ maxHeight: measures.target * lines }}>
+        <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: measures.target * lines }}>
           {blockers.map(({ entity, id, text }) => (
             <Tappable
               key={id}

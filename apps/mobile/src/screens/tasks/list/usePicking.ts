@@ -1,9 +1,8 @@
 import type { Task } from '@crewlark/core';
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
 import type { Section } from '@/components/ui';
 import { haptics } from '@/platform/haptics';
+import { useAndroidBack } from '@/platform/useAndroidBack';
 
 interface Picking {
   /** Undefined until picking begins. */
@@ -34,16 +33,7 @@ export function usePicking(sections: Section<Task>[]): Picking {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!pickedIds || Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setPickedIds(undefined);
-        return true;
-      });
-      return () => back.remove();
-    }, [pickedIds]),
-  );
+  useAndroidBack(pickedIds && (() => setPickedIds(undefined)));
 
   return {
     pickedIds,
