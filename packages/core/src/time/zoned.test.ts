@@ -1,5 +1,13 @@
 import { expect, it } from 'vitest';
-import { dayOf, formatWithOffset, instantAt, moveToDay, timeOf, weekOf } from '../index';
+import {
+  dayOf,
+  formatWithOffset,
+  instantAt,
+  isTimeZone,
+  moveToDay,
+  timeOf,
+  weekOf,
+} from '../index';
 
 const zone = 'Europe/Berlin';
 
