@@ -1,5 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
+import throttle from 'lodash/throttle.js';
 import type pg from 'pg';
 import { Server } from 'socket.io';
 import { z } from 'zod';
@@ -8,24 +9,22 @@ import type { Runtime } from '../runtime';
 import { identifyMember } from '../services/accounts/identify';
 import { TOKEN_SECONDS } from '../services/secrets';
 
-const QUIET_MS = 50;
+const EMIT_INTERVAL_MS = 50;
 
 const handshake = z
   .object({ token: z.string(), workspaceId: z.string().optional() })
   .catch({ token: '' });
 
-/** Calls `send` at once, and then at most once in each quiet spell for as long as calls come. */
-function throttleByKey(send: (key: string) => void): (key: string) => void {
-  const calledAgain = new Map<string, boolean>();
-  return function call(key) {
-    if (calledAgain.has(key)) return void calledAgain.set(key, true);
-    calledAgain.set(key, false);
-    send(key);
-    setTimeout(() => {
-      const again = calledAgain.get(key);
-      calledAgain.delete(key);
-      if (again) call(key);
-    }, QUIET_MS).unref();
+/** Emitting costs a PostgreSQL NOTIFY, so one event covers all workspaces changed in an interval. */
+function createChangeEmitter(io: Server): (workspaceId: string) => void {
+  const workspaceIds = new Set<string>();
+  const emitChanged = throttle(() => {
+    io.to([...workspaceIds]).emit('changed');
+    workspaceIds.clear();
+  }, EMIT_INTERVAL_MS);
+  return (workspaceId) => {
+    workspaceIds.add(workspaceId);
+    emitChanged();
   };
 }
 
@@ -70,9 +69,6 @@ export function attachLiveUpdates(http: HttpServer, runtime: Runtime): Server {
     socket.on('disconnect', () => clearTimeout(expiry));
   });
 
-  runtime.events.on(
-    'written',
-    throttleByKey((workspaceId) => io.to(workspaceId).emit('changed')),
-  );
+  runtime.events.on('written', createChangeEmitter(io));
   return io;
 }
