@@ -198,6 +198,14 @@ it('resets a cursor from the future, and refuses one that is none', async () => 
   expect((await owner.call('get', '/sync?page=2')).status).toBe(400);
 });
 
+it('accepts a time with a UTC offset as `since`', async () => {
+  const { owner } = await createTeam(server);
+  const since = server.now().replace('Z', '999+00:00');
+  server.travelBy(1000);
+  const taskId = await owner.create('task', { title: 'Mop' });
+  expect(ids((await owner.pull(since)).changes.task)).toEqual([taskId]);
+});
+
 it('nudges members over the socket, and nobody else', async () => {
   const [{ manager, ana }, other] = [await createTeam(server), await createTeam(server)];
   const connect = ({ token }) =>

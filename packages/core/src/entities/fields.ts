@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { normalizeInstant } from '../time/instants';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const storable = /^[^\0\p{Cs}]*$/u;
@@ -8,9 +9,10 @@ const yearError = { error: 'Must fall between 1970 and 2199', abort: true };
 export const id = z.uuid().toLowerCase();
 
 /** Always `YYYY-MM-DDTHH:mm:ss.sssZ` once parsed, so instants compare as strings. */
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
-  .overwrite((value) => new Date(value).toJSON() ?? value)
+export const instant = z
+  .string()
+  .overwrite(normalizeInstant)
+  .check(z.iso.datetime({ error: 'Must be an ISO 8601 time with a UTC offset', abort: true }))
   .regex(plausibleYear, yearError);
 
 export const day = z.iso.date({ abort: true }).regex(plausibleYear, yearError);

@@ -2,13 +2,11 @@ import { field } from '@crewlark/core';
 import { z } from 'zod';
 import { type Position, type Source, sources } from '../../db/sync/pull';
 
-/** Kept as it was sent, since a cursor has microseconds. */
-export const cursorSchema = z
-  .string()
-  .refine(
-    (text) => text.length < 40 && text.endsWith('Z') && field.instant.safeParse(text).success,
-    'Not a cursor',
-  );
+/** A cursor keeps its microseconds, which `field.instant` would drop. Any other time is normalized. */
+export const cursorSchema = z.union(
+  [z.iso.datetime({ precision: 6 }).startsWith('2'), field.instant],
+  'Must be a cursor or an ISO 8601 time',
+);
 
 /** Where a pull goes on. Without `since` it is reading a fresh copy. */
 export interface PullFrom {
