@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { demand, may } from '../access/roles';
 import { mayOnTask } from '../access/taskAccess';
-import type { Change } from '../contract/sync';
+import { type Change, editSchema } from '../contract/sync';
 import type { Entity } from '../entities/registry';
 import { taskFields } from '../entities/task';
 import type { Rows } from '../rows/rows';
 import { rules } from '../rules/registry';
-import { groupByRow, readStep, type RowEdits, type TimedStep } from './readSteps';
+import { groupEdits, type RowEdits } from './groupEdits';
+import { readStep, type TimedStep } from './readSteps';
 import { parseOrRefuse, Refusal, refusalError, refuse } from './refusal';
 import { type Context, type Outcome, transact, type Transaction } from './transaction';
 
@@ -26,12 +27,14 @@ export function applyChange(rows: Rows, context: Context, change: Change<unknown
   }
 }
 
-function applyEdits(tx: Transaction, edits: readonly unknown[]): void {
-  for (const rowEdits of groupByRow(edits)) {
+function applyEdits(tx: Transaction, rawEdits: readonly unknown[]): void {
+  const edits = rawEdits.map((rawEdit) => parseOrRefuse(editSchema, rawEdit));
+  const clock = { now: tx.now, timezone: tx.workspace.timezone };
+  for (const rowEdits of groupEdits(edits)) {
     try {
       const { needs } = rules[rowEdits.entity];
       if (needs) demand(tx, needs);
-      applyStep(tx, readStep(rowEdits, tx.now));
+      applyStep(tx, readStep(rowEdits, clock));
     } catch (error) {
       if (error instanceof Refusal) error.details.title ??= titleOf(tx, rowEdits);
       throw error;

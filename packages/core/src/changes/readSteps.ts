@@ -1,17 +1,12 @@
 import { z } from 'zod';
-import { type Edit, editSchema } from '../contract/sync';
-import { entities, type Entity, type Input } from '../entities/registry';
+import { day } from '../entities/fields';
+import { entities, type Entity, type Input, isPlainField } from '../entities/registry';
 import type { EditTimes } from '../rows/rows';
 import { earlierOf, type Instant, laterOf } from '../time/instants';
+import { dayDeadline } from '../time/zoned';
+import type { RowEdits } from './groupEdits';
 import { parseOrRefuse, refuse } from './refusal';
 import type { Step } from './steps';
-
-/** Edits of one row that take effect together. */
-export interface RowEdits {
-  entity: Entity;
-  id: string;
-  edits: Map<string, Edit>;
-}
 
 /** A step whose values have been checked. */
 export interface TimedStep<E extends Entity = Entity> extends Step<E> {
@@ -22,29 +17,8 @@ export interface TimedStep<E extends Entity = Entity> extends Step<E> {
 
 const lifecycle = { created: z.literal(true), deleted: z.literal(true) };
 
-export const isPlainField = (entity: Entity, field: string): boolean =>
-  Object.hasOwn(entities[entity].fields.shape, field);
-
-/**
- * Gathers neighbouring edits of a row. A field that comes again starts a new group, which is how
- * one change starts a task and then completes it. A new row gets its fields wherever they stand.
- */
-export function groupByRow(rawEdits: readonly unknown[]): RowEdits[] {
-  const groups: RowEdits[] = [];
-  const creations = new Map<string, RowEdits>();
-  for (const raw of rawEdits) {
-    const edit = parseOrRefuse(editSchema, raw);
-    const { entity, id, field } = edit;
-    let group = (isPlainField(entity, field) && creations.get(id)) || groups.at(-1);
-    if (group?.entity !== entity || group.id !== id || group.edits.has(field)) {
-      group = { entity, id, edits: new Map() };
-      groups.push(group);
-    }
-    group.edits.set(field, edit);
-    if (field === 'created') creations.set(id, group);
-  }
-  return groups;
-}
+/** The fields that accept a date without a time. */
+const DEADLINE_FIELDS = ['deadline', 'postponedTo', 'dueAt'];
 
 function schemaOf(entity: Entity, field: string): z.ZodType {
   const { row, fields, intents } = entities[entity];
@@ -55,15 +29,25 @@ function schemaOf(entity: Entity, field: string): z.ZodType {
   refuse('malformed', { field, problem: 'No such field' });
 }
 
-/** Checks every value against its field's schema. A time in the future counts as `now`. */
-export function readStep({ entity, id, edits }: RowEdits, now: Instant): TimedStep {
+/** Converts a date-only deadline to 23:59 in `timezone`. Any other `value` is returned as is. */
+function resolveDateOnlyDeadline(field: string, value: unknown, timezone: string): unknown {
+  const date = DEADLINE_FIELDS.includes(field) ? day.safeParse(value).data : undefined;
+  return date ? dayDeadline(date, timezone) : value;
+}
+
+/** Validates each value against its field's schema. An `at` later than `now` counts as `now`. */
+export function readStep(
+  { entity, id, edits }: RowEdits,
+  { now, timezone }: { now: Instant; timezone: string },
+): TimedStep {
   const set: Record<string, unknown> = {};
   const fieldTimes: Record<string, Instant> = {};
-  let latest = '';
+  let latestAt = '';
   for (const { field, value, at } of edits.values()) {
-    set[field] = parseOrRefuse(schemaOf(entity, field), value, field);
+    const resolvedValue = resolveDateOnlyDeadline(field, value, timezone);
+    set[field] = parseOrRefuse(schemaOf(entity, field), resolvedValue, field);
     if (isPlainField(entity, field)) fieldTimes[field] = earlierOf(at, now);
-    latest = laterOf(latest, at);
+    latestAt = laterOf(latestAt, at);
   }
-  return { entity, id, set: set as Input<Entity>, at: earlierOf(latest, now), fieldTimes };
+  return { entity, id, set: set as Input<Entity>, at: earlierOf(latestAt, now), fieldTimes };
 }

@@ -1,10 +1,10 @@
 import type { Member } from '../entities/member';
-import { entities, type Entity, type NewRow, type Row } from '../entities/registry';
+import { entities, type Entity, isPlainField, type NewRow, type Row } from '../entities/registry';
 import type { Workspace } from '../entities/workspace';
 import { Overlay } from '../rows/overlay';
 import type { EditTimes, Rows, Write } from '../rows/rows';
 import { type Instant, laterOf } from '../time/instants';
-import { isPlainField, type TimedStep } from './readSteps';
+import type { TimedStep } from './readSteps';
 import { parseOrRefuse, Refusal, refusalError, type RefusalError, refuse } from './refusal';
 
 /** Who is acting, where and when. */

@@ -52,6 +52,9 @@ type Schemas = typeof entities;
 export type Entity = keyof Schemas;
 export const entityNames = Object.keys(entities) as Entity[];
 
+export const isPlainField = (entity: Entity, field: string): boolean =>
+  Object.hasOwn(entities[entity].fields.shape, field);
+
 type RowTypes = { [E in Entity]: z.output<Schemas[E]['row']> };
 export type Row<E extends Entity = Entity> = RowTypes[E];
 
