@@ -79,7 +79,7 @@ export * from './rules/notices/reminders';
 export * from './rules/people/founding';
 export * from './rules/people/inviteStatus';
 export * from './rules/people/leaving';
-export * from './rules/proof/obstacle';
+export * from './rules/proof/dryRun';
 export * from './rules/proof/queue';
 export * from './rules/proof/submission';
 export * from './rules/proof/verdict';

@@ -1,4 +1,4 @@
-import { earlierOf, field, obstacleToProof, type PhotoSource, photoSources } from '@crewlark/core';
+import { earlierOf, field, findProofRefusal, type PhotoSource, photoSources } from '@crewlark/core';
 import { z } from 'zod';
 import type { ProofEntry } from '../replica/outbox';
 import { replicaSlice } from '../replica/replicaSlice';
@@ -33,7 +33,7 @@ export class Drafts {
     const drafts = await this.all();
     const { rows } = store.getState().replica;
     return drafts.find(
-      ({ picking, taskId }) => picking && !obstacleToProof(rows, editor.context(), taskId),
+      ({ picking, taskId }) => picking && !findProofRefusal(rows, editor.context(), taskId),
     );
   }
 

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   attemptsOf,
   editRow,
-  obstacleToProof,
+  findProofRefusal,
   recordVerdict,
   reviewQueue,
   submitProof,
@@ -28,7 +28,6 @@ const assign = (fields) =>
   });
 
 function submit(taskId, { by = ana, digest = randomUUID(), submittedAt = team.now } = {}) {
-  by.edit('task', taskId, { status: 'in_progress' });
   const photo = {
     id: randomUUID(),
     fileRef: 'file',
@@ -55,6 +54,13 @@ const judge = (submissionId, verdict, confidence) =>
 
 const reject = (taskId) =>
   manager.edit('task', taskId, { status: 'rejected', reviewComment: 'Still wet' });
+
+it('starts a todo task before it accepts the proof', () => {
+  const id = assign();
+  team.now = berlin('01-04 09:00');
+  submit(id);
+  expect(team.history(id).map(({ kind }) => kind)).toEqual(['created', 'started', 'submitted']);
+});
 
 describe('a verdict', () => {
   it.each([
@@ -146,7 +152,7 @@ it('queues repeats first, and otherwise the oldest proof', () => {
 
 it('says what stands in the way before any photo is taken', () => {
   const obstacle = (taskId, { id: actorId } = ana) =>
-    obstacleToProof(team, { workspaceId: team.workspaceId, actorId, now: team.now }, taskId);
+    findProofRefusal(team, { workspaceId: team.workspaceId, actorId, now: team.now }, taskId);
   const id = assign({ repeatRule: 'daily' });
   const itemId = manager.create('checklistItem', { taskId: id, text: 'Corners' });
   expect([obstacle(id), obstacle(id, ben)]).toEqual(['unfinished', 'gone']);

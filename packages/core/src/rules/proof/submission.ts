@@ -6,8 +6,10 @@ import type { Task } from '../../entities/task';
 import type { Instant } from '../../time/instants';
 import { markRemindersRead } from '../notices/obsolete';
 import { managerIds, taskNews, tell } from '../notices/tell';
-import { finishWork } from '../tasks/finishing';
+import { clampWorkTime, finishWork } from '../tasks/finishing';
 import { recordWork } from '../tasks/history';
+import { awaitsWork } from '../tasks/state';
+import { moveTask } from '../tasks/transitions';
 
 export type SubmittedPhoto = Pick<
   ProofPhoto,
@@ -28,18 +30,21 @@ function demandTakesProof({ status, photoRequired, title }: Task): void {
   if (!photoRequired) refuse('photo_not_needed', { title });
 }
 
-/** Accepts photos and moves their task to review. Sending a submission again does nothing. */
+/** Moves the task to review, starting it first if necessary. Idempotent per `submissionId`. */
 export function submitProof(tx: Transaction, submission: Submission): Verification {
   const { submissionId, taskId, photos } = submission;
   const current = tx.find('task', taskId);
   const earlier = tx.get('verification', submissionId);
   if (earlier?.taskId === taskId && earlier.submittedBy === tx.actor.id) return earlier;
-  demandOnTask(tx, 'work', current);
-  if (earlier) refuse('exists');
-  demandTakesProof(current);
 
-  const task = finishWork(tx, current, submission.submittedAt);
-  tx.at = task.finishedAt ?? tx.now;
+  tx.at = clampWorkTime(current, submission.submittedAt, tx.now);
+  if (awaitsWork(current)) moveTask(tx, current, { status: 'in_progress' });
+  const startedTask = tx.find('task', taskId);
+  demandOnTask(tx, 'work', startedTask);
+  if (earlier) refuse('exists');
+  demandTakesProof(startedTask);
+
+  const task = finishWork(tx, startedTask);
   tx.update('task', taskId, { status: 'review', submissionId });
   const verification = tx.insert('verification', {
     id: submissionId,

@@ -4,14 +4,15 @@ import type { Task } from '../../entities/task';
 import { earlierOf, type Instant, laterOf } from '../../time/instants';
 import { blockersOf } from './state';
 
-/**
- * Fixes who finished a task and whether on time. The device's word for when counts, so that work
- * done offline is not late, but only between the task's creation or rejection and the present.
- */
-export function finishWork(tx: Transaction, task: Task, claimedAt: Instant): Task {
+/** Clamps the device's `claimedAt` between the task's creation or last rejection and `now`. */
+export const clampWorkTime = (task: Task, claimedAt: Instant, now: Instant): Instant =>
+  earlierOf(laterOf(claimedAt, task.rejectedAt ?? task.createdAt), now);
+
+/** Records who finished `task` and whether on time. `tx.at` counts, so offline work is not late. */
+export function finishWork(tx: Transaction, task: Task): Task {
   const items = blockersOf(tx, task.id);
   if (items.length > 0) refuse('unfinished', { title: task.title, items });
-  const finishedAt = earlierOf(laterOf(claimedAt, task.rejectedAt ?? task.createdAt), tx.now);
+  const finishedAt = clampWorkTime(task, tx.at, tx.now);
   return tx.update('task', task.id, {
     finishedAt,
     finishedBy: task.assigneeId,

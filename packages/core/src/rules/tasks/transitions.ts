@@ -40,7 +40,7 @@ function startTask(tx: Transaction, task: Task): void {
 }
 
 function completeTask(tx: Transaction, task: Task): void {
-  const finished = finishWork(tx, task, tx.at);
+  const finished = finishWork(tx, task);
   if (task.photoRequired) refuse('photo_needed');
   recordWork(tx, task, 'completed');
   closeAsDone(tx, finished);
