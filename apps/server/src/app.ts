@@ -3,7 +3,7 @@ import express, { type Express } from 'express';
 import { SMALL_BODY_BYTES } from './middleware/bodyQueue';
 import { answerErrors, unknownRoute } from './middleware/errors';
 import { neverCache, securityHeaders } from './middleware/headers';
-import { accountRoutes } from './routes/accounts';
+import { createAccountRoutes } from './routes/accounts';
 import { recordRoutes } from './routes/records';
 import { createPointsRouter } from './routes/points';
 import { proofRoutes } from './routes/proof';
@@ -28,7 +28,7 @@ export function createApp(runtime: Runtime): Express {
   app.use(syncRoutes(runtime));
   app.use(express.json({ limit: SMALL_BODY_BYTES }));
   app.use(recordRoutes(runtime));
-  app.use(accountRoutes(runtime));
+  app.use(createAccountRoutes(runtime));
   app.use(workspaceRoutes(runtime));
   app.use(createTimeZoneRoutes(runtime));
   app.use(proofRoutes(runtime));

@@ -85,13 +85,23 @@ describe('sign-in codes', () => {
     await post('/auth/request-code', { email }).expect(429);
   });
 
+  it('do not count towards the daily limit once used', async () => {
+    const email = `${randomUUID()}@example.test`;
+    for (let hour = 0; hour < 10; hour++) {
+      await post('/auth/verify-code', await newCode(email)).expect(200);
+      await server.runtime.pool.query('UPDATE rate_limit SET expire = expire - $1', [HOUR]);
+    }
+    await post('/auth/request-code', { email }).expect(204);
+  });
+
   it('are limited to 500 attempts an hour from one client, across all addresses', async () => {
     const ip = '203.0.113.50';
     const { secrets, pool } = server.runtime;
     await refusal({ email: 'first@example.test', code: '000000' }, ip);
-    await pool.query('UPDATE rate_limit SET points = 500 WHERE key = $1', [
+    await pool.query('UPDATE rate_limit SET points = 499 WHERE key = $1', [
       `rlflx:${secrets.hash('triesByIp', ip)}`,
     ]);
+    await refusal({ email: 'second@example.test', code: '000000' }, ip);
     await post('/auth/verify-code', { email: 'last@example.test', code: '000000' }, ip).expect(429);
   });
 

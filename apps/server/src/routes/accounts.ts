@@ -1,27 +1,33 @@
-import { refreshBody, requestCodeBody, signOutBody, verifyCodeBody } from '@crewlark/core';
+import {
+  type Contact,
+  refreshBody,
+  requestCodeBody,
+  signOutBody,
+  verifyCodeBody,
+} from '@crewlark/core';
 import { Router } from 'express';
 import { userOf } from '../middleware/caller';
 import { getClientNetwork } from '../middleware/clientNetwork';
 import type { Runtime } from '../runtime';
 import { deleteAccount, describeAccount } from '../services/accounts/account';
-import { sendCode, spendCode } from '../services/accounts/codes';
+import { sendCode } from '../services/accounts/sendCode';
 import { refreshSignIn, signIn, signOut } from '../services/accounts/signIns';
+import { verifyCode } from '../services/accounts/verifyCode';
 
-export const accountRoutes = (runtime: Runtime): Router =>
+const getAddress = ({ email, phone }: Contact): string => email ?? phone ?? '';
+
+export const createAccountRoutes = (runtime: Runtime): Router =>
   Router()
     .post('/auth/request-code', async (request, response) => {
-      await sendCode(runtime, {
-        ...requestCodeBody.parse(request.body),
-        ip: getClientNetwork(request),
-      });
+      const { language, ...contact } = requestCodeBody.parse(request.body);
+      const address = getAddress(contact);
+      await sendCode(runtime, { address, language, ip: getClientNetwork(request) });
       response.sendStatus(204);
     })
     .post('/auth/verify-code', async (request, response) => {
-      await runtime.rateLimits.spend('triesByIp', request.ip);
-      const address = await spendCode(runtime, {
-        ...verifyCodeBody.parse(request.body),
-        ip: getClientNetwork(request),
-      });
+      const { code, ...contact } = verifyCodeBody.parse(request.body);
+      const address = getAddress(contact);
+      await verifyCode(runtime, { address, code, ip: getClientNetwork(request) });
       response.json(await signIn(runtime, address));
     })
     .post('/auth/refresh', async (request, response) => {
