@@ -6,13 +6,15 @@ import { type Day, daysBetween } from '../time/days';
 import type { Instant } from '../time/instants';
 
 /** Calendar days in the workspace's time zone. Both ends are inclusive. */
-export const reportRange = z
+const dayRange = z
   .object({ from: day, to: day })
-  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before `from`' })
-  .refine(({ from, to }) => daysBetween(from, to) < limits.reportDays, {
-    path: ['to'],
-    error: `The range must not exceed ${limits.reportDays} days`,
-  });
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'Must not be before `from`' });
+
+/** Limited in length, because a summary has one row per day. */
+export const reportRange = dayRange.refine(
+  ({ from, to }) => daysBetween(from, to) < limits.reportDays,
+  { path: ['to'], error: `The range must not exceed ${limits.reportDays} days` },
+);
 export type ReportRange = z.infer<typeof reportRange>;
 
 /** What a report counts. A task has at most one of the first four, and any number of rejections. */
@@ -70,7 +72,7 @@ export type ReportFilter = z.infer<typeof reportFilter>;
 export const reportFiles = ['tasks', 'hours', 'points'] as const;
 export type ReportFile = (typeof reportFiles)[number];
 
-export const reportFileOptions = reportRange.safeExtend({
+export const reportFileOptions = dayRange.safeExtend({
   language: language.default('en'),
   /** `comma` also makes `;` the delimiter, as Excel expects in locales with a decimal comma. */
   decimal: z.enum(['point', 'comma']).default('point'),
