@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { io } from 'socket.io-client';
 import { beforeEach, expect, it } from 'vitest';
 import { createTeam } from './support/people';
 import { useServer } from './support/server';
@@ -14,6 +16,14 @@ const postInvite = (member) => member.call('post', '/invites').send({ role: 'emp
 it('denies a deactivated member’s next call', async () => {
   await owner.edit('member', ana.id, { active: false });
   expect((await ana.call('get', '/sync').expect(403)).body.error.code).toBe('no_access');
+});
+
+it('disconnects a deactivated member’s socket', async () => {
+  const socket = io(server.url, { transports: ['websocket'], auth: { token: ana.token } });
+  await once(socket, 'connect');
+  const disconnection = once(socket, 'disconnect');
+  await owner.edit('member', ana.id, { active: false });
+  expect(await disconnection).toContain('io server disconnect');
 });
 
 it('does not let a deactivated member rejoin with an invite', async () => {

@@ -1,4 +1,5 @@
 import type { Server as HttpServer } from 'node:http';
+import { writesOf } from '@crewlark/core';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import throttle from 'lodash/throttle.js';
 import type pg from 'pg';
@@ -55,7 +56,7 @@ export function attachLiveUpdates(http: HttpServer, runtime: Runtime): Server {
     const { token, workspaceId } = handshake.parse(socket.handshake.auth);
     identifyMember(runtime, token, workspaceId).then(
       (caller) => {
-        socket.data.workspaceId = caller.workspaceId;
+        socket.data.rooms = [caller.workspaceId, caller.memberId];
         next();
       },
       (error: unknown) => next(new Error(error instanceof ApiError ? error.code : 'unavailable')),
@@ -63,12 +64,18 @@ export function attachLiveUpdates(http: HttpServer, runtime: Runtime): Server {
   });
 
   io.on('connection', (socket) => {
-    void socket.join(socket.data.workspaceId);
-    // A connection lasts no longer than a token, so whoever loses access soon stops hearing.
+    void socket.join(socket.data.rooms);
+    // A connection expires like a token, which bounds how long it can outlive a sign-out.
     const expiry = setTimeout(() => socket.conn.close(), TOKEN_SECONDS * 1000);
     socket.on('disconnect', () => clearTimeout(expiry));
   });
 
-  runtime.events.on('written', createChangeEmitter(io));
+  const emitChanged = createChangeEmitter(io);
+  runtime.events.on('written', (workspaceId, writes) => {
+    emitChanged(workspaceId);
+    for (const { id, before, row } of writesOf(writes, 'member')) {
+      if (before?.active && !row?.active) io.in(id).disconnectSockets(true);
+    }
+  });
   return io;
 }
