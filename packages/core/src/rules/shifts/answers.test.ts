@@ -25,6 +25,12 @@ it('leaves a swap with its member until it is approved, and then tells both', ()
   expect(toCover()).toEqual([]);
 });
 
+it('notifies the new member of a reassigned shift separately from their other shifts', () => {
+  plan(team, ben, '01-12 09:00-17:00');
+  manager.edit('shift', id, { memberId: ben.id });
+  expect(ben.heard('shift_added')).toBe(2);
+});
+
 it('tells a colleague who is suggested later', () => {
   ana.edit('shift', id, { status: 'swap_requested' });
   ana.edit('shift', id, { coverById: ben.id });

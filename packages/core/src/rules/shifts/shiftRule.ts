@@ -34,14 +34,14 @@ function checkShift(tx: Transaction, shift: Shift, changed: Partial<Shift>): voi
   });
 }
 
-function afterReassignment(tx: Transaction, before: Shift): void {
+function handleReassignment(tx: Transaction, before: Shift): void {
   const shift = tx.update('shift', before.id, { status: 'planned', ...noCover });
   const kind = before.status === 'swap_requested' ? 'swap_approved' : 'shift_removed';
   if (isWorked(before)) tell(tx, [before.memberId], shiftNews(tx, kind, before));
-  notifyNewShift(tx, shift);
+  tell(tx, [shift.memberId], shiftNews(tx, 'shift_added', shift));
 }
 
-function afterRetiming(tx: Transaction, before: Shift): void {
+function handleRescheduling(tx: Transaction, before: Shift): void {
   // The shift of someone who has left still needs cover, whenever it is.
   if (!tx.find('member', before.memberId).active) return;
   const shift = tx.update('shift', before.id, { status: 'planned', ...noCover });
@@ -64,8 +64,8 @@ export const shiftRule: Rule<'shift'> = {
     const merged = tx.merge(step);
     const changed = changedFields(before, merged);
     checkShift(tx, merged, changed);
-    if (changed.memberId) afterReassignment(tx, before);
-    else if (changed.startAt || changed.endAt) afterRetiming(tx, before);
+    if (changed.memberId) handleReassignment(tx, before);
+    else if (changed.startAt || changed.endAt) handleRescheduling(tx, before);
     else if (changed.coverById && before.status === 'swap_requested') {
       tell(tx, [changed.coverById], shiftNews(tx, 'swap_asked', merged));
     }
