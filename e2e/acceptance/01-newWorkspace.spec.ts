@@ -2,7 +2,7 @@ import { expect, getButton, newEmail, test } from '../support';
 
 test('New workspace', async ({ device }) => {
   const page = await device({ email: newEmail() });
-  await page.getByRole('button', { name: 'Create a workspace' }).click();
+  await page.getByRole('link', { name: 'Create a workspace' }).click();
   await page.getByLabel('Workspace name').fill('Cafe A');
   await page.getByLabel('Your name').fill('Olivia Hart');
   await getButton(page, 'Create workspace').click();

@@ -22,6 +22,7 @@ const icons: Record<string, Icon> = {
   'assets/adaptive-foreground.png': { pixels: 1024, ground: 'none', lark: 46 },
   'assets/adaptive-background.png': { pixels: 1024, ground: 'square', lark: 0 },
   'assets/splash.png': { pixels: 512, ground: 'round', lark: 64 },
+  'assets/lark.png': { pixels: 176, ground: 'none', lark: 100 },
   'assets/mark.png': { pixels: 256, ground: 'rounded', lark: 70 },
   'public/favicon.png': { pixels: 64, ground: 'rounded', lark: 84 },
   'public/apple-touch-icon.png': { pixels: 180, ground: 'square', lark: 70 },

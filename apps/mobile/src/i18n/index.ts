@@ -3,6 +3,7 @@ export { useTranslation } from 'react-i18next';
 export type { Format } from './format/createFormat';
 export { FormatProvider, useFormat } from './format/FormatProvider';
 export { deviceCalendar } from './format/device';
+export { formatTimer } from './formatTimer';
 export { deviceLanguage, i18n, languageNames } from './i18n';
 export { joinDetails } from './joinDetails';
 export { ClockOffsetContext, useNow } from './useNow';

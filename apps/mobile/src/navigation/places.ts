@@ -56,7 +56,7 @@ export const places: Record<RouteName, Place> = {
   More: { path: 'more' },
   Changes: { path: 'changes', parent: 'More' },
   SignIn: { path: 'sign-in', parent: 'Today' },
-  Welcome: { path: 'welcome', parent: 'Today' },
+  CreateWorkspace: { path: 'new-workspace', parent: 'Today' },
   Join: { path: 'join/:code?', parent: 'Today' },
   NotFound: { path: '*', parent: 'Today' },
 };

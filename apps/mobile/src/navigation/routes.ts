@@ -82,7 +82,7 @@ export interface Routes {
   More: None;
   Changes: None;
   SignIn: None;
-  Welcome: None;
+  CreateWorkspace: None;
   Join: { code?: string };
   NotFound: None;
 }

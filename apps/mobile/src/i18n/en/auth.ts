@@ -1,8 +1,15 @@
 export const auth = {
   tagline: 'Requests, tasks and shifts for small teams',
+  features: {
+    requests: { title: 'From request to done', hint: 'Assign the job and follow it live' },
+    proof: { title: 'Proof in a photo', hint: 'See the work without being there' },
+    shifts: { title: 'The week, planned', hint: 'Shifts, swaps and days off' },
+  },
   signIn: {
     title: 'Sign in or sign up',
     hint: 'We’ll send you a code. No password needed.',
+    invitedTitle: 'You’re invited',
+    invitedHint: 'Sign in to join your team. We’ll send you a code, so you need no password.',
     email: 'E-mail',
     emailOrPhone: 'E-mail or phone',
     placeholder: 'name@example.com',
@@ -38,6 +45,8 @@ export const auth = {
   join: {
     title: 'Join a workspace',
     hint: 'The owner of the workspace can give you an invite code.',
+    linkHint: 'Your invite code is filled in. Tell the team who you are.',
+    openCurrent: 'Open {{name}}',
     code: 'Invite code',
     submit: 'Join',
   },
@@ -49,5 +58,6 @@ export const auth = {
   lost: {
     title: 'You no longer have access to {{name}}',
     hint: 'It was deleted, or you were deactivated. Its data has been removed from this device.',
+    acknowledge: 'Got it',
   },
 } as const;

@@ -39,7 +39,7 @@ export const nav = {
     Changes: 'Changes',
     More: 'More',
     SignIn: 'Sign in',
-    Welcome: 'Welcome',
+    CreateWorkspace: 'Create a workspace',
     Join: 'Join a workspace',
     NotFound: 'Not found',
   },

@@ -1,10 +1,17 @@
 import type { Translation } from '../translation';
 
 export const auth: Translation<'auth'> = {
-  tagline: 'Solicitudes, tareas y turnos para equipos pequeños',
+  tagline: 'Solicitudes, tareas y turnos de tu equipo',
+  features: {
+    requests: { title: 'Cada encargo, al día', hint: 'Asígnalo y síguelo en directo' },
+    proof: { title: 'Hecho, y con foto', hint: 'Revisa el trabajo sin estar allí' },
+    shifts: { title: 'La semana, organizada', hint: 'Turnos, cambios y días libres' },
+  },
   signIn: {
     title: 'Entra o regístrate',
     hint: 'Te enviaremos un código. Sin contraseñas.',
+    invitedTitle: 'Te han invitado',
+    invitedHint: 'Entra para unirte a tu equipo. Te enviaremos un código, sin contraseñas.',
     email: 'Correo electrónico',
     emailOrPhone: 'Correo o teléfono',
     placeholder: 'nombre@ejemplo.com',
@@ -40,7 +47,9 @@ export const auth: Translation<'auth'> = {
   },
   join: {
     title: 'Unirse a un espacio',
-    hint: 'El propietario del espacio puede darte un código de invitación.',
+    hint: 'Pide un código de invitación a quien lleva el negocio.',
+    linkHint: 'Ya tenemos tu código. Dile al equipo quién eres.',
+    openCurrent: 'Abrir {{name}}',
     code: 'Código de invitación',
     submit: 'Unirme',
   },
@@ -52,5 +61,6 @@ export const auth: Translation<'auth'> = {
   lost: {
     title: 'Ya no tienes acceso a {{name}}',
     hint: 'Se ha eliminado o te han desactivado. Sus datos se han borrado de este dispositivo.',
+    acknowledge: 'Entendido',
   },
 };

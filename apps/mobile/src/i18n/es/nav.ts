@@ -41,7 +41,7 @@ export const nav: Translation<'nav'> = {
     Changes: 'Cambios',
     More: 'Más',
     SignIn: 'Iniciar sesión',
-    Welcome: 'Bienvenida',
+    CreateWorkspace: 'Crear un espacio',
     Join: 'Unirse a un espacio',
     NotFound: 'No encontrado',
   },

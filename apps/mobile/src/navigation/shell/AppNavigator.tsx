@@ -77,7 +77,7 @@ export function AppNavigator(): ReactNode {
     <ScreensContext value={screens}>
       <NavigationContainer theme={theme} linking={linking} documentTitle={{ enabled: false }}>
         <Stack.Navigator
-          layout={({ state, children }) => <Gate state={state}>{children}</Gate>}
+          layout={(props) => <Gate {...props} />}
           screenLayout={({ route, children }) => (
             <StackScene routeKey={route.key}>{children}</StackScene>
           )}

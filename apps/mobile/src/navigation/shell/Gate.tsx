@@ -1,11 +1,16 @@
-import { CommonActions, type NavigationState, useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  type NavigationProp,
+  NavigationProvider,
+  type NavigationState,
+  type ParamListBase,
+  useNavigation,
+} from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { Stack } from '@/components/ui';
+import { EntryScreen } from '@/screens/auth/EntryScreen';
 import { FirstLoadScreen } from '@/screens/auth/FirstLoadScreen';
-import { JoinScreen } from '@/screens/auth/JoinScreen';
 import { OpenInAppBar } from '@/screens/auth/OpenInAppBar';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { useMembership, useSession, WorkspaceProvider } from '@/store';
 import { pathOf } from '../links';
 import { TABS } from '../places';
@@ -13,14 +18,15 @@ import { AppFrame } from './AppFrame';
 
 interface Props {
   state: NavigationState;
+  descriptors: Record<string, { navigation: NavigationProp<ParamListBase> }>;
   children: ReactNode;
 }
 
 /**
- * Shows the app to the members of a workspace, and the way in to everyone else. The address stays
- * as it is meanwhile, so a link opens once its reader has signed in.
+ * Renders the app for a member of a workspace, and `EntryScreen` for anyone else. The navigation
+ * state is kept meanwhile, so a link opens after sign-in.
  */
-export function Gate({ state, children }: Props): ReactNode {
+export function Gate({ state, descriptors, children }: Props): ReactNode {
   const signedIn = useSession().account !== null;
   const memberId = useMembership()?.memberId;
   useFreshStart(signedIn, memberId);
@@ -34,16 +40,14 @@ export function Gate({ state, children }: Props): ReactNode {
   }
 
   const route = state.routes[state.index];
-  const wayIn =
-    route?.name === 'Join' ? (
-      <JoinScreen key={route.key} params={route.params ?? {}} />
-    ) : (
-      <WelcomeScreen />
-    );
+  const navigation = route && descriptors[route.key]?.navigation;
+  if (!navigation) return null;
   return (
     <Stack role="main" gap={0} grow>
-      {route?.name === 'Join' && <OpenInAppBar path={pathOf(route.name, route.params)} />}
-      {signedIn ? wayIn : <SignInScreen />}
+      {route.name === 'Join' && <OpenInAppBar path={pathOf(route.name, route.params)} />}
+      <NavigationProvider key={route.key} route={route} navigation={navigation}>
+        <EntryScreen />
+      </NavigationProvider>
     </Stack>
   );
 }

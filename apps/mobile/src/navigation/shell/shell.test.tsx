@@ -23,7 +23,7 @@ it('leads from an unknown link to the tabs', async () => {
 
 if (Platform.OS === 'android') {
   it('returns to the previous onboarding step on hardware Back', async () => {
-    await renderApp({ path: '/welcome' });
+    await renderApp({ path: '/settings/workspaces' });
     await press('button', /Create a workspace/);
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
     expect(screen.getByRole('button', { name: /Create a workspace/ })).toBeOnTheScreen();

@@ -5,15 +5,17 @@ import { useServerCall } from '@/components/changes/useServerCall';
 import { Banner, Button, FormTextField, Row, TextButton } from '@/components/ui';
 import { languageNames, useFormat, useSchemaForm, useTranslation } from '@/i18n';
 import { useClient, useSession } from '@/store';
-import { AuthLayout } from './AuthLayout';
+import { AuthLayout } from './layout/AuthLayout';
 import { contactForm } from './contact';
 
 interface Props {
   address: string;
+  /** True if an invite link opened the app. */
+  isInvited: boolean;
   onSent: (contact: Contact) => void;
 }
 
-export function AddressStep({ address, onSent }: Props): ReactNode {
+export function AddressStep({ address, isInvited, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const { language } = useFormat();
   const client = useClient();
@@ -29,8 +31,9 @@ export function AddressStep({ address, onSent }: Props): ReactNode {
 
   return (
     <AuthLayout
-      title={t('auth.signIn.title')}
-      hint={t('auth.signIn.hint')}
+      showsFeatures
+      title={t(isInvited ? 'auth.signIn.invitedTitle' : 'auth.signIn.title')}
+      hint={t(isInvited ? 'auth.signIn.invitedHint' : 'auth.signIn.hint')}
       footer={
         <Row justify="center" gap={24}>
           {languages

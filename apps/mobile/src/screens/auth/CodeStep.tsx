@@ -2,17 +2,14 @@ import { type Contact, digitsOf, SIGN_IN_CODE_MINUTES } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useServerCall } from '@/components/changes/useServerCall';
 import { Banner, Button, Stack, TextField } from '@/components/ui';
-import { useFormat, useTranslation } from '@/i18n';
+import { formatTimer, useFormat, useTranslation } from '@/i18n';
 import { useClient } from '@/store';
-import { AuthLayout } from './AuthLayout';
+import { AuthLayout } from './layout/AuthLayout';
 import { addressOf } from './contact';
 import { useStopwatch } from './useStopwatch';
 
 const CODE_LENGTH = 6;
 const RESEND_AFTER_SECONDS = 30;
-
-const asClock = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 export function CodeStep({ contact, onBack }: { contact: Contact; onBack: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -27,24 +24,24 @@ export function CodeStep({ contact, onBack }: { contact: Contact; onBack: () => 
   const expiresIn = SIGN_IN_CODE_MINUTES * 60 - seconds;
   const resendIn = RESEND_AFTER_SECONDS - seconds;
 
-  function verify(digits: string): void {
+  function verifyCode(digits: string): void {
     if (digits.length < CODE_LENGTH) setNote('incomplete');
     else void verifying.run(() => client.verifyCode(contact, digits));
   }
 
-  function type(text: string): void {
+  function changeCode(text: string): void {
     const digits = digitsOf(text.normalize('NFKC')).slice(0, CODE_LENGTH);
-    // A stray key must not spend another of the code's few tries.
+    // An unchanged code must not use another verification attempt.
     if (digits === code) return;
     setCode(digits);
     setNote(undefined);
     verifying.clearError();
-    if (digits.length === CODE_LENGTH) verify(digits);
+    if (digits.length === CODE_LENGTH) verifyCode(digits);
   }
 
-  async function resend(): Promise<void> {
+  async function resendCode(): Promise<void> {
     if (!(await resending.run(() => client.requestCode(contact, language)))) return;
-    type('');
+    changeCode('');
     restart();
     setNote('resent');
   }
@@ -59,15 +56,15 @@ export function CodeStep({ contact, onBack }: { contact: Contact; onBack: () => 
         label={t('auth.code.label')}
         variant="code"
         value={code}
-        onChangeText={type}
-        onSubmitEditing={() => verify(code)}
+        onChangeText={changeCode}
+        onSubmitEditing={() => verifyCode(code)}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
         error={note === 'incomplete' ? t('auth.code.incomplete') : verifying.error}
         hint={
           expiresIn > 0
-            ? t('auth.code.expiresIn', { time: asClock(expiresIn) })
+            ? t('auth.code.expiresIn', { time: formatTimer(expiresIn) })
             : t('failures.code_expired')
         }
       />
@@ -77,18 +74,22 @@ export function CodeStep({ contact, onBack }: { contact: Contact; onBack: () => 
         note === 'resent' && <Banner tone="green" title={t('auth.code.resent')} />
       )}
       <Stack gap={4}>
-        <Button label={t('auth.code.submit')} busy={verifying.busy} onPress={() => verify(code)} />
+        <Button
+          label={t('auth.code.submit')}
+          busy={verifying.busy}
+          onPress={() => verifyCode(code)}
+        />
         <Button
           variant="ghost"
           size="small"
           label={
             resendIn > 0
-              ? t('auth.code.resendIn', { time: asClock(resendIn) })
+              ? t('auth.code.resendIn', { time: formatTimer(resendIn) })
               : t('auth.code.resend')
           }
           disabled={resendIn > 0}
           busy={resending.busy}
-          onPress={resend}
+          onPress={resendCode}
         />
       </Stack>
     </AuthLayout>

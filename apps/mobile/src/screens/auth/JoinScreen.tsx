@@ -1,12 +1,14 @@
 import { joinWorkspaceBody } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { FormTextField } from '@/components/ui';
+import { Button, FormTextField } from '@/components/ui';
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
 import { type Routes, useNav } from '@/navigation';
 import { useClient, useMembership } from '@/store';
 import { AccountFooter } from './AccountFooter';
-import { AuthLayout } from './AuthLayout';
+import { AuthLayout } from './layout/AuthLayout';
 import { NewMemberForm } from './NewMemberForm';
+
+const INVITE_LINK = /\/join\/(\w+)/;
 
 export function JoinScreen({ params }: { params: Routes['Join'] }): ReactNode {
   const { t } = useTranslation();
@@ -18,15 +20,35 @@ export function JoinScreen({ params }: { params: Routes['Join'] }): ReactNode {
     displayName: membership?.displayName ?? '',
     language: useFormat().language,
   });
+  /** Reduces a pasted invite link, or the whole shared message, to its code. */
+  function extractPastedCode(text: string): void {
+    const code = INVITE_LINK.exec(text)?.[1];
+    if (code) form.setValue('code', code, { shouldValidate: true });
+  }
+
+  // Members also reopen their used invite link to get back to the app.
+  const footer = membership ? (
+    !!params.code && (
+      <Button
+        variant="ghost"
+        label={t('auth.join.openCurrent', { name: membership.workspaceName })}
+        {...nav.link('Today')}
+      />
+    )
+  ) : (
+    <AccountFooter />
+  );
+
   return (
     <AuthLayout
       title={t('auth.join.title')}
-      hint={t('auth.join.hint')}
+      hint={t(params.code ? 'auth.join.linkHint' : 'auth.join.hint')}
       onBack={nav.back}
-      footer={!membership && <AccountFooter />}
+      footer={footer}
     >
       <NewMemberForm
         form={form}
+        autoFocusName={!!params.code && !membership}
         submitLabel={t('auth.join.submit')}
         onSubmit={(body) => client.joinWorkspace(body)}
       >
@@ -40,6 +62,7 @@ export function JoinScreen({ params }: { params: Routes['Join'] }): ReactNode {
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="next"
+          onChangeText={extractPastedCode}
           onSubmitEditing={() => form.setFocus('displayName')}
         />
       </NewMemberForm>

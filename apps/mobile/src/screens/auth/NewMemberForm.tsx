@@ -2,27 +2,32 @@ import { limits } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { useServerCall } from '@/components/changes/useServerCall';
-import { Banner, Button, FormTextField } from '@/components/ui';
+import { Banner, Button, FormTextField, useDiscardGuard } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 
 interface Props<Values extends { displayName: string }, Body> {
   form: UseFormReturn<Values, unknown, Body>;
   submitLabel: string;
   onSubmit: (body: Body) => Promise<void>;
-  /** The field that says which workspace. */
+  /** Focuses the name field, for a form whose other field is already filled in. */
+  autoFocusName?: boolean;
+  /** The field that identifies the workspace. */
   children: ReactNode;
 }
 
-/** What creating and joining share: the member's name, and the call that lets them in. */
+/** The name field, submission and discard guard that creating and joining a workspace share. */
 export function NewMemberForm<Values extends { displayName: string }, Body>({
   form,
   submitLabel,
   onSubmit,
+  autoFocusName,
   children,
 }: Props<Values, Body>): ReactNode {
   const { t } = useTranslation();
   const { run, busy, error } = useServerCall();
-  const submit = form.handleSubmit((body) => run(() => onSubmit(body)));
+  const submitForm = form.handleSubmit((body) => run(() => onSubmit(body)));
+  // A successful submission resets navigation while `busy` is still true.
+  useDiscardGuard(form.formState.isDirty && !busy);
   return (
     <>
       {children}
@@ -32,13 +37,14 @@ export function NewMemberForm<Values extends { displayName: string }, Body>({
         label={t('auth.yourName')}
         hint={t('auth.yourNameHint')}
         limit={limits.displayName}
+        autoFocus={autoFocusName}
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       {error && <Banner tone="red" title={error} />}
-      <Button label={submitLabel} busy={busy} onPress={submit} />
+      <Button label={submitLabel} busy={busy} onPress={submitForm} />
     </>
   );
 }

@@ -4,17 +4,18 @@ import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
 import { addressOf } from './contact';
 
-export function SignInScreen(): ReactNode {
-  const [{ contact, sent }, setStep] = useState<{ contact: Contact; sent: boolean }>({
-    contact: {},
-    sent: false,
-  });
-  return sent ? (
-    <CodeStep contact={contact} onBack={() => setStep({ contact, sent: false })} />
+export function SignInScreen({ isInvited }: { isInvited: boolean }): ReactNode {
+  const [contact, setContact] = useState<Contact>({});
+  const [isCodeSent, setCodeSent] = useState(false);
+
+  function showCodeStep(recipient: Contact): void {
+    setContact(recipient);
+    setCodeSent(true);
+  }
+
+  return isCodeSent ? (
+    <CodeStep contact={contact} onBack={() => setCodeSent(false)} />
   ) : (
-    <AddressStep
-      address={addressOf(contact)}
-      onSent={(sentTo) => setStep({ contact: sentTo, sent: true })}
-    />
+    <AddressStep address={addressOf(contact)} isInvited={isInvited} onSent={showCodeStep} />
   );
 }

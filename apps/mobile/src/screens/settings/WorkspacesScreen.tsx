@@ -22,7 +22,7 @@ export function WorkspacesScreen(): ReactNode {
           subtitle={t('settings.workspaces.joinHint')}
         />
         <ListRow
-          {...nav.link('Welcome')}
+          {...nav.link('CreateWorkspace')}
           icon="add-circle"
           title={t('auth.create.title')}
           subtitle={t('settings.workspaces.createHint')}

@@ -4,7 +4,7 @@ import type { AudioRecorder } from 'expo-audio';
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Gradient, Pill, Stack, Text } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { formatTimer, useTranslation } from '@/i18n';
 import { Waveform } from './Waveform';
 
 const SAMPLE_INTERVAL_MS = 80;
@@ -14,9 +14,6 @@ const COUNTDOWN_SECONDS = 10;
 
 /** Maps `SILENCE_DB` to 0 and 0 dBFS to 1. */
 const toLevel = (decibels: number): number => Math.min(Math.max(1 - decibels / SILENCE_DB, 0), 1);
-
-const formatSeconds = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 
 /** The recent input levels and the elapsed time. Mount it only while `audioRecorder` records. */
 export function LevelMeter({ audioRecorder }: { audioRecorder: AudioRecorder }): ReactNode {
@@ -37,7 +34,7 @@ export function LevelMeter({ audioRecorder }: { audioRecorder: AudioRecorder }):
   const timerLabel =
     remainingSeconds <= COUNTDOWN_SECONDS
       ? t('voice.record.secondsLeft', { count: remainingSeconds })
-      : `${formatSeconds(elapsedSeconds)} / ${formatSeconds(limits.recordingSeconds)}`;
+      : `${formatTimer(elapsedSeconds)} / ${formatTimer(limits.recordingSeconds)}`;
 
   return (
     <Gradient shade="deep" style={styles.card}>

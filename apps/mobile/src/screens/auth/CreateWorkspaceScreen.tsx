@@ -2,12 +2,14 @@ import { createWorkspaceBody, limits } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { FormTextField } from '@/components/ui';
 import { deviceCalendar, useFormat, useSchemaForm, useTranslation } from '@/i18n';
+import { useNav } from '@/navigation';
 import { useClient, useMembership } from '@/store';
-import { AuthLayout } from './AuthLayout';
+import { AuthLayout } from './layout/AuthLayout';
 import { NewMemberForm } from './NewMemberForm';
 
-export function CreateWorkspaceStep({ onBack }: { onBack: () => void }): ReactNode {
+export function CreateWorkspaceScreen(): ReactNode {
   const { t } = useTranslation();
+  const nav = useNav();
   const client = useClient();
   const form = useSchemaForm(createWorkspaceBody, {
     ...deviceCalendar(),
@@ -16,7 +18,7 @@ export function CreateWorkspaceStep({ onBack }: { onBack: () => void }): ReactNo
     language: useFormat().language,
   });
   return (
-    <AuthLayout title={t('auth.create.title')} hint={t('auth.create.hint')} onBack={onBack}>
+    <AuthLayout title={t('auth.create.title')} hint={t('auth.create.hint')} onBack={nav.back}>
       <NewMemberForm
         form={form}
         submitLabel={t('auth.create.submit')}
