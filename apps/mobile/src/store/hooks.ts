@@ -34,6 +34,13 @@ export const useNewId = (): (() => string) => useClient().device.randomId;
 export const useRows = <T>(select: (rows: Snapshot) => T): T =>
   useWorkspaceState(({ replica }) => select(replica.rows), shallowEqual);
 
+const areListsEqual = <T>(a: T[], b: T[]): boolean =>
+  a.length === b.length && a.every((item, index) => shallowEqual(item, b[index]));
+
+/** `useRows` for a selector that builds a new object for each item. */
+export const useDerivedList = <T>(select: (rows: Snapshot) => T[]): T[] =>
+  useWorkspaceState(({ replica }) => select(replica.rows), areListsEqual);
+
 export const useRow = <E extends Entity>(
   entity: E,
   id: string | null | undefined,

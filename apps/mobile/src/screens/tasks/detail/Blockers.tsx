@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Banner, Icon, Tappable, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useRows } from '@/store';
+import { useDerivedList } from '@/store';
 
 const SHORT_WINDOW = 700;
 
@@ -18,7 +18,7 @@ interface Props {
 export function Blockers({ taskId, onShowItem }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const blockers = useRows((rows) => blockersOf(rows, taskId));
+  const blockers = useDerivedList((rows) => blockersOf(rows, taskId));
   // Half a line shows that the list scrolls.
   const lines = useWindowDimensions().height < SHORT_WINDOW ? 1.6 : 3.6;
   return (
@@ -28,7 +28,10 @@ export function Blockers({ taskId, onShowItem }: Props): ReactNode {
         icon="lock-closed"
         title={t('tasks.detail.finishFirst', { count: blockers.length })}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" style={{ maxHeight: measures.target * lines }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: measures.target * lines }}
+        >
           {blockers.map(({ entity, id, text }) => (
             <Tappable
               key={id}

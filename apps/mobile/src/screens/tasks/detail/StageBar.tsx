@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, makeStyles, Row, Tappable, Text } from '@/components/ui';
 import { useNow, useTranslation } from '@/i18n';
-import { useMe, useRows } from '@/store';
+import { useDerivedList, useMe } from '@/store';
 
 interface Props {
   task: Task;
@@ -20,7 +20,7 @@ export function StageBar({ task, onMove }: Props): ReactNode {
   const styles = useStyles();
   const me = useMe();
   const now = useNow();
-  const stages = useRows((rows) => stagesOf(rows, me, task, now));
+  const stages = useDerivedList((rows) => stagesOf(rows, me, task, now));
   if (stages.length === 0) return null;
   const tone = task.status === 'done' || task.status === 'rejected' ? tones[task.status] : 'blue';
 
