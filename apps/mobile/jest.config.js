@@ -20,6 +20,7 @@ const SOURCE = '\\.[jt]sx?$';
 const [, babel] = transform[SOURCE];
 
 const project = (platform) => ({
+  displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
   // The presets for one platform leave out Babel's settings, and expect a babel.config.js.

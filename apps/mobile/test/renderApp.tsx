@@ -33,6 +33,8 @@ export const rowOf = (schema, fields) =>
 export const memberWith = (role, displayName = 'Maya Reyes') =>
   rowOf(memberRow, { role, displayName, userId: randomUUID() });
 
+const isOwner = (member) => member.role === 'owner';
+
 function createMemoryStorage(initialItems = {}) {
   const items = new Map(Object.entries(initialItems));
   return {
@@ -79,15 +81,19 @@ export async function renderApp({
   rows = {},
   storedItems = {},
   notifier,
+  signInCode = '123456',
 } = {}) {
   const { id: memberId, userId, displayName, role } = me;
   const name = 'Cafe Aurora';
-  const workspace = { id: workspaceId, name, timezone: 'Europe/Madrid', ownerId: memberId };
+  const members = [me, ...(rows.member ?? [])];
+  if (!members.some(isOwner)) members.push(memberWith('owner', 'Olivia Hart'));
+  const ownerId = members.find(isOwner).id;
+  const workspace = { id: workspaceId, name, timezone: 'Europe/Madrid', ownerId };
   const changes = {
     bonusRule: [rowOf(bonusRuleRow, {})],
     ...rows,
     workspace: [rowOf(workspaceRow, workspace)],
-    member: [me, ...(rows.member ?? [])],
+    member: members,
   };
   const pull = { cursor: NOW, now: NOW, reset: false, next: null, changes, removed: {} };
 
@@ -120,6 +126,6 @@ export async function renderApp({
 
   fireEvent.changeText(await screen.findByLabelText('E-mail'), 'maya@example.test');
   await press('button', 'Send code');
-  fireEvent.changeText(screen.getByLabelText('Code'), '123456');
+  fireEvent.changeText(screen.getByLabelText('Code'), signInCode);
   await settle();
 }

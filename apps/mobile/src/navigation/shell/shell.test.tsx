@@ -22,10 +22,9 @@ it('leads from an unknown link to the tabs', async () => {
 });
 
 if (Platform.OS === 'android') {
-  it('returns to the previous onboarding step on hardware Back', async () => {
-    await renderApp({ path: '/settings/workspaces' });
-    await press('button', /Create a workspace/);
+  it('returns from the code step to the address step on hardware Back', async () => {
+    await renderApp({ signInCode: '' });
     act(() => DeviceEventEmitter.emit('hardwareBackPress'));
-    expect(screen.getByRole('button', { name: /Create a workspace/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
   });
 }
