@@ -45,7 +45,8 @@ export function Text({
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       numberOfLines={lines}
-      maxFontSizeMultiplier={2}
+      // `micro` labels fixed-width cells: tabs, badges, chart columns and the rota.
+      maxFontSizeMultiplier={variant === 'micro' ? 1.3 : 2}
       style={[
         variants[variant],
         styles[weight],
