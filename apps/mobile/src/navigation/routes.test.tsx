@@ -56,7 +56,7 @@ const createCases = (rows) => ({
   Changes: [/Everything is sent/],
   // `renderApp` passes through the sign-in steps, after which this route redirects to Today.
   SignIn: [/Clean terrace/],
-  Welcome: [/Create a workspace/],
+  CreateWorkspace: [/Create a workspace/],
   Join: [/Invite code/, { code: 'FW4T39E7' }],
   NotFound: [/There’s nothing here/],
 });
