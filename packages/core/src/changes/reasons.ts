@@ -174,12 +174,12 @@ export const reasons = {
   photo_needed: {
     code: 'invalid_transition',
     en: 'This task needs photo proof.',
-    es: 'Esta tarea necesita una foto de prueba.',
+    es: 'Esta tarea necesita una prueba con foto.',
   },
   photo_not_needed: {
     code: 'invalid_transition',
     en: 'This task needs no photo proof. Complete it instead.',
-    es: 'Esta tarea no necesita foto de prueba. Complétala directamente.',
+    es: 'Esta tarea no necesita prueba con foto. Complétala directamente.',
   },
   newer_proof: {
     code: 'invalid_transition',

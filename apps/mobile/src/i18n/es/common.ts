@@ -28,9 +28,9 @@ export const common: Translation<'common'> = {
   unassigned: 'Sin asignar',
   formerMember: 'Antiguo miembro',
   roles: {
-    owner: 'Propietario',
+    owner: 'Propietario/a',
     manager: 'Responsable',
-    employee: 'Empleado',
+    employee: 'Empleado/a',
   },
   loading: 'Cargando',
   noMatch: {

@@ -56,7 +56,7 @@ export const nav: Translation<'nav'> = {
   },
   switchWorkspace: 'Cambiar de espacio',
   nothingOpen: {
-    title: 'Nada abierto',
+    title: 'Nada seleccionado',
     hint: 'Elige algo de la lista para verlo aquí.',
   },
   notFound: {

@@ -63,7 +63,7 @@ export const points: Translation<'points'> = {
   statement: {
     title: 'Extracto',
     openOwn: 'Ver mi extracto',
-    empty: 'Sin puntos en este mes',
+    empty: 'Sin puntos este mes',
     emptyHint: 'Aquí aparecen las tareas terminadas y los puntos recibidos, con su cálculo.',
     incomplete: 'Pueden faltar movimientos',
     offlineHint: 'Los más antiguos se cargarán cuando tengas conexión. El total está completo.',

@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const settings: Translation<'settings'> = {
   profile: { rename: 'Cambiar tu nombre' },
   renamed: 'Nombre cambiado',
-  notificationsHint: 'De qué te avisan la campana y el correo',
+  notificationsHint: 'Avisos en la app y por correo',
   theme: { title: 'Apariencia', light: 'Claro', dark: 'Oscuro', system: 'Sistema' },
   language: 'Idioma',
   account: 'Cuenta',
@@ -16,7 +16,7 @@ export const settings: Translation<'settings'> = {
     },
     everywhere: {
       action: 'Cerrar todas las sesiones',
-      hint: 'Por un móvil perdido o un ordenador compartido',
+      hint: 'Por si pierdes el móvil o compartes ordenador',
       title: '¿Cerrar todas las sesiones?',
       message: 'Cada móvil y navegador, también este, necesitará otro código para entrar.',
     },
@@ -29,7 +29,7 @@ export const settings: Translation<'settings'> = {
   deleteAccount: {
     action: 'Eliminar cuenta',
     title: '¿Eliminar tu cuenta?',
-    erased: 'Sales de todos tus espacios, y se borran tu dirección y tu nombre.',
+    erased: 'Sales de todos tus espacios, y se borran tu nombre y tus datos de contacto.',
     openWork: 'Tus tareas abiertas quedan sin asignar, y tus turnos futuros, por cubrir.',
     history: 'El equipo conserva tu trabajo, comentarios y fotos, sin tu nombre.',
     owned: '{{name}} es tuyo',
@@ -61,7 +61,7 @@ export const settings: Translation<'settings'> = {
     device: 'Este dispositivo',
     confirmTitle: '¿Cambiar a la hora de {{city}}?',
     confirmMessage:
-      'Todos verán las horas en esa zona. Los plazos y turnos ya fijados conservan su momento, así que la hora que muestran puede cambiar.',
+      'Todos verán las horas en esa zona. Los plazos y turnos ya fijados no se mueven, pero pueden mostrarse con otra hora.',
     confirm: 'Cambiar',
   },
   deleteWorkspace: {

@@ -35,7 +35,7 @@ export const taskForm: Translation<'taskForm'> = {
     dates: 'Primera: {{first}}\nSiguiente: {{next}}',
     how: 'La siguiente aparece al terminar esta.',
   },
-  photo: 'Foto de prueba',
+  photo: 'Prueba con foto',
   photoHint: 'Un responsable aprueba la foto',
   points: 'Puntos extra',
   request: 'Solicitud vinculada',

@@ -46,7 +46,7 @@ export const tasks: Translation<'tasks'> = {
     description: 'Descripción',
     status: 'Estado',
     priority: 'Prioridad',
-    photoRequired: 'Foto de prueba',
+    photoRequired: 'Prueba con foto',
     bonusPoints: 'Puntos extra',
     repeatRule: 'Repetición',
     assigneeId: 'Asignada a',

@@ -7,7 +7,7 @@ export const voice: Translation<'voice'> = {
   recent: 'Órdenes recientes',
   retry: 'Reintentar',
   recording: 'Tu grabación',
-  transcribing: 'Escribiendo lo que has dicho…',
+  transcribing: 'Pasando tu voz a texto…',
   noSpeech: 'No hemos oído nada. Acércate al micrófono y repítelo.',
   tooLong: 'Una orden puede tener como máximo {{limit}} caracteres. Acórtala.',
   actionCount_one: '{{count}} acción',
@@ -16,7 +16,7 @@ export const voice: Translation<'voice'> = {
   photoRequired: 'Obligatoria',
   photoNotRequired: 'No hace falta',
   intro: {
-    title: 'Solo dilo, {{name}}',
+    title: 'Tú dirás, {{name}}',
     hint: 'Nada cambia hasta que lo confirmes.',
   },
   input: {
@@ -32,7 +32,7 @@ export const voice: Translation<'voice'> = {
   },
   record: {
     hold: 'Mantén pulsado para hablar',
-    holdCaption: 'Mantén pulsado para hablar, o toca',
+    holdCaption: 'Toca o mantén pulsado para hablar',
     tapHint: 'O toca una vez para empezar y otra para terminar.',
     finish: 'Terminar la grabación',
     finishCaption: 'Suelta o toca para terminar',
@@ -87,13 +87,13 @@ export const voice: Translation<'voice'> = {
   types: {
     task: {
       create: 'Crear tarea',
-      update: 'Cambiar tarea',
+      update: 'Modificar tarea',
       postpone: 'Aplazar tarea',
       status: 'Cambiar el estado de la tarea',
     },
     request: {
       create: 'Crear solicitud',
-      update: 'Cambiar solicitud',
+      update: 'Modificar solicitud',
     },
     shift: {
       create: 'Añadir turno',
@@ -113,13 +113,13 @@ export const voice: Translation<'voice'> = {
   done: {
     task: {
       create: 'Tarea creada',
-      update: 'Tarea cambiada',
+      update: 'Tarea modificada',
       postpone: 'Tarea aplazada',
       status: 'Estado cambiado',
     },
     request: {
       create: 'Solicitud creada',
-      update: 'Solicitud cambiada',
+      update: 'Solicitud modificada',
     },
     shift: {
       create: 'Turno añadido',
@@ -140,7 +140,7 @@ export const voice: Translation<'voice'> = {
     subject: 'Cambiar a',
     status: 'Estado',
     deadline: 'Fecha límite',
-    dueAt: 'Para',
+    dueAt: 'Fecha límite',
     assigneeId: 'Asignada a',
     memberId: 'Persona',
     memberIds: 'Miembros',
@@ -148,7 +148,7 @@ export const voice: Translation<'voice'> = {
     groupId: 'Grupo',
     priority: 'Prioridad',
     repeatRule: 'Repetición',
-    photoRequired: 'Foto de prueba',
+    photoRequired: 'Prueba con foto',
     bonusPoints: 'Puntos extra',
     clientPhone: 'Teléfono',
     description: 'Descripción',
@@ -185,7 +185,7 @@ export const voice: Translation<'voice'> = {
     endsSeries: 'Esta tarea se repite. Al cancelarla termina la serie.',
   },
   open: {
-    proof: 'Añadir foto de prueba',
+    proof: 'Enviar prueba',
     task: 'Abrir tarea',
     request: 'Abrir solicitud',
     shift: 'Abrir turno',
