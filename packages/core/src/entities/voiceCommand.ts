@@ -10,7 +10,12 @@ export const voiceCommandFields = z.object({ status: voiceStatus.default('propos
 
 export const voiceCommandIntents = z.object({
   /** Sets the final status of `actions[index]`. Refused unless that action is still proposed. */
-  resolveAction: z.object({ index: z.int().min(0), status: voiceStatus.exclude(['proposed']) }),
+  resolveAction: z.object({
+    index: z.int().min(0),
+    status: voiceStatus.exclude(['proposed']),
+    /** The row that a confirmed action created or changed. */
+    rowId: id.optional(),
+  }),
 });
 
 export const voiceCommandRow = baseRow.extend({

@@ -25,7 +25,21 @@ export type UnlabelledAction = {
 };
 
 /** One element of `voiceCommand.actions`. */
-export type StoredAction = UnlabelledAction & { allowed: boolean; status: VoiceStatus };
+export type StoredAction = UnlabelledAction & {
+  allowed: boolean;
+  status: VoiceStatus;
+  /** The row that the action created or changed. Set on confirmation. */
+  rowId?: string;
+};
+
+/** The entity that an action of `type` creates or changes. */
+export function getActionEntity(
+  type: VoiceActionType,
+): 'task' | 'clientRequest' | 'shift' | 'group' {
+  if (type.startsWith('task.')) return 'task';
+  if (type.startsWith('request.')) return 'clientRequest';
+  return type.startsWith('shift.') ? 'shift' : 'group';
+}
 
 /** Drops the choice labels, because a stored label would outlive the account that it names. */
 export function toStoredAction({ choices, ...action }: ProposedAction): StoredAction {

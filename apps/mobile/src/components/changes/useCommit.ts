@@ -24,7 +24,8 @@ export function useCommit(): Commit {
   return useCallback<Commit>(
     (steps, { done, undoable } = {}) => {
       const { editor, rows } = replica;
-      const allSteps = [steps, getConfirmationSteps(rows, voiceAction)].flat();
+      const ownSteps = [steps].flat();
+      const allSteps = [...ownSteps, ...getConfirmationSteps(rows, voiceAction, ownSteps)];
       const result = editor.commit(allSteps, { undoable });
       if (result.status === 'refused') {
         toast({

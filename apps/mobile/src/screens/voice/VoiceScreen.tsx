@@ -58,7 +58,7 @@ export function VoiceScreen({ params, setParams }: ScreenProps<'Voice'>): ReactN
         <CommandBar
           ref={commandBar}
           recorder={hasSpeechServer ? recorder : undefined}
-          isCompact={height < LARGE_BUTTON_MIN_WINDOW_HEIGHT}
+          isCompact={hasContent || height < LARGE_BUTTON_MIN_WINDOW_HEIGHT}
           onSubmit={submitText}
         />
       }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { createRow } from '../../changes/steps';
 import { createTeam } from '../../test/team';
-import { buildCancelSteps, buildResolveStep, storeCommand } from './commandRule';
+import { buildCancelSteps, buildConfirmStep, buildResolveStep, storeCommand } from './commandRule';
 
 const createTask = { type: 'task.create', fields: { title: 'Mop' } };
 const createGroup = { type: 'group.create', fields: { name: 'Bar' } };
@@ -37,6 +37,13 @@ test.each([
   storeActions([createTask, createTask]);
   team.ana.do(statuses.map((status, index) => resolveAction(index, status)));
   expect(getCommand().status).toBe(expectedStatus);
+});
+
+test('a confirmed action stores the id of the row that it created', () => {
+  storeActions([createTask]);
+  const step = createRow('task', randomUUID(), createTask.fields);
+  team.ana.do([step, buildConfirmStep({ commandId, index: 0 }, createTask.type, [step])]);
+  expect(getCommand().actions).toMatchObject([{ status: 'confirmed', rowId: step.id }]);
 });
 
 test('a second confirmation is refused together with its change', () => {

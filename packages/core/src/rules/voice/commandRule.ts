@@ -3,9 +3,9 @@ import { editRow, type Step } from '../../changes/steps';
 import type { Transaction } from '../../changes/transaction';
 import type { ProposedAction } from '../../contract/voice';
 import type { VoiceCommand, VoiceStatus } from '../../entities/voiceCommand';
-import type { VoiceAction } from '../../voice/actions';
+import type { VoiceAction, VoiceActionType } from '../../voice/actions';
 import { isActionAllowed } from '../../voice/permissions';
-import { type StoredAction, toStoredAction } from '../../voice/storedActions';
+import { getActionEntity, type StoredAction, toStoredAction } from '../../voice/storedActions';
 import type { Rule } from '../rule';
 
 /** Identifies one action of a stored command. */
@@ -40,11 +40,21 @@ export function storeCommand(
   return proposedActions;
 }
 
-/** Commit this step in the same change as the action's own steps, so that they apply only once. */
 export const buildResolveStep = (
   { commandId, index }: ActionRef,
   status: Exclude<VoiceStatus, 'proposed'>,
-): Step => editRow('voiceCommand', commandId, { resolveAction: { index, status } });
+  rowId?: string,
+): Step => editRow('voiceCommand', commandId, { resolveAction: { index, status, rowId } });
+
+/** Commit this step in the same change as `actionSteps`, so that they apply only once. */
+export function buildConfirmStep(
+  actionRef: ActionRef,
+  type: VoiceActionType,
+  actionSteps: readonly Step[],
+): Step {
+  const mainStep = actionSteps.find(({ entity }) => entity === getActionEntity(type));
+  return buildResolveStep(actionRef, 'confirmed', mainStep?.id);
+}
 
 /** The steps that cancel every action of the command that is still proposed. */
 export const buildCancelSteps = ({ id, actions }: VoiceCommand): Step[] =>
@@ -58,11 +68,11 @@ export const voiceCommandRule: Rule<'voiceCommand'> = {
     tx.merge(step);
     if (!step.set.resolveAction) return;
 
-    const { index, status } = step.set.resolveAction;
+    const { index, ...resolution } = step.set.resolveAction;
     const target = command.actions[index] ?? refuse('gone');
     if (target.status !== 'proposed') refuse('action_resolved');
     const actions = command.actions.map((action) =>
-      action === target ? { ...action, status } : action,
+      action === target ? { ...action, ...resolution } : action,
     );
     tx.update('voiceCommand', command.id, { actions, status: getCommandStatus(actions) });
   },

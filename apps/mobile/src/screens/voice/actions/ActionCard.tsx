@@ -1,7 +1,16 @@
 import { type ActionFields, type ActionRef, applyAnswers, type StoredAction } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { Animated } from 'react-native';
-import { Banner, Card, IconBadge, Row, Stack, Text, useEntrance } from '@/components/ui';
+import {
+  Banner,
+  Card,
+  IconBadge,
+  Row,
+  Stack,
+  Text,
+  TextButton,
+  useEntrance,
+} from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useRows } from '@/store';
 import { StatusPill } from '../StatusPill';
@@ -10,6 +19,7 @@ import { ActionFacts } from './ActionFacts';
 import { actionIcons } from './actionIcons';
 import { getActionTarget } from './actionTarget';
 import { useActionSummary } from './useActionSummary';
+import { useTargetLink } from './useTargetLink';
 
 interface Props {
   storedAction: StoredAction;
@@ -21,9 +31,9 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
   const opacity = useEntrance();
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [12, 0] });
   const [answers, setAnswers] = useState<ActionFields>({});
-  const [isConfirmedOnCard, setIsConfirmedOnCard] = useState(false);
   const action = applyAnswers(storedAction, answers);
   const target = useRows((rows) => getActionTarget(rows, action));
+  const targetLink = useTargetLink(target);
   const summary = useActionSummary(action, target);
   // Names the target after a confirmed deletion has removed its row.
   const [initialSubject] = useState(summary.subject);
@@ -32,8 +42,6 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
   const subject = summary.subject ?? initialSubject;
   const typeLabel = t(`voice.types.${type}`);
   const { icon, tone } = actionIcons[type];
-  // An action that was confirmed in a form, or on an earlier visit, may have saved other values.
-  const showsFacts = status !== 'confirmed' || isConfirmedOnCard;
 
   return (
     <Animated.View
@@ -60,7 +68,7 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
           </Stack>
         </Row>
 
-        {showsFacts && <ActionFacts facts={summary.facts} />}
+        <ActionFacts facts={summary.facts} />
         {!allowed && (
           <Banner
             tone="red"
@@ -70,8 +78,9 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
           />
         )}
         {allowed && status !== 'proposed' && (
-          <Row>
+          <Row justify="between" wrap>
             <StatusPill status={status} />
+            {status === 'confirmed' && targetLink && <TextButton {...targetLink} />}
           </Row>
         )}
         {status === 'proposed' && (
@@ -79,7 +88,6 @@ export function ActionCard({ storedAction, actionRef }: Props): ReactNode {
             action={action}
             actionRef={actionRef}
             target={target}
-            onConfirmed={() => setIsConfirmedOnCard(true)}
             onAnswer={(newAnswers) => setAnswers({ ...answers, ...newAnswers })}
           />
         )}

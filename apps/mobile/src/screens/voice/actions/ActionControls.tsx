@@ -2,6 +2,7 @@ import {
   type ActionField,
   type ActionFields,
   type ActionRef,
+  buildConfirmStep,
   buildResolveStep,
   getQuestionFields,
   type UnlabelledAction,
@@ -35,17 +36,10 @@ interface Props {
   actionRef: ActionRef;
   target: ActionTarget;
   onAnswer: (answers: ActionFields) => void;
-  onConfirmed: () => void;
 }
 
 /** The questions, warnings and buttons of an action that is still proposed. */
-export function ActionControls({
-  action,
-  actionRef,
-  target,
-  onAnswer,
-  onConfirmed,
-}: Props): ReactNode {
+export function ActionControls({ action, actionRef, target, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
   const { steps, refusal, linkedTasks } = useActionPlan(action);
@@ -59,13 +53,12 @@ export function ActionControls({
   function confirmAction(): void {
     if (!steps) return;
     const linkedSteps = linkedTasks && includesLinkedTasks ? linkedTasks.steps : [];
-    const result = commit([...steps, ...linkedSteps, buildResolveStep(actionRef, 'confirmed')], {
+    const confirmStep = buildConfirmStep(actionRef, action.type, steps);
+    const result = commit([...steps, ...linkedSteps, confirmStep], {
       done: t(`voice.done.${action.type}`),
       undoable: undoableTypes.includes(action.type),
     });
-    if (result.status === 'refused') return;
-    haptics.success();
-    onConfirmed();
+    if (result.status === 'applied') haptics.success();
   }
 
   return (

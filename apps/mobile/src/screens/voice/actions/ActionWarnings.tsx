@@ -7,12 +7,13 @@ import {
 } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useFailureWords } from '@/components/changes/useFailureWords';
-import { type Action, Banner } from '@/components/ui';
+import { Banner } from '@/components/ui';
 import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { EntryWarning } from '@/screens/shifts/form/EntryWarning';
 import { useRows } from '@/store';
 import type { ActionTarget } from './actionTarget';
+import { useTargetLink } from './useTargetLink';
 
 const MAX_BLOCKER_COUNT = 5;
 
@@ -56,7 +57,7 @@ function ShiftWarning({ fields, shift }: { fields: ActionFields; shift?: Shift }
 
 function RefusalBanner({
   refusal,
-  target: { task, request, shift, group },
+  target,
 }: {
   refusal: RefusalError;
   target: ActionTarget;
@@ -67,24 +68,18 @@ function RefusalBanner({
   const { reason, items = [] } = refusal.details;
   const blockerLines = items.slice(0, MAX_BLOCKER_COUNT).map(({ text }) => `• ${text}`);
 
-  function getTargetLink(): Action | undefined {
-    if (task && reason === 'photo_needed') {
-      return { label: t('voice.open.proof'), ...nav.link('Proof', { taskId: task.id }) };
-    }
-    if (task) return { label: t('voice.open.task'), ...nav.link('Task', { id: task.id }) };
-    if (shift) return { label: t('voice.open.shift'), ...nav.link('Shift', { id: shift.id }) };
-    if (group) return { label: t('voice.open.group'), ...nav.link('Group', { id: group.id }) };
-    return (
-      request && { label: t('voice.open.request'), ...nav.link('Request', { id: request.id }) }
-    );
-  }
+  const targetLink = useTargetLink(target);
+  const proofLink = target.task && {
+    label: t('voice.open.proof'),
+    ...nav.link('Proof', { taskId: target.task.id }),
+  };
 
   return (
     <Banner
       tone="red"
       title={formatFailure(refusal)}
       message={blockerLines.join('\n') + (items.length > MAX_BLOCKER_COUNT ? '\n…' : '')}
-      action={getTargetLink()}
+      action={reason === 'photo_needed' ? proofLink : targetLink}
     />
   );
 }

@@ -1,14 +1,15 @@
-import type {
-  ActionFields,
-  ClientRequest,
-  Group,
-  Rows,
-  Shift,
-  Task,
-  UnlabelledAction,
+import {
+  type ActionFields,
+  type ClientRequest,
+  getActionEntity,
+  type Group,
+  type Rows,
+  type Shift,
+  type StoredAction,
+  type Task,
 } from '@crewlark/core';
 
-/** The existing row that an action changes. At most one property is set. */
+/** The existing row that an action changes, or that it created. At most one property is set. */
 export interface ActionTarget {
   task?: Task;
   request?: ClientRequest;
@@ -16,13 +17,16 @@ export interface ActionTarget {
   group?: Group;
 }
 
-export function getActionTarget(rows: Rows, action: UnlabelledAction): ActionTarget {
+export function getActionTarget(rows: Rows, action: StoredAction): ActionTarget {
   const { taskId, requestId, shiftId, groupId }: ActionFields = action.fields;
-  return {
-    task: rows.get('task', taskId),
-    request: rows.get('clientRequest', requestId),
-    shift: rows.get('shift', shiftId),
-    // In a task action, `groupId` is a value and not the target.
-    group: action.type.startsWith('group.') ? rows.get('group', groupId) : undefined,
-  };
+  switch (getActionEntity(action.type)) {
+    case 'task':
+      return { task: rows.get('task', action.rowId ?? taskId) };
+    case 'clientRequest':
+      return { request: rows.get('clientRequest', action.rowId ?? requestId) };
+    case 'shift':
+      return { shift: rows.get('shift', action.rowId ?? shiftId) };
+    case 'group':
+      return { group: rows.get('group', action.rowId ?? groupId) };
+  }
 }

@@ -1,8 +1,8 @@
 import type {
   ActionFields,
   RequestStatus,
+  StoredAction,
   TaskStatus,
-  UnlabelledAction,
   VoiceActionType,
 } from '@crewlark/core';
 import { useMemberNames } from '@/components/people/members';
@@ -85,8 +85,11 @@ function useValueFormatter(type: VoiceActionType): (values: Values) => FactTexts
   };
 }
 
-/** What the card of `action` displays: its subject, and each value that it sets. */
-export function useActionSummary(action: UnlabelledAction, target: ActionTarget): ActionSummary {
+/**
+ * What the card of `action` displays: its subject, and each value that it sets. After confirmation
+ * the values are read from `target`, because a form may have saved others.
+ */
+export function useActionSummary(action: StoredAction, target: ActionTarget): ActionSummary {
   const { t } = useTranslation();
   const formatValues = useValueFormatter(action.type);
   const me = useMe();
@@ -109,14 +112,18 @@ export function useActionSummary(action: UnlabelledAction, target: ActionTarget)
   const subject = current.subject || proposed.subject || undefined;
 
   const facts = factNames.flatMap((name): ActionFact[] => {
-    const value = proposed[name];
+    const isSetByAction = !!proposed[name] || name in (action.choices ?? {});
+    const savedValue = isSetByAction ? current[name] : undefined;
+    const value = action.status === 'confirmed' ? savedValue : proposed[name];
     if (!value || (name === 'subject' && value === subject)) return [];
     // The card's heading already shows the previous subject.
     const showsPrevious = name !== 'subject' && current[name] !== value;
     const previousValue = showsPrevious ? current[name] : undefined;
     return [{ label: t(`voice.fields.${name}`), value, previousValue }];
   });
-  const coverName = action.type === 'shift.swap' && formatValues(action.fields).memberId;
+  const coverValues =
+    action.status === 'confirmed' ? { memberId: shift?.coverById } : action.fields;
+  const coverName = action.type === 'shift.swap' && formatValues(coverValues).memberId;
   if (coverName) facts.push({ label: t('voice.fields.cover'), value: coverName });
   return { subject, facts };
 }
