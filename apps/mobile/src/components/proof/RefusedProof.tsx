@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useDismissRefusal } from '@/components/changes/useDismissRefusal';
 import { useFailureWords } from '@/components/changes/useFailureWords';
-import { Banner, Button, Row, Stack, useConfirm, useToast } from '@/components/ui';
+import { Banner, Button, Row, Stack, useToast } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type ProofEntry, type RefusedEntry, type Rejection, useReplica } from '@/store';
 import { PhotoRow } from './PhotoRow';
@@ -17,7 +18,7 @@ export function RefusedProof({ entry, onReopened }: Props): ReactNode {
   const { t } = useTranslation();
   const replica = useReplica();
   const describeFailure = useFailureWords();
-  const confirm = useConfirm();
+  const discardPhotos = useDismissRefusal(entry);
   const toast = useToast();
   const obstacle = useObstacle(entry.proof.taskId);
 
@@ -27,16 +28,6 @@ export function RefusedProof({ entry, onReopened }: Props): ReactNode {
     return isFileError && !refusal.details?.reason
       ? t('proof.upload.unreadable')
       : describeFailure(refusal);
-  }
-
-  async function discardPhotos(): Promise<void> {
-    const confirmed = await confirm({
-      title: t('sync.discardPhotos.title'),
-      message: t('sync.discardPhotos.message'),
-      confirmLabel: t('proof.upload.discard'),
-      danger: true,
-    });
-    if (confirmed) replica.dismissRefusal(entry.changeId);
   }
 
   const reopenDraft = (): Promise<void> =>

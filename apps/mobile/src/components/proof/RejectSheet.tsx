@@ -15,15 +15,17 @@ interface Props {
   onReject: (comment: string) => void;
 }
 
-/** Asks why. What was typed is still there if the sheet is closed and opened again. */
+/** Asks for the rejection comment. The draft is kept while the sheet is closed. */
 export function RejectSheet({ task, open, onClose, onReject }: Props): ReactNode {
   const { t } = useTranslation();
   const names = useMemberNames();
   const { control, getValues, setValue, handleSubmit } = useSchemaForm(rejection, { comment: '' });
-  const append = (sentence: string): void =>
-    setValue('comment', `${getValues('comment').trim()} ${sentence}.`.trim(), {
-      shouldValidate: true,
-    });
+
+  function appendSentence(sentence: string): void {
+    const comment = getValues('comment').trim();
+    if (comment.includes(sentence)) return;
+    setValue('comment', `${comment} ${sentence}.`.trim(), { shouldValidate: true });
+  }
 
   return (
     <Sheet
@@ -54,7 +56,7 @@ export function RejectSheet({ task, open, onClose, onReject }: Props): ReactNode
       <Row wrap style={{ rowGap: 0 }}>
         {usualComments.map((key) => {
           const sentence = t(`proof.review.usual.${key}`);
-          return <Chip key={key} label={sentence} onPress={() => append(sentence)} />;
+          return <Chip key={key} label={sentence} onPress={() => appendSentence(sentence)} />;
         })}
       </Row>
     </Sheet>

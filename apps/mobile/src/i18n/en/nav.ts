@@ -35,7 +35,7 @@ export const nav = {
     NoticeSettings: 'Notifications',
     WorkspaceSettings: 'Workspace settings',
     Reports: 'Reports',
-    ReportTasks: 'Reported tasks',
+    ReportTasks: 'Tasks in the report',
     Changes: 'Changes',
     More: 'More',
     SignIn: 'Sign in',

@@ -45,7 +45,7 @@ export const sync = {
     voiceCommand: 'Voice command',
     notice: 'Notice',
   },
-  deeds: {
+  operations: {
     created: 'Added',
     deleted: 'Deleted',
     status: 'Status changed',

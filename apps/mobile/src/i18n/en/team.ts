@@ -14,7 +14,7 @@ export const team = {
     hint: 'This person has deleted their account, or the link is out of date.',
   },
   points: {
-    legend: 'Stars are this month’s points',
+    column: 'Points this month',
     target: 'Target {{points}}',
     total: '{{points}} in total',
     progress: 'Progress towards the monthly target',

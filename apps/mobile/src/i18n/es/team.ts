@@ -16,10 +16,10 @@ export const team: Translation<'team'> = {
     hint: 'Esta persona ha eliminado su cuenta o el enlace ya no es válido.',
   },
   points: {
-    legend: 'Las estrellas son los puntos de este mes',
-    target: 'Objetivo: {{points}}',
+    column: 'Puntos del mes',
+    target: 'Meta: {{points}}',
     total: '{{points}} en total',
-    progress: 'Avance hacia el objetivo del mes',
+    progress: 'Avance hacia la meta del mes',
   },
   tasks: {
     title: 'Tareas abiertas',
@@ -42,7 +42,7 @@ export const team: Translation<'team'> = {
       manager: 'Recibe solicitudes, asigna tareas, planifica turnos y revisa pruebas',
     },
     changed: {
-      employee: '{{name}} tiene ahora el rol de empleado',
+      employee: '{{name}} tiene ahora el rol de empleado/a',
       manager: '{{name}} es ahora responsable',
     },
   },
@@ -69,7 +69,7 @@ export const team: Translation<'team'> = {
   },
   deactivated: {
     title: 'Acceso desactivado',
-    hint: 'No puede abrir este espacio ni recibir trabajo. Al reactivarlo recupera el acceso, pero no sus tareas, grupos ni turnos.',
+    hint: 'No puede abrir este espacio ni recibir trabajo. Si reactivas su acceso, no recupera sus tareas, grupos ni turnos.',
   },
   reactivate: { action: 'Reactivar', done: '{{name}} vuelve a tener acceso' },
   invites: {

@@ -4,12 +4,10 @@ import { useController, useWatch } from 'react-hook-form';
 import { useCommit } from '@/components/changes/useCommit';
 import { useMemberNames } from '@/components/people/members';
 import {
-  Avatar,
   Button,
   ChoiceChips,
   FormTextField,
   Segmented,
-  SelectField,
   Sheet,
   Stack,
   useToast,
@@ -17,7 +15,7 @@ import {
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
 import { useNewId } from '@/store';
 import { awardForm } from './awardForm';
-import { useAwardRecipients } from './hooks';
+import { RecipientField } from './RecipientField';
 
 const LEADING_MINUS = /^\s*[-−–]/;
 const presetAmounts = ['5', '10', '20', '50', '100'].map((value) => ({ value, label: value }));
@@ -35,7 +33,6 @@ export function AwardSheet({ initialMemberId = '', onSaved, onCancel }: Props): 
   const showToast = useToast();
   const createId = useNewId();
   const names = useMemberNames();
-  const recipients = useAwardRecipients();
   const { control, handleSubmit, setValue, formState } = useSchemaForm(awardForm, {
     memberId: initialMemberId,
     direction: 'award',
@@ -92,13 +89,7 @@ export function AwardSheet({ initialMemberId = '', onSaved, onCancel }: Props): 
         value={direction}
         onChange={(value) => setValue('direction', value)}
       />
-      <SelectField
-        label={t('points.form.member')}
-        options={recipients.map(({ id, displayName }) => ({
-          value: id,
-          label: displayName,
-          leading: <Avatar name={displayName} size="small" />,
-        }))}
+      <RecipientField
         value={recipient.field.value}
         onChange={recipient.field.onChange}
         error={recipient.fieldState.error?.message}

@@ -18,7 +18,7 @@ import { useBonusRule, useCurrentMonth, useMonthPoints } from './hooks';
 import { StarBurst } from './StarBurst';
 
 // An approval or award also raises a notification, which covers the top of the screen.
-const TOP_OFFSET = 104;
+const TOP_OFFSET = 86;
 
 /** A non-interactive overlay that announces `amount` earned points. */
 export function CelebrationBanner({ amount }: { amount: number }): ReactNode {
@@ -48,14 +48,14 @@ export function CelebrationBanner({ amount }: { amount: number }): ReactNode {
         <View>
           {!isMotionReduced && <StarBurst />}
           <Gradient shade="bright" style={styles.badge}>
-            <Icon name={hasCrossedTarget ? 'trophy' : 'star'} size={28} color="onFill" />
+            <Icon name={hasCrossedTarget ? 'trophy' : 'star'} size={20} color="onFill" />
           </Gradient>
         </View>
-        <Stack gap={0}>
-          <Text variant="section" color="violet" align="center">
+        <Stack gap={0} style={styles.text}>
+          <Text variant="section" color="violet">
             {title}
           </Text>
-          <Text variant="caption" color="quiet" align="center">
+          <Text variant="caption" color="quiet">
             {hasCrossedTarget
               ? t('points.celebration.targetReached')
               : t('points.celebration.total', { total: format.number(total) })}
@@ -74,22 +74,23 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
+  text: { flexShrink: 1 },
   banner: {
+    flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
+    gap: 12,
     maxWidth: '100%',
-    paddingHorizontal: 24,
-    paddingTop: 28,
-    paddingBottom: 16,
-    borderRadius: radii.sheet,
+    padding: 10,
+    paddingRight: 24,
+    borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.tones.violet.tint,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
   badge: {
-    width: 56,
-    height: 56,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,

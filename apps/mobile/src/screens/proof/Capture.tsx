@@ -62,7 +62,7 @@ export function Capture({ task }: { task: Task }): ReactNode {
           message={task.reviewComment}
         />
       )}
-      {access === 'denied' && <CameraDenied />}
+      {access === 'denied' && photoCount === 0 && <CameraDenied />}
       {error && (
         <Banner
           tone="red"

@@ -1,6 +1,7 @@
 import { reasons } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Decision } from '@/components/proof/Decision';
 import { Evidence } from '@/components/proof/Evidence';
 import { QueuedProof } from '@/components/proof/QueuedProof';
 import { RefusedProof } from '@/components/proof/RefusedProof';
@@ -50,6 +51,7 @@ export function ProofScreen({ params: { taskId } }: ScreenProps<'Proof'>): React
           <Outcome status={task.status} />
           <Card>
             <Evidence submission={submission} />
+            <Decision submission={submission} />
           </Card>
         </>
       );

@@ -8,7 +8,7 @@ import { EarlierAttempts } from '@/components/proof/EarlierAttempts';
 import { Evidence } from '@/components/proof/Evidence';
 import { ReviewActions } from '@/components/proof/ReviewActions';
 import { SentLine } from '@/components/proof/SentLine';
-import { Card, Icon, Row, Stack, Tappable, Text } from '@/components/ui';
+import { Card, Icon, Meta, Row, Stack, Tappable, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useList, useRow } from '@/store';
@@ -17,6 +17,7 @@ export const ReviewCard = memo(function ReviewCard({ task }: { task: Task }): Re
   const { t } = useTranslation();
   const nav = useNav();
   const submission = useRow('verification', task.submissionId);
+  const request = useRow('clientRequest', task.requestId);
   if (!submission) return null;
   return (
     <Card>
@@ -26,6 +27,7 @@ export const ReviewCard = memo(function ReviewCard({ task }: { task: Task }): Re
           <Text variant="cardTitle" level={2}>
             {task.title}
           </Text>
+          {request && <Meta icon="file-tray-outline" text={request.clientName} />}
           <SentLine submission={submission} />
         </Stack>
         {task.repeatRule !== 'none' && (

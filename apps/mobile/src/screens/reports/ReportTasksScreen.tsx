@@ -43,6 +43,7 @@ export function ReportTasksScreen({ params, setParams }: ScreenProps<'ReportTask
 
   return (
     <Screen
+      eyebrow={t('nav.titles.ReportTasks')}
       title={format.dayRange(range.from, range.to)}
       body="list"
       toolbar={

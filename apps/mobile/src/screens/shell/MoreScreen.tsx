@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Avatar, CountBubble, ListCard, ListRow, Screen } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { Avatar, CountBubble, Icon, ListCard, ListRow, Screen } from '@/components/ui';
+import { joinDetails, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { type Destination, useDestinations } from '@/navigation/destinations';
 import { isTab, type TabName } from '@/navigation/places';
@@ -24,7 +24,10 @@ export function MoreScreen(): ReactNode {
           {...nav.link('Workspaces')}
           leading={<Avatar name={displayName} size="large" />}
           title={displayName}
-          subtitle={`${t(`common.roles.${role}`)} · ${workspace.name}`}
+          subtitle={joinDetails(t(`common.roles.${role}`), workspace.name)}
+          lines={2}
+          trailing={<Icon name="swap-horizontal" color="blue" label={t('nav.switchWorkspace')} />}
+          chevron={false}
         />
       </ListCard>
       <ListCard>

@@ -1,9 +1,13 @@
+import { clip } from '@crewlark/core';
 import { useEffect, useState } from 'react';
 import { useFailureWords } from '@/components/changes/useFailureWords';
 import { useToast } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRefused } from '@/store';
+
+/** Leaves room for the reason, which follows the title in the toast. */
+const MAX_TITLE_LENGTH = 30;
 
 /** Shows a toast for each change or upload that the server refuses. */
 export function RefusalToasts(): null {
@@ -19,7 +23,8 @@ export function RefusalToasts(): null {
     if (!newRefusals[0]) return;
     newRefusals.forEach(({ changeId }) => notifiedIds.add(changeId));
 
-    const { title, refusal, proof } = newRefusals[0];
+    const { title: fullTitle, refusal, proof } = newRefusals[0];
+    const title = fullTitle && clip(fullTitle, MAX_TITLE_LENGTH);
     const reason = describeFailure(refusal);
     const rollbackMessage = title
       ? t('sync.undone', { title, reason })

@@ -9,7 +9,6 @@ import {
   Screen,
   SearchField,
   SectionedList,
-  Text,
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
@@ -57,6 +56,7 @@ export function TeamScreen({ params }: ScreenProps<'Team'>): ReactNode {
           {
             key: 'active',
             title: t('team.members'),
+            note: t('team.points.column'),
             items: matches.filter(({ active }) => active),
           },
           {
@@ -71,7 +71,7 @@ export function TeamScreen({ params }: ScreenProps<'Team'>): ReactNode {
         header={canInvite && !query && <InvitesLink />}
         empty={<NoMatchState onClear={() => setQuery('')} />}
         footer={
-          members.length === 1 ? (
+          members.length === 1 && (
             <EmptyState
               compact
               icon="people"
@@ -79,10 +79,6 @@ export function TeamScreen({ params }: ScreenProps<'Team'>): ReactNode {
               hint={t('team.empty.hint')}
               action={inviteAction}
             />
-          ) : (
-            <Text variant="caption" color="quiet" align="center">
-              {t('team.points.legend')}
-            </Text>
           )
         }
       />

@@ -1,9 +1,10 @@
-import { dayStart, monthTotalId } from '@crewlark/core';
+import { dayStart } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { Row, StatCard } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useAll, useMay, useMe, useRow } from '@/store';
+import { useAll, useMay, useMe } from '@/store';
+import { useCurrentMonth, useMonthPoints } from '../points/hooks';
 import { useOverdueCount } from './useOverdueCount';
 
 export function Counts({ grow }: { grow?: boolean }): ReactNode {
@@ -60,7 +61,7 @@ function OwnCounts(): ReactNode {
     ({ assigneeId, status, closedAt }) =>
       assigneeId === id && status === 'done' && (closedAt ?? '') >= midnight,
   );
-  const month = useRow('monthTotal', monthTotalId(id, today.slice(0, 7)));
+  const monthPoints = useMonthPoints(id, useCurrentMonth());
   return (
     <>
       <StatCard
@@ -73,7 +74,7 @@ function OwnCounts(): ReactNode {
       <StatCard
         icon="star"
         tone="violet"
-        value={number(month?.points ?? 0)}
+        value={number(monthPoints)}
         label={t('today.counts.points')}
         {...nav.link('Bonuses')}
       />
