@@ -12,7 +12,10 @@ test('a newcomer signs in with the code from the mail', async ({ device, server,
   const [code] = mail.subject.match(/\d{6}/);
   expect(mail.text).toContain(code);
   const [, mark] = mail.html.match(/<img[^>]* src="([^"]+)"/);
-  expect((await request.get(mark)).headers()['content-type']).toBe('image/png');
+  expect((await request.get(mark)).headers()).toMatchObject({
+    'content-type': 'image/png',
+    'cross-origin-resource-policy': 'cross-origin',
+  });
 
   await page.getByLabel('Code', { exact: true }).fill(code);
   await expect(page.getByRole('heading', { name: 'Welcome to Crewlark' })).toBeVisible();

@@ -4,7 +4,9 @@ import escapeHtml from 'escape-html';
 
 const { page, card, text, quiet, outline, tones } = palettes.light;
 
-interface Letter {
+export const MAIL_LOGO_PATH = '/icon-192.png';
+
+interface LayoutOptions {
   language: Language;
   publicUrl: string;
   heading: string;
@@ -13,15 +15,21 @@ interface Letter {
   footnote: string;
 }
 
-/** The frame of every mail. Styles are inline, since mail readers drop style sheets. */
-export const layOut = ({ language, publicUrl, heading, bodyHtml, footnote }: Letter): string =>
+/** Wraps `bodyHtml` in the branded layout. Styles are inline, because mail clients drop style sheets. */
+export const renderLayout = ({
+  language,
+  publicUrl,
+  heading,
+  bodyHtml,
+  footnote,
+}: LayoutOptions): string =>
   `<!doctype html>
 <html lang="${language}">
 <head><meta charset="utf-8"><meta name="viewport" content="width=device-width"></head>
 <body style="margin:0;padding:24px 16px;background:${page};color:${text};font:15px/1.5 ${fontFamily},Helvetica,Arial,sans-serif">
-  <div style="max-width:480px;margin:0 auto">
+  <div style="max-width:480px;margin:0 auto;overflow-wrap:anywhere">
     <p style="margin:0 0 16px;font-size:20px;font-weight:600;color:${tones.blue.ink}">
-      <img src="${escapeHtml(new URL('/icon-192.png', publicUrl).href)}" alt="" width="36" height="36" style="vertical-align:middle;border-radius:9px;margin-right:8px">Crewlark
+      <img src="${escapeHtml(new URL(MAIL_LOGO_PATH, publicUrl).href)}" alt="" width="36" height="36" style="vertical-align:middle;border-radius:9px;margin-right:8px">Crewlark
     </p>
     <div style="padding:24px;background:${card};border:1px solid ${outline};border-radius:16px">
       <h1 style="margin:0 0 12px;font-size:20px">${escapeHtml(heading)}</h1>

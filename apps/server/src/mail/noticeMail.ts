@@ -1,10 +1,10 @@
-import { clip, formatNotice, type Language, type NoticeText } from '@crewlark/core';
+import { clip, formatNotice, getZoneCity, type Language, type NoticeText } from '@crewlark/core';
 import { brand, palettes } from '@crewlark/theme';
 import escapeHtml from 'escape-html';
 import type { PendingNotice, Recipient } from '../db/notices/pendingMail';
 import type { Mail } from '../ports';
 import { createDateFormatter } from './dateFormatter';
-import { layOut } from './layout';
+import { renderLayout } from './layout';
 
 const MAX_ITEM_COUNT = 20;
 const MAX_SUBJECT_LENGTH = 120;
@@ -13,8 +13,8 @@ const en = {
   formatSubject: (count: number, workspace: string): string =>
     `${count} new notices in ${workspace}`,
   formatOverflow: (count: number): string => `See ${count} more in Crewlark`,
-  formatFootnote: (workspace: string, zone: string): string =>
-    `You get this as a member of ${workspace}. Times are in the ${zone} time zone.`,
+  formatFootnote: (workspace: string, city: string): string =>
+    `You get this as a member of ${workspace}. Times are shown in ${city} time.`,
   open: 'Open in Crewlark',
   settings: 'Choose which notices you get',
 };
@@ -24,8 +24,8 @@ const translations: Record<Language, typeof en> = {
   es: {
     formatSubject: (count, workspace) => `${count} avisos nuevos en ${workspace}`,
     formatOverflow: (count) => `Ver ${count} más en Crewlark`,
-    formatFootnote: (workspace, zone) =>
-      `Recibes este mensaje por formar parte de ${workspace}. Las horas son de la zona ${zone}.`,
+    formatFootnote: (workspace, city) =>
+      `Recibes este mensaje por formar parte de ${workspace}. Las horas son las de ${city}.`,
     open: 'Abrir en Crewlark',
     settings: 'Elige qué avisos recibes',
   },
@@ -33,7 +33,7 @@ const translations: Record<Language, typeof en> = {
 
 const { outline, quiet, tones } = palettes.light;
 const styles = {
-  item: `margin:0;padding:12px 0;border-top:1px solid ${outline};overflow-wrap:anywhere`,
+  item: `margin:0;padding:12px 0;border-top:1px solid ${outline}`,
   itemLink: `color:${tones.blue.ink};font-weight:600;text-decoration:none`,
   openLink: `display:block;margin:8px 0 16px;padding:12px;border-radius:12px;background:${brand.fill};color:${brand.onFill};font-weight:600;text-align:center;text-decoration:none`,
   settingsLink: `display:block;color:${quiet};font-size:13px;text-align:center`,
@@ -78,7 +78,7 @@ export function renderNoticeMail(
     url: singleItem?.url ?? buildUrl('/notices'),
   };
   const settingsLink = { title: messages.settings, url: buildUrl('/settings/notices') };
-  const footnote = messages.formatFootnote(workspaceName, zone.replaceAll('_', ' '));
+  const footnote = messages.formatFootnote(workspaceName, getZoneCity(zone));
   const subject = singleItem
     ? `${singleItem.title}: ${singleItem.body}`
     : messages.formatSubject(notices.length, workspaceName);
@@ -96,6 +96,6 @@ export function renderNoticeMail(
       ...[openLink, settingsLink].map(({ title, url }) => `${title}: ${url}`),
       footnote,
     ].join('\n\n'),
-    html: layOut({ language, publicUrl, heading: workspaceName, bodyHtml, footnote }),
+    html: renderLayout({ language, publicUrl, heading: workspaceName, bodyHtml, footnote }),
   };
 }

@@ -1,7 +1,7 @@
 import { type Language, SIGN_IN_CODE_MINUTES } from '@crewlark/core';
 import { palettes } from '@crewlark/theme';
 import type { Mail } from '../ports';
-import { layOut } from './layout';
+import { renderLayout } from './layout';
 
 const en = {
   subject: (code: string): string => `${code} is your Crewlark sign-in code`,
@@ -10,7 +10,7 @@ const en = {
   footnote: 'If you did not ask for this code, you can ignore this message.',
 };
 
-const words: Record<Language, typeof en> = {
+const translations: Record<Language, typeof en> = {
   en,
   es: {
     subject: (code) => `${code} es tu código de acceso a Crewlark`,
@@ -20,18 +20,22 @@ const words: Record<Language, typeof en> = {
   },
 };
 
-export const signInText = (code: string, language: Language): string =>
-  `${words[language].subject(code)}. ${words[language].howTo}`;
+export const renderSignInText = (code: string, language: Language): string =>
+  `${translations[language].subject(code)}. ${translations[language].howTo}`;
 
-export function signInMail(code: string, language: Language, publicUrl: string): Omit<Mail, 'to'> {
-  const { subject, heading, howTo, footnote } = words[language];
+export function renderSignInMail(
+  code: string,
+  language: Language,
+  publicUrl: string,
+): Omit<Mail, 'to'> {
+  const { subject, heading, howTo, footnote } = translations[language];
   const { ink, tint } = palettes.light.tones.blue;
   const bodyHtml = `
     <p style="margin:0 0 12px;padding:16px;border-radius:12px;background:${tint};color:${ink};font-size:32px;font-weight:600;letter-spacing:8px;text-align:center">${code}</p>
     <p style="margin:0">${howTo}</p>`;
   return {
     subject: subject(code),
-    text: `${signInText(code, language)}\n\n${footnote}`,
-    html: layOut({ language, publicUrl, heading, bodyHtml, footnote }),
+    text: `${renderSignInText(code, language)}\n\n${footnote}`,
+    html: renderLayout({ language, publicUrl, heading, bodyHtml, footnote }),
   };
 }

@@ -1,7 +1,9 @@
 import { existsSync } from 'node:fs';
 import { Router } from 'express';
 import staticFiles from 'express-static-gzip';
+import { crossOriginResourcePolicy } from 'helmet';
 import { webAppFolder } from '../folders';
+import { MAIL_LOGO_PATH } from '../mail/layout';
 
 const hashedName = /[.-][0-9a-f]{32}[.@]/;
 
@@ -10,6 +12,8 @@ export function webAppRoutes(): Router {
   const router = Router();
   if (!existsSync(webAppFolder)) return router;
 
+  // Mail clients load the logo from another origin, which the default policy blocks.
+  router.get(MAIL_LOGO_PATH, crossOriginResourcePolicy({ policy: 'cross-origin' }));
   router.use(
     staticFiles(webAppFolder, {
       enableBrotli: true,

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { type Language, MINUTE, plusTime, SIGN_IN_CODE_MINUTES } from '@crewlark/core';
 import { insertCode } from '../../db/accounts/codes';
 import { ApiError } from '../../errors';
-import { signInMail, signInText } from '../../mail/signInMail';
+import { renderSignInMail, renderSignInText } from '../../mail/signInMail';
 import type { Runtime } from '../../runtime';
 import type { RateLimits } from '../rateLimits';
 import { isEmailAddress } from './account';
@@ -20,9 +20,9 @@ async function deliverCode(
   code: string,
 ): Promise<void> {
   if (isEmailAddress(to)) {
-    await mailer.send({ to, ...signInMail(code, language, settings.PUBLIC_URL) });
+    await mailer.send({ to, ...renderSignInMail(code, language, settings.PUBLIC_URL) });
   } else {
-    await sms?.send({ to, text: signInText(code, language) });
+    await sms?.send({ to, text: renderSignInText(code, language) });
   }
 }
 
