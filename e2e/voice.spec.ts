@@ -70,7 +70,7 @@ test('a recording made offline is sent by Retry', async ({ team, device }) => {
   await expect(page.getByText('Can’t reach the server')).toBeVisible();
 
   await goOnline(page);
-  await getButton(page, 'Retry').click();
+  await getButton(page, 'Try again').click();
   await expect(page.getByRole('heading', { name: 'Clean terrace' })).toBeVisible();
 });
 

@@ -12,6 +12,7 @@ export const common = {
   edit: 'Edit',
   moreActions: 'More actions',
   none: 'None',
+  openSettings: 'Open Settings',
   remove: 'Remove',
   retry: 'Try again',
   save: 'Save',

@@ -24,11 +24,12 @@ export const proof = {
     ofPhoto: '{{action}} photo {{number}}',
     send_one: 'Send photo',
     send_other: 'Send {{count}} photos',
-    denied: 'The camera is off for Crewlark',
-    deniedOnPhone: 'Choose from your library instead, or allow the camera in Settings.',
-    deniedInBrowser:
-      'Choose from your library instead, or allow the camera in your browser’s site settings.',
-    settings: 'Open Settings',
+    denied: {
+      title: 'The camera is off for Crewlark',
+      hint: 'Choose from your library instead, or allow the camera in Settings.',
+      browserHint:
+        'Choose from your library instead, or allow the camera in your browser’s site settings.',
+    },
     rejectionReason: 'Why it came back',
     blocked: 'Finish these first',
     blockedHint: 'The photos come last, once everything here is done.',

@@ -3,7 +3,6 @@ export const voice = {
   close: 'Back to examples and recent commands',
   quoted: '“{{text}}”',
   recent: 'Recent commands',
-  retry: 'Retry',
   recording: 'Your recording',
   transcribing: 'Writing down what you said…',
   noSpeech: 'We didn’t hear anything. Move closer to the microphone and say it again.',
@@ -38,7 +37,6 @@ export const voice = {
     listening: 'Listening…',
     secondsLeft_one: '{{count}} second left',
     secondsLeft_other: '{{count}} seconds left',
-    settings: 'Open Settings',
     denied: {
       title: 'The microphone is off for Crewlark',
       hint: 'Type your command below, or allow the microphone in Settings.',

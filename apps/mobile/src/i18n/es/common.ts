@@ -14,6 +14,7 @@ export const common: Translation<'common'> = {
   edit: 'Editar',
   moreActions: 'Más acciones',
   none: 'Ninguno',
+  openSettings: 'Abrir Ajustes',
   remove: 'Quitar',
   retry: 'Reintentar',
   save: 'Guardar',

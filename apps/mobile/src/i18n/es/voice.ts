@@ -5,7 +5,6 @@ export const voice: Translation<'voice'> = {
   close: 'Volver a los ejemplos y las órdenes recientes',
   quoted: '«{{text}}»',
   recent: 'Órdenes recientes',
-  retry: 'Reintentar',
   recording: 'Tu grabación',
   transcribing: 'Pasando tu voz a texto…',
   noSpeech: 'No hemos oído nada. Acércate al micrófono y repítelo.',
@@ -40,7 +39,6 @@ export const voice: Translation<'voice'> = {
     listening: 'Te escucho…',
     secondsLeft_one: 'Queda {{count}} segundo',
     secondsLeft_other: 'Quedan {{count}} segundos',
-    settings: 'Abrir Ajustes',
     denied: {
       title: 'Crewlark no puede usar el micrófono',
       hint: 'Escribe tu orden abajo o permite el micrófono en Ajustes.',

@@ -3,6 +3,7 @@ import { WorkspaceList } from '@/components/account/WorkspaceList';
 import { ErrorState, LoadingState, Screen } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useMembership, useReplica, useSession, useSyncStatus } from '@/store';
+import { isDisconnected } from '../sync/isDisconnected';
 import { AccountFooter } from './AccountFooter';
 
 /** Shown until the replica's first pull has completed. */
@@ -12,7 +13,7 @@ export function FirstLoadScreen(): ReactNode {
   const membership = useMembership();
   const hasOtherWorkspaces = (useSession().account?.memberships.length ?? 0) > 1;
   const { connection } = useSyncStatus();
-  const failed = connection === 'offline' || connection === 'trouble';
+  const failed = isDisconnected(connection);
   return (
     <Screen title={membership?.workspaceName ?? 'Crewlark'} eyebrow={t('sync.opening')}>
       {failed ? (

@@ -1,7 +1,7 @@
 import { limits, type PhotoSource, startSteps, type Task } from '@crewlark/core';
 import type { ReactNode } from 'react';
-import { Linking, Platform } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
+import { PermissionBanner } from '@/components/PermissionBanner';
 import { Banner, Button } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { haptics } from '@/platform/haptics';
@@ -62,7 +62,7 @@ export function Capture({ task }: { task: Task }): ReactNode {
           message={task.reviewComment}
         />
       )}
-      {access === 'denied' && photoCount === 0 && <CameraDenied />}
+      {access === 'denied' && photoCount === 0 && <PermissionBanner permission="camera" />}
       {error && (
         <Banner
           tone="red"
@@ -98,23 +98,5 @@ export function Capture({ task }: { task: Task }): ReactNode {
         />
       )}
     </ProofPage>
-  );
-}
-
-function CameraDenied(): ReactNode {
-  const { t } = useTranslation();
-  const onPhone = Platform.OS !== 'web';
-  return (
-    <Banner
-      tone="amber"
-      icon="videocam-off"
-      title={t('proof.capture.denied')}
-      message={t(onPhone ? 'proof.capture.deniedOnPhone' : 'proof.capture.deniedInBrowser')}
-      action={
-        onPhone
-          ? { label: t('proof.capture.settings'), onPress: () => void Linking.openSettings() }
-          : undefined
-      }
-    />
   );
 }

@@ -3,6 +3,7 @@ import { Banner, EmptyState, Screen, SectionedList } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type OutboxEntry, useOutbox, useRefused, useReplica, useSyncStatus } from '@/store';
 import { ChangeCard } from './ChangeCard';
+import { isDisconnected } from './isDisconnected';
 
 const asItem = (entry: OutboxEntry): { id: string; entry: OutboxEntry } => ({
   id: entry.changeId,
@@ -13,7 +14,7 @@ export function ChangesScreen(): ReactNode {
   const { t } = useTranslation();
   const replica = useReplica();
   const { connection, storageFails } = useSyncStatus();
-  const cutOff = connection === 'offline' || connection === 'trouble';
+  const isUnreachable = isDisconnected(connection);
   const outbox = useOutbox();
   const refused = useRefused();
   const sections = useMemo(
@@ -35,7 +36,7 @@ export function ChangesScreen(): ReactNode {
         sections={sections}
         renderItem={({ entry }) => <ChangeCard entry={entry} />}
         header={
-          (storageFails || cutOff) && (
+          (storageFails || isUnreachable) && (
             <>
               {storageFails && (
                 <Banner
@@ -44,7 +45,7 @@ export function ChangesScreen(): ReactNode {
                   message={t('sync.storageFailsHint')}
                 />
               )}
-              {cutOff && (
+              {isUnreachable && (
                 <Banner
                   tone="amber"
                   icon="cloud-offline"

@@ -5,6 +5,7 @@ import { Icon, Tappable, Text, useTints } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useRefused, useSyncStatus } from '@/store';
+import { isDisconnected } from './isDisconnected';
 
 /** Says when changes are not simply going through, and leads to the list of them. */
 export function SyncLine(): ReactNode {
@@ -14,18 +15,18 @@ export function SyncLine(): ReactNode {
   const { connection, waiting, storageFails } = useSyncStatus();
   const refused = useRefused().length;
 
-  const cutOff = connection === 'offline' || connection === 'trouble';
-  const news = [
-    cutOff && t(`sync.${connection}`),
-    cutOff && waiting > 0 && t('sync.waitingCount', { count: waiting }),
+  const isUnreachable = isDisconnected(connection);
+  const messages = [
+    isUnreachable && t(`sync.${connection}`),
+    isUnreachable && waiting > 0 && t('sync.waitingCount', { count: waiting }),
     refused > 0 && t('sync.refusedCount', { count: refused }),
     storageFails && t('sync.storageFails'),
   ].filter(Boolean);
-  if (news.length === 0) return null;
+  if (messages.length === 0) return null;
 
   const tone = refused > 0 || storageFails ? 'red' : 'neutral';
   return (
-    <View style={styles.place}>
+    <View style={styles.container}>
       <Tappable {...nav.link('Changes')} slim style={[styles.line, tints[tone]]}>
         <Icon
           name={tone === 'red' ? 'alert-circle' : 'cloud-offline-outline'}
@@ -33,7 +34,7 @@ export function SyncLine(): ReactNode {
           color={tone}
         />
         <Text variant="caption" weight="medium" color={tone} grow>
-          {news.join(' · ')}
+          {messages.join(' · ')}
         </Text>
         <Icon name="chevron-forward" size={14} color={tone} />
       </Tappable>
@@ -42,7 +43,7 @@ export function SyncLine(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  place: { marginBottom: -8 },
+  container: { marginBottom: -8 },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -25,7 +25,7 @@ export function SubmissionView({ submission, onCorrect, onRetry }: Props): React
       )}
       {error ? <Banner tone="red" title={error.message} /> : <LoadingState cards={1} />}
       {error?.isRetryable && (
-        <Button variant="tinted" icon="refresh" label={t('voice.retry')} onPress={onRetry} />
+        <Button variant="tinted" icon="refresh" label={t('common.retry')} onPress={onRetry} />
       )}
     </>
   );
