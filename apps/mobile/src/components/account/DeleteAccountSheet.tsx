@@ -1,16 +1,30 @@
 import type { ReactNode } from 'react';
-import { Banner } from '@/components/ui';
+import { type Action, Banner } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useClient, useSession } from '@/store';
+import { useNav } from '@/navigation';
+import { useClient, useMembership, useSession } from '@/store';
 import { DeletionSheet } from './DeletionSheet';
 import { useAccountRefresh } from './useAccountRefresh';
 
 export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
+  const nav = useNav();
+  const openWorkspaceId = useMembership()?.workspaceId;
   const client = useClient();
   const memberships = useSession().account?.memberships ?? [];
   const ownedWorkspaces = memberships.filter(({ role }) => role === 'owner');
   useAccountRefresh();
+
+  function openWorkspaceSettings(): void {
+    onClose();
+    nav.open('WorkspaceSettings');
+  }
+
+  /** Only the open workspace has a settings screen, so any other must be opened first. */
+  const getOwnershipAction = (workspaceId: string): Action =>
+    workspaceId === openWorkspaceId
+      ? { label: t('nav.titles.WorkspaceSettings'), onPress: openWorkspaceSettings }
+      : { label: t('nav.switchWorkspace'), onPress: () => client.switchWorkspace(workspaceId) };
 
   return (
     <DeletionSheet
@@ -31,6 +45,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }): ReactN
           tone="amber"
           title={t('settings.deleteAccount.owned', { name: workspaceName })}
           message={t('settings.deleteAccount.ownedHint')}
+          action={getOwnershipAction(workspaceId)}
         />
       ))}
     </DeletionSheet>

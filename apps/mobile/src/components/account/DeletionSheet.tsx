@@ -12,7 +12,7 @@ interface Props {
   disabled?: boolean;
   onDelete: () => Promise<void>;
   onClose: () => void;
-  /** Rendered below `consequences`. */
+  /** Rendered above `consequences`. */
   children?: ReactNode;
 }
 
@@ -49,6 +49,7 @@ export function DeletionSheet({
         </>
       }
     >
+      {children}
       {consequences.map(({ icon, text }) => (
         <Row key={text} gap={12}>
           <IconBadge icon={icon} tone="neutral" size="small" />
@@ -61,7 +62,6 @@ export function DeletionSheet({
           {t('settings.irreversible')}
         </Text>
       </Row>
-      {children}
     </Sheet>
   );
 }

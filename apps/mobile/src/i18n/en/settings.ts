@@ -66,6 +66,7 @@ export const settings = {
     title: 'Delete {{name}}?',
     data: 'All its requests, tasks, photos, shifts and points are erased.',
     access: 'Everyone loses access. Their accounts and other workspaces stay.',
+    done: 'Workspace deleted',
     typeName: 'Type “{{name}}” to confirm',
   },
 } as const;

@@ -32,8 +32,8 @@ export const settings: Translation<'settings'> = {
     erased: 'Sales de todos tus espacios, y se borran tu nombre y tus datos de contacto.',
     openWork: 'Tus tareas abiertas quedan sin asignar, y tus turnos futuros, por cubrir.',
     history: 'El equipo conserva tu trabajo, comentarios y fotos, sin tu nombre.',
-    owned: '{{name}} es tuyo',
-    ownedHint: 'Antes transfiérelo o elimínalo, en Ajustes del espacio.',
+    owned: 'El espacio {{name}} es tuyo',
+    ownedHint: 'Primero tienes que transferirlo o eliminarlo desde sus ajustes.',
   },
   workspaces: {
     hint: 'Cambia, únete o crea otro',
@@ -69,6 +69,7 @@ export const settings: Translation<'settings'> = {
     title: '¿Eliminar {{name}}?',
     data: 'Se borran todas sus solicitudes, tareas, fotos, turnos y puntos.',
     access: 'Todos pierden el acceso. Sus cuentas y sus otros espacios se conservan.',
+    done: 'Espacio eliminado',
     typeName: 'Escribe «{{name}}» para confirmar',
   },
 };

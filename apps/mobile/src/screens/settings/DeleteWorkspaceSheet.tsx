@@ -1,7 +1,7 @@
 import { fold } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { DeletionSheet } from '@/components/account/DeletionSheet';
-import { TextField } from '@/components/ui';
+import { TextField, useToast } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useClient, useWorkspace } from '@/store';
 
@@ -10,6 +10,13 @@ export function DeleteWorkspaceSheet({ onClose }: { onClose: () => void }): Reac
   const client = useClient();
   const { id, name } = useWorkspace();
   const [typedName, setTypedName] = useState('');
+  const showToast = useToast();
+
+  async function deleteWorkspace(): Promise<void> {
+    await client.deleteWorkspace(id);
+    showToast(t('settings.deleteWorkspace.done'));
+  }
+
   return (
     <DeletionSheet
       title={t('settings.deleteWorkspace.title', { name })}
@@ -19,7 +26,7 @@ export function DeleteWorkspaceSheet({ onClose }: { onClose: () => void }): Reac
       ]}
       confirmLabel={t('settings.deleteWorkspace.action')}
       disabled={fold(typedName) !== fold(name)}
-      onDelete={() => client.deleteWorkspace(id)}
+      onDelete={deleteWorkspace}
       onClose={onClose}
       confirmationField={
         <TextField
