@@ -5,11 +5,11 @@ import {
   dayOf,
   earlierOf,
   END_OF_DAY,
+  HOUR,
   type Instant,
   instantAt,
   MINUTE,
   plusDays,
-  plusTime,
   type Step,
   toChange,
   toInstant,
@@ -19,6 +19,7 @@ import { createInvite, joinWorkspace } from '@crewlark/server/services/accounts/
 import { signIn } from '@crewlark/server/services/accounts/signIns';
 import { createWorkspace } from '@crewlark/server/services/accounts/workspaces';
 import { push } from '@crewlark/server/services/sync/push';
+import { addOpeningTime } from './openingHours';
 import { demoGroups, demoPeople, type GroupName, type Person } from './people';
 
 const HALF_HOUR = 30 * MINUTE;
@@ -47,13 +48,15 @@ export class Cafe {
     return instantAt(this.day(dayOffset), time, this.zone);
   }
 
-  minutesAgo(minutes: number): Instant {
-    return plusTime(this.now, -minutes * MINUTE);
+  /** Counts opening hours only, so at night the latest events are those of the last evening. */
+  getRecentInstant(minutesAgo: number): Instant {
+    return addOpeningTime(this.now, -minutesAgo * MINUTE, this.zone);
   }
 
-  /** A round time about so many hours from now, so that the day looks under way at any hour. */
-  inHours(hours: number): Instant {
-    return toInstant(Math.round(Date.parse(this.now) / HALF_HOUR + hours * 2) * HALF_HOUR);
+  /** Returns the instant `hourOffset` opening hours from now, rounded to a half hour. */
+  getNearDeadline(hourOffset: number): Instant {
+    const roundedNow = toInstant(Math.round(Date.parse(this.now) / HALF_HOUR) * HALF_HOUR);
+    return addOpeningTime(roundedNow, hourOffset * HOUR, this.zone);
   }
 
   /** The server as it was at `at`. */

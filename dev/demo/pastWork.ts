@@ -1,5 +1,5 @@
 import type { Cafe } from './cafe';
-import { assign, type Assignment, finish } from './work';
+import { type Assignment, assignTask, completeTask } from './work';
 
 const HISTORY_DAYS = 42;
 
@@ -39,11 +39,11 @@ export async function seedPastWork(cafe: Cafe): Promise<void> {
     (day) => Array<number>(getCyclic(dailyTaskCounts, day)).fill(day),
   );
   for (const [index, day] of taskDays.entries()) {
-    const task = await assign(cafe, {
+    const task = await assignTask(cafe, {
       ...getCyclic(chores, index),
       at: cafe.on(day, '08:00'),
       deadline: index % UNDATED_TASK_INTERVAL === 0 ? null : cafe.on(day, '15:00'),
     });
-    await finish(cafe, task, cafe.on(day, getCyclic(finishTimes, index)));
+    await completeTask(cafe, task, cafe.on(day, getCyclic(finishTimes, index)));
   }
 }

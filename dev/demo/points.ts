@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { createRow } from '@crewlark/core';
+import { createRow, earlierOf, type Instant, instantAt, monthOf } from '@crewlark/core';
 import type { Cafe } from './cafe';
+import { OPENING_TIME } from './openingHours';
 import type { Person } from './people';
-import { assign, finish } from './work';
+import { assignTask, completeTask } from './work';
 
 interface PastTask {
   dayOffset: number;
@@ -39,18 +40,37 @@ const awards: Award[] = [
   { dayOffset: -1, to: 'maya', amount: 20, reason: 'Trained everyone on the new till' },
 ];
 
+/** Awarded on the first of the month, so that the leaderboard is never empty. */
+const monthlyAwards: Omit<Award, 'dayOffset'>[] = [
+  { to: 'anna', amount: 20, reason: 'Least food waste last month' },
+  { to: 'jonas', amount: 15, reason: 'Most praised by guests last month' },
+  { to: 'theo', amount: 10, reason: 'Never late last month' },
+];
+
+async function awardPoints(
+  cafe: Cafe,
+  { to, ...fields }: Omit<Award, 'dayOffset'>,
+  at: Instant,
+): Promise<void> {
+  await cafe.act(to === 'maya' ? 'olivia' : 'maya', at, [
+    createRow('pointsEntry', randomUUID(), { ...fields, memberId: cafe.members[to] }),
+  ]);
+}
+
 export async function seedPoints(cafe: Cafe): Promise<void> {
   for (const { dayOffset, isLate, ...fields } of pastTasks) {
-    const task = await assign(cafe, {
+    const task = await assignTask(cafe, {
       ...fields,
       at: cafe.on(dayOffset, '08:00'),
       deadline: cafe.on(dayOffset, '16:00'),
     });
-    await finish(cafe, task, cafe.on(dayOffset, isLate ? '17:10' : '14:30'));
+    await completeTask(cafe, task, cafe.on(dayOffset, isLate ? '17:10' : '14:30'));
   }
-  for (const { dayOffset, to, ...fields } of awards) {
-    await cafe.act(to === 'maya' ? 'olivia' : 'maya', cafe.on(dayOffset, '17:30'), [
-      createRow('pointsEntry', randomUUID(), { ...fields, memberId: cafe.members[to] }),
-    ]);
+  for (const { dayOffset, ...award } of awards) {
+    await awardPoints(cafe, award, cafe.on(dayOffset, '17:30'));
+  }
+  const firstOpening = instantAt(`${monthOf(cafe.now, cafe.zone)}-01`, OPENING_TIME, cafe.zone);
+  for (const award of monthlyAwards) {
+    await awardPoints(cafe, award, earlierOf(firstOpening, cafe.now));
   }
 }

@@ -19,7 +19,7 @@ import {
   photograph,
   stainedSink,
 } from './pictures';
-import { assign, begin, type DemoTask } from './work';
+import { assignTask, type DemoTask, startTask } from './work';
 
 interface Proof extends PhotoVerdict {
   at: Instant;
@@ -29,9 +29,9 @@ interface Proof extends PhotoVerdict {
 }
 
 /** The assignee does the work and sends photos, which get the verdict that the scene wants. */
-async function prove(cafe: Cafe, task: DemoTask, proof: Proof): Promise<void> {
+async function submitProof(cafe: Cafe, task: DemoTask, proof: Proof): Promise<void> {
   const { at, drawings, source = 'camera', tilt = -2, ...verdict } = proof;
-  await begin(cafe, task, plusTime(at, -15 * MINUTE));
+  await startTask(cafe, task, plusTime(at, -15 * MINUTE));
   const runtime = cafe.runtimeAt(at);
   const submissionId = randomUUID();
   const files = await Promise.all(drawings.map((drawing) => photograph(drawing, tilt)));
@@ -41,8 +41,13 @@ async function prove(cafe: Cafe, task: DemoTask, proof: Proof): Promise<void> {
   );
 }
 
-async function proveBadly(cafe: Cafe, task: DemoTask, at: Instant, tilt: number): Promise<void> {
-  await prove(cafe, task, {
+async function submitRejectedProof(
+  cafe: Cafe,
+  task: DemoTask,
+  at: Instant,
+  tilt: number,
+): Promise<void> {
+  await submitProof(cafe, task, {
     at,
     tilt,
     drawings: [stainedSink],
@@ -56,10 +61,10 @@ async function proveBadly(cafe: Cafe, task: DemoTask, at: Instant, tilt: number)
   ]);
 }
 
-export async function proof(cafe: Cafe): Promise<void> {
-  const chore = { photoRequired: true, bonusPoints: 10, deadline: cafe.inHours(2) };
+export async function seedProof(cafe: Cafe): Promise<void> {
+  const chore = { photoRequired: true, bonusPoints: 10, deadline: cafe.getNearDeadline(2) };
 
-  const machine = await assign(cafe, {
+  const machine = await assignTask(cafe, {
     ...chore,
     title: 'Descale coffee machine',
     to: 'jonas',
@@ -67,23 +72,23 @@ export async function proof(cafe: Cafe): Promise<void> {
     repeatRule: 'weekly',
     checklist: ['Run the descaler', 'Backflush both group heads', 'Wash the drip tray'],
   });
-  await prove(cafe, machine, {
-    at: cafe.minutesAgo(20),
+  await submitProof(cafe, machine, {
+    at: cafe.getRecentInstant(20),
     drawings: [coffeeMachine, groupHeads],
     verdict: 'pass',
     confidence: 0.92,
     reason: 'The drip tray and group heads look clean and dry.',
   });
 
-  const shelves = await assign(cafe, {
+  const shelves = await assignTask(cafe, {
     ...chore,
     title: 'Wipe the cold room shelves',
     to: 'anna',
     group: 'Kitchen',
-    deadline: cafe.inHours(-1.5),
+    deadline: cafe.getNearDeadline(-1.5),
   });
-  await prove(cafe, shelves, {
-    at: cafe.minutesAgo(50),
+  await submitProof(cafe, shelves, {
+    at: cafe.getRecentInstant(50),
     drawings: [coldRoom],
     source: 'library',
     verdict: 'unsure',
@@ -91,26 +96,26 @@ export async function proof(cafe: Cafe): Promise<void> {
     reason: 'The lower shelves are out of the picture.',
   });
 
-  const prepSink = await assign(cafe, {
+  const prepSink = await assignTask(cafe, {
     ...chore,
     title: 'Scrub the prep sink',
     to: 'nia',
     group: 'Kitchen',
   });
-  await proveBadly(cafe, prepSink, cafe.minutesAgo(110), 3);
-  await prove(cafe, prepSink, {
-    at: cafe.minutesAgo(12),
+  await submitRejectedProof(cafe, prepSink, cafe.getRecentInstant(110), 3);
+  await submitProof(cafe, prepSink, {
+    at: cafe.getRecentInstant(12),
     drawings: [cleanSink],
     verdict: 'pass',
     confidence: 0.88,
     reason: 'The basin and the drain are free of stains.',
   });
 
-  const barSink = await assign(cafe, {
+  const barSink = await assignTask(cafe, {
     ...chore,
     title: 'Scrub the bar sink',
     to: 'jonas',
     group: 'Bar',
   });
-  await proveBadly(cafe, barSink, cafe.minutesAgo(70), -3);
+  await submitRejectedProof(cafe, barSink, cafe.getRecentInstant(70), -3);
 }

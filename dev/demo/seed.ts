@@ -3,25 +3,25 @@ import { Cafe } from './cafe';
 import { seedNotices } from './notices';
 import { seedPoints } from './points';
 import { seedPastWork } from './pastWork';
-import { proof } from './proof';
-import { requests } from './requests';
+import { seedProof } from './proof';
+import { seedRequests } from './requests';
 import { seedShifts } from './shifts';
 import { seedStaffing } from './staffing';
-import { tasks } from './tasks';
-import { teamwork } from './teamwork';
-import { templates } from './templates';
+import { seedTasks } from './tasks';
+import { seedTeamwork } from './teamwork';
+import { seedTemplates } from './templates';
 import { seedVoiceCommands } from './voice';
 
-const scenes: ((cafe: Cafe) => Promise<void>)[] = [
+const seeders: ((cafe: Cafe) => Promise<void>)[] = [
   // Oldest first.
-  templates,
+  seedTemplates,
   seedPastWork,
   seedStaffing,
   seedPoints,
-  requests,
-  teamwork,
-  tasks,
-  proof,
+  seedRequests,
+  seedTeamwork,
+  seedTasks,
+  seedProof,
   seedShifts,
   seedVoiceCommands,
   // Must run last: it processes the notices that the other seeds create.
@@ -34,5 +34,5 @@ export async function seedDemoOnce(runtime: Runtime, zone: string): Promise<void
   if (rowCount) return;
   const cafe = new Cafe(runtime, zone);
   await cafe.open();
-  for (const scene of scenes) await scene(cafe);
+  for (const runSeeder of seeders) await runSeeder(cafe);
 }

@@ -17,7 +17,7 @@ const catering = templateFields.parse({
 });
 
 /** Most of the café's starter set, which leaves some to add, and one template of Maya's own. */
-export async function templates(cafe: Cafe): Promise<void> {
+export async function seedTemplates(cafe: Cafe): Promise<void> {
   const starters = starterSet('cafe', 'en', []).map(({ template }) => template);
   const steps = [...starters.slice(0, 3), catering].map((fields) =>
     createRow('template', randomUUID(), fields),

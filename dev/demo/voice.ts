@@ -37,7 +37,7 @@ const demoCommands: DemoCommand[] = [
 
 export async function seedVoiceCommands(cafe: Cafe): Promise<void> {
   for (const { person, transcript, minutesAgo, isConfirmed } of demoCommands) {
-    const spokenAt = cafe.minutesAgo(minutesAgo);
+    const spokenAt = cafe.getRecentInstant(minutesAgo);
     const runtime = cafe.runtimeAt(spokenAt);
     const speaker = { ...cafe.actor(person), role: demoPeople[person].role };
     const { id, actions } = await parseCommand(runtime, speaker, { transcript, language: 'en' });

@@ -25,14 +25,14 @@ export interface DemoTask {
   to: Person;
 }
 
-/** By default Maya assigned it yesterday morning. */
-export async function assign(cafe: Cafe, assignment: Assignment): Promise<DemoTask> {
+/** By default Maya assigned it at the start of her shift yesterday. */
+export async function assignTask(cafe: Cafe, assignment: Assignment): Promise<DemoTask> {
   const {
     to,
     group,
     checklist = [],
     by = 'maya',
-    at = cafe.on(-1, '08:30'),
+    at = cafe.on(-1, '14:15'),
     ...fields
   } = assignment;
   const id = randomUUID();
@@ -46,7 +46,7 @@ export async function assign(cafe: Cafe, assignment: Assignment): Promise<DemoTa
 }
 
 /** The assignee starts the task, and ticks its first items three minutes apart. */
-export async function begin(
+export async function startTask(
   cafe: Cafe,
   task: DemoTask,
   at: Instant,
@@ -59,8 +59,8 @@ export async function begin(
   }
 }
 
-export async function finish(cafe: Cafe, task: DemoTask, at: Instant): Promise<void> {
-  await begin(cafe, task, plusTime(at, -25 * MINUTE));
+export async function completeTask(cafe: Cafe, task: DemoTask, at: Instant): Promise<void> {
+  await startTask(cafe, task, plusTime(at, -25 * MINUTE));
   await cafe.act(task.to, at, [editRow('task', task.id, { status: 'done' })]);
 }
 
@@ -71,7 +71,7 @@ interface Comment {
   kind?: 'stuck';
 }
 
-export const comment = (
+export const addComment = (
   cafe: Cafe,
   task: DemoTask,
   { by, at, ...fields }: Comment,
