@@ -66,16 +66,18 @@ function ShiftAhead({ shift }: { shift: Shift }): ReactNode {
 function NoShift(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const plans = useMay('shift.manage');
+  const now = useNow();
+  const hasUpcomingShifts = useAll('shift').some(({ endAt }) => endAt > now);
+  const needsPlanning = useMay('shift.manage') && !hasUpcomingShifts;
   return (
     <GradientCard {...nav.link('Shifts')}>
       <Row gap={12}>
         <Stack gap={0} grow>
           <Text variant="heading" color="onFill">
-            {t('shifts.mine.none')}
+            {t(needsPlanning ? 'shifts.mine.nonePlanned' : 'shifts.mine.none')}
           </Text>
           <Text variant="caption" weight="medium" color="onFill">
-            {t(plans ? 'shifts.mine.noneHintManager' : 'shifts.mine.noneHint')}
+            {t(needsPlanning ? 'shifts.mine.nonePlannedHint' : 'shifts.mine.noneHint')}
           </Text>
         </Stack>
         <Icon name="calendar" size={28} color="onFill" />

@@ -3,10 +3,9 @@ import { brand, radii } from '@crewlark/theme';
 import { type ReactNode, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useCommit } from '@/components/changes/useCommit';
-import { AssigneePicker } from '@/components/people/AssigneePicker';
-import { useMemberNames } from '@/components/people/members';
 import { Tappable, Text } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { AssignSheet } from './AssignSheet';
 
 const width = 84 * Math.min(PixelRatio.getFontScale(), 2);
 
@@ -26,16 +25,7 @@ export function TakeButton({ task }: { task: Task }): ReactNode {
 
 export function AssignButton({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
-  const commit = useCommit();
-  const names = useMemberNames();
   const [isPickerOpen, setPickerOpen] = useState(false);
-
-  function assignTask(assigneeId: string | null): void {
-    if (!assigneeId) return;
-    const done = t('tasks.changed.assigned', { count: 1, to: names.short(assigneeId) });
-    commit(editRow('task', task.id, { assigneeId }), { done, undoable: true });
-  }
-
   return (
     <>
       <CardButton
@@ -43,15 +33,7 @@ export function AssignButton({ task }: { task: Task }): ReactNode {
         spokenLabel={t('tasks.card.assign', { title: task.title })}
         onPress={() => setPickerOpen(true)}
       />
-      <AssigneePicker
-        open={isPickerOpen}
-        title={task.title}
-        value={null}
-        deadline={task.deadline}
-        groupId={task.groupId}
-        onChange={assignTask}
-        onClose={() => setPickerOpen(false)}
-      />
+      {isPickerOpen && <AssignSheet task={task} onClose={() => setPickerOpen(false)} />}
     </>
   );
 }

@@ -15,9 +15,10 @@ export const shifts = {
     startsIn: 'In {{duration}}',
     progress: 'How much of the shift has passed',
     toConfirm: 'Please confirm',
-    none: 'No shifts planned',
+    none: 'No shift ahead',
     noneHint: 'Your next shift will show here.',
-    noneHintManager: 'Plan the week for your team.',
+    nonePlanned: 'No shifts planned',
+    nonePlannedHint: 'Plan the week for your team.',
   },
   week: {
     previous: 'Previous week',

@@ -24,7 +24,6 @@ export const today = {
   toTake: 'Up for grabs',
   attention: {
     none: 'All under control',
-    noOthers: 'Nothing besides the tasks on this page',
     noneHint: 'Nothing is late, stuck or waiting for someone.',
     reasons: {
       stuck: 'Can’t finish',
@@ -63,7 +62,6 @@ export const today = {
     unassigned_one: '{{count}} task needs someone',
     unassigned_other: '{{count}} tasks need someone',
     assignTask: 'Assign {{title}}',
-    assigned: 'Assigned to {{name}}',
     newTask: 'New task for {{name}}',
     noTasks: 'No tasks',
     showMore: 'Show {{count}} more',

@@ -17,9 +17,10 @@ export const shifts: Translation<'shifts'> = {
     startsIn: 'En {{duration}}',
     progress: 'Parte del turno que ha pasado',
     toConfirm: 'Por confirmar',
-    none: 'Sin turnos previstos',
+    none: 'No tienes turnos',
     noneHint: 'Aquí verás tu próximo turno.',
-    noneHintManager: 'Planifica la semana de tu equipo.',
+    nonePlanned: 'Sin turnos previstos',
+    nonePlannedHint: 'Planifica la semana de tu equipo.',
   },
   week: {
     previous: 'Semana anterior',

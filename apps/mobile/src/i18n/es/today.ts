@@ -26,7 +26,6 @@ export const today: Translation<'today'> = {
   toTake: 'Disponibles',
   attention: {
     none: 'Todo bajo control',
-    noOthers: 'Nada aparte de las tareas de esta página',
     noneHint: 'No hay nada atrasado, atascado ni sin asignar.',
     reasons: {
       stuck: 'No se pueden terminar',
@@ -65,7 +64,6 @@ export const today: Translation<'today'> = {
     unassigned_one: '{{count}} tarea sin responsable',
     unassigned_other: '{{count}} tareas sin responsable',
     assignTask: 'Asignar {{title}}',
-    assigned: 'Asignada a {{name}}',
     newTask: 'Nueva tarea para {{name}}',
     noTasks: 'Sin tareas',
     showMore: 'Mostrar {{count}} más',

@@ -8,10 +8,10 @@ import { useNav } from '@/navigation';
 const STATUS_ICONS: Record<TaskStatus, IconName> = {
   todo: 'ellipse-outline',
   in_progress: 'play-circle',
-  review: 'eye',
+  review: 'camera',
   rejected: 'close-circle',
   done: 'checkmark-circle',
-  cancelled: 'remove-circle',
+  cancelled: 'ban',
 };
 
 export const BoardTaskRow = memo(function BoardTaskRow({ task }: { task: Task }): ReactNode {

@@ -32,7 +32,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
   const nav = useNav();
   const commit = useCommit();
   const confirm = useConfirm();
-  const manages = useMay('group.manage');
+  const canManage = useMay('group.manage');
   const tasks = useOpenTasks(group);
   const [sheet, setSheet] = useState<'rename' | 'openTasks'>();
   const closeSheet = (): void => setSheet(undefined);
@@ -44,6 +44,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
       title: t('groups.remove.title', { name }),
       message: t('groups.remove.message'),
       confirmLabel: t('groups.remove.action'),
+      icon: 'trash',
       danger: true,
     });
     if (!confirmed) return;
@@ -55,7 +56,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
     <Screen
       title={name}
       footer={
-        manages && (
+        canManage && (
           <Row wrap>
             <ChooseMembers group={group} />
             <Button
@@ -67,7 +68,7 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
         )
       }
       actions={
-        manages && (
+        canManage && (
           <MenuButton
             title={name}
             items={[

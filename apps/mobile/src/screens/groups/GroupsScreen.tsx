@@ -1,15 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSortedGroups } from '@/components/people/options';
 import { EmptyState, Fab, Screen } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { useAll, useMay } from '@/store';
+import { useMay } from '@/store';
 import { GroupSheet } from './GroupSheet';
 import { GroupTile } from './GroupTile';
 
 export function GroupsScreen({ params }: ScreenProps<'Groups'>): ReactNode {
   const { t } = useTranslation();
-  const groups = [...useAll('group')].sort((a, b) => a.name.localeCompare(b.name));
+  const groups = useSortedGroups();
   const [creating, setCreating] = useState(false);
   const create = useMay('group.manage')
     ? { label: t('groups.new'), onPress: () => setCreating(true) }

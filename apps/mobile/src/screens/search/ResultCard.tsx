@@ -41,7 +41,7 @@ export const ResultCard = memo(function ResultCard({
     <Card {...nav.link(isTask ? 'Task' : 'Request', { id: row.id })} padding={12}>
       <Row gap={12} align="start">
         <IconBadge
-          icon={isTask ? 'list' : 'file-tray'}
+          icon={isTask ? 'checkbox' : 'file-tray'}
           tone={row.closedAt ? 'neutral' : 'blue'}
           size="small"
         />

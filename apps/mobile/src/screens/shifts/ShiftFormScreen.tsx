@@ -8,8 +8,8 @@ import {
 } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { useCommit } from '@/components/changes/useCommit';
-import { Button, FormTextField, Screen, useDiscardGuard } from '@/components/ui';
+import { useFormCommit } from '@/components/changes/useFormCommit';
+import { Button, FormTextField, Screen } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { type Routes, type ScreenProps, useNav } from '@/navigation';
 import { useNewId, useRow, useRows } from '@/store';
@@ -33,12 +33,11 @@ function ShiftForm({ params, shift }: { params: Routes['ShiftForm']; shift?: Shi
   const { t } = useTranslation();
   const zone = useFormat().timezone;
   const nav = useNav();
-  const commit = useCommit();
   const newId = useNewId();
   const reassignTasks = useTaskHandover();
   const { form, usual, week } = useShiftForm(params, initialShift);
   const { control, formState } = form;
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const commitForm = useFormCommit(formState.isDirty);
   const [isSaved, setIsSaved] = useState(false);
 
   const [memberId, days, times] = useWatch({ control, name: ['memberId', 'days', 'times'] });
@@ -57,10 +56,8 @@ function ShiftForm({ params, shift }: { params: Routes['ShiftForm']; shift?: Shi
         ? editRow('shift', initialShift.id, changedFields<Shift>(initialShift, fields))
         : createRow('shift', newId(), fields);
     });
-    if (commit(steps, { done: t('shifts.form.saved', { count: shiftCount }) }).status === 'refused')
-      return;
+    if (!commitForm(steps, t('shifts.form.saved', { count: shiftCount }))) return;
     setIsSaved(true);
-    disableDiscardGuard();
     nav.back();
     if (initialShift && initialShift.memberId !== memberId)
       void reassignTasks(initialShift, memberId);

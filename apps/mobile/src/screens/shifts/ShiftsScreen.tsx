@@ -37,6 +37,8 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
   const group = useRow('group', isOwnView ? undefined : params.groupId);
   const week = useWeek({ first: weekStart, group, mine: isOwnView });
   const { rota } = week;
+  // On a phone, the card would push the grid far down the screen.
+  const showsCoverChip = !isOwnView && !isExpanded;
 
   const changeWeek = (weeks: number): void => setParams({ week: plusDays(weekStart, weeks * 7) });
   const showThisWeek = useCallback(() => setParams({ week: undefined }), [setParams]);
@@ -84,10 +86,11 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
         <WeekOptions
           view={canSeeTeam ? (isOwnView ? 'mine' : 'team') : undefined}
           groupId={group?.id}
+          showsCoverChip={showsCoverChip}
           onChange={setParams}
           onThisWeek={isExpanded ? onThisWeek : undefined}
         />
-        <NeedsCoverCard />
+        {!showsCoverChip && <NeedsCoverCard />}
         <WeekNote week={week} planning={canManage && !isOwnView} onCopy={onCopy} />
         {isOwnView && (
           <UnconfirmedWeekCard

@@ -48,7 +48,7 @@ export function useReassign(): Handover {
 
   return async (shift, memberId) => {
     const done = t('shifts.cover.given', { name: names.short(memberId) });
-    const { status } = commit(editRow('shift', shift.id, { memberId }), { done });
+    const { status } = commit(editRow('shift', shift.id, { memberId }), { done, undoable: true });
     if (status === 'applied') await handOverTasks(shift, memberId);
   };
 }

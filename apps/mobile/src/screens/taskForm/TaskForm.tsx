@@ -51,16 +51,17 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
         footer={
           <Row align="stretch">
             {isNew && (
-              <Button
-                grow
-                variant="secondary"
-                label={t('taskForm.saveAndAdd')}
-                onPress={() => save(onAnother)}
-              />
+              <Row align="stretch" style={styles.secondaryButton}>
+                <Button
+                  grow
+                  size="small"
+                  variant="secondary"
+                  label={t('taskForm.saveAndAdd')}
+                  onPress={() => save(onAnother)}
+                />
+              </Row>
             )}
-            <Row align="stretch" style={styles.saveButton}>
-              <Button grow label={t('common.save')} onPress={() => save(onSaved)} />
-            </Row>
+            <Button grow label={t('common.save')} onPress={() => save(onSaved)} />
           </Row>
         }
       >
@@ -83,5 +84,5 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
   );
 }
 
-// Save never shrinks, so only the longer label beside it wraps.
-const styles = StyleSheet.create({ saveButton: { flexGrow: 1, flexShrink: 0 } });
+// Its label wraps on a phone, so that Save stays the larger button.
+const styles = StyleSheet.create({ secondaryButton: { width: '42%', minWidth: 128 } });

@@ -1,25 +1,23 @@
 import { clip, compareText, isOpen } from '@crewlark/core';
 import { type ReactNode, useMemo } from 'react';
+import { useGroupOptions } from '@/components/people/options';
 import { ChoiceChips, Field, SelectField } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useAll } from '@/store';
 import { useDraftField } from './draftHooks';
 
-const MOST_GROUP_CHIPS = 8;
+const MAX_GROUP_CHIP_COUNT = 8;
 const REQUEST_HINT_LENGTH = 80;
 
 export function GroupField(): ReactNode {
   const { t } = useTranslation();
-  const groups = [...useAll('group')].sort((a, b) => a.name.localeCompare(b.name));
+  const groups = useGroupOptions();
   const choice = {
     ...useDraftField('groupId'),
     label: t('taskForm.group'),
-    options: [
-      { value: null, label: t('taskForm.noGroup') },
-      ...groups.map(({ id, name }) => ({ value: id, label: name })),
-    ],
+    options: [{ value: null, label: t('taskForm.noGroup') }, ...groups],
   };
-  if (groups.length > MOST_GROUP_CHIPS) return <SelectField {...choice} />;
+  if (groups.length > MAX_GROUP_CHIP_COUNT) return <SelectField {...choice} />;
   return (
     <Field label={choice.label} hint={groups.length === 0 ? t('taskForm.noGroups') : undefined}>
       <ChoiceChips {...choice} />

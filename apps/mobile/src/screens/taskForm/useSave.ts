@@ -1,31 +1,23 @@
 import type { Step } from '@crewlark/core';
-import { useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import { useCommit } from '@/components/changes/useCommit';
-import { useDiscardGuard, useToast } from '@/components/ui';
+import { useFormCommit } from '@/components/changes/useFormCommit';
+import { useToast } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 
-/** Saves a form once, and until then keeps its input: through errors, refusals and Back. */
+/** Returns a function that validates `form`, and commits its change or reports its errors. */
 export function useSave<Input extends FieldValues, Valid>(
   form: UseFormReturn<Input, unknown, Valid>,
-  changeOf: (valid: Valid) => { steps: Step[]; done: string },
-): (then: (saved: Valid) => void) => void {
+  buildChange: (valid: Valid) => { steps: Step[]; done: string },
+): (onSaved: (saved: Valid) => void) => void {
   const { t } = useTranslation();
   const toast = useToast();
-  const commit = useCommit();
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
-  // The form stays under the thumb while it slides away, where a second tap would save again.
-  const isSaved = useRef(false);
+  const commitForm = useFormCommit(form.formState.isDirty);
 
-  return (then) => {
-    function save(valid: Valid): void {
-      if (isSaved.current) return;
-      const { steps, done } = changeOf(valid);
-      if (commit(steps, { done }).status === 'refused') return;
-      isSaved.current = true;
-      allowLeaving();
-      then(valid);
+  return (onSaved) => {
+    function saveValues(values: Valid): void {
+      const { steps, done } = buildChange(values);
+      if (commitForm(steps, done)) onSaved(values);
     }
-    void form.handleSubmit(save, () => toast({ tone: 'red', message: t('taskForm.fix') }))();
+    void form.handleSubmit(saveValues, () => toast({ tone: 'red', message: t('taskForm.fix') }))();
   };
 }

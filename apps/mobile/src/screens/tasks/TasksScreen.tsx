@@ -8,6 +8,7 @@ import { useTaskChanges } from './changing/useTaskChanges';
 import { NoTasks } from './list/NoTasks';
 import { PickedActions } from './list/PickedActions';
 import { TaskFilters } from './list/TaskFilters';
+import { useNewTaskLink } from './list/useNewTaskLink';
 import { usePicking } from './list/usePicking';
 import { useTaskFilter } from './list/useTaskFilter';
 import { useTaskSections } from './list/useTaskSections';
@@ -16,6 +17,7 @@ export function TasksScreen({ params, setParams }: ScreenProps<'Tasks'>): ReactN
   const { t } = useTranslation();
   const nav = useNav();
   const filter = useTaskFilter(params);
+  const newTaskLink = useNewTaskLink(filter);
   const sections = useTaskSections(filter);
   const { pickedIds, picked, begin, toggle, pickAll, end } = usePicking(sections);
   const changes = useTaskChanges(picked, end);
@@ -54,7 +56,7 @@ export function TasksScreen({ params, setParams }: ScreenProps<'Tasks'>): ReactN
             <IconButton icon="search-outline" label={t('common.search')} {...nav.link('Search')} />
           </>
         ),
-        fab: <Fab label={t('tasks.list.add')} {...nav.link('TaskForm')} />,
+        fab: <Fab label={t('tasks.list.add')} {...newTaskLink} />,
       };
 
   return (

@@ -26,6 +26,7 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
       title: t('templates.remove.title', { title }),
       message: t('templates.remove.message'),
       confirmLabel: t('templates.remove.confirm'),
+      icon: 'trash',
       danger: true,
     });
     if (confirmed) commit(deleteRow('template', id), { done: t('templates.deleted') });
@@ -48,11 +49,16 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
           title={title}
           items={[
             {
-              label: t('common.edit'),
+              label: t('templates.edit'),
               icon: 'create',
               onPress: () => nav.open('TemplateForm', { id }),
             },
-            { label: t('common.delete'), icon: 'trash', danger: true, onPress: deleteTemplate },
+            {
+              label: t('templates.remove.confirm'),
+              icon: 'trash',
+              danger: true,
+              onPress: deleteTemplate,
+            },
           ]}
         />
         <Button

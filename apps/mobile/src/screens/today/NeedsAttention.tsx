@@ -5,21 +5,20 @@ import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { ConcernRow } from './ConcernRow';
 import { useConcerns } from './useConcerns';
-import { useMyTasks, useTasksToTake } from './useOwnWork';
 
-const MAX_ROW_COUNT = 4;
+interface Props {
+  maxRowCount: number;
+  showEmptyState?: boolean;
+}
 
-export function NeedsAttention({ showEmptyState }: { showEmptyState?: boolean }): ReactNode {
+export function NeedsAttention({ maxRowCount, showEmptyState }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const allConcerns = useConcerns();
-  // Tasks that Today already shows as cards are not repeated here.
-  const cardIds = new Set([...useMyTasks().shown, ...useTasksToTake().shown].map(({ id }) => id));
-  const concerns = allConcerns.filter(({ id }) => !cardIds.has(id));
+  const concerns = useConcerns();
   if (concerns.length === 0 && !showEmptyState) return null;
 
   const title = t('nav.titles.Attention');
-  const totalCount = allConcerns.length;
+  const totalCount = concerns.length;
   const seeAllAction = { label: t('common.seeAll'), ...nav.link('Attention') };
   return (
     <Stack role="region" aria-label={title}>
@@ -29,15 +28,11 @@ export function NeedsAttention({ showEmptyState }: { showEmptyState?: boolean })
         {...(totalCount > 0 && { count: totalCount, action: seeAllAction })}
       />
       <ListCard>
-        {leadingConcerns(concerns, MAX_ROW_COUNT).map((concern) => (
+        {leadingConcerns(concerns, maxRowCount).map((concern) => (
           <ConcernRow key={concern.id} concern={concern} />
         ))}
         {concerns.length === 0 && (
-          <ListRow
-            icon="checkmark-done"
-            tone="green"
-            title={t(totalCount > 0 ? 'today.attention.noOthers' : 'today.attention.none')}
-          />
+          <ListRow icon="checkmark-done" tone="green" title={t('today.attention.none')} />
         )}
       </ListCard>
     </Stack>

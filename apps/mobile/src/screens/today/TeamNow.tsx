@@ -9,9 +9,7 @@ import { useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMe } from '@/store';
 
-const MAX_ROW_COUNT = 6;
-
-export function TeamNow(): ReactNode {
+export function TeamNow({ maxRowCount }: { maxRowCount: number }): ReactNode {
   const { t } = useTranslation();
   const boardLink = useNav().link('Board');
   const me = useMe();
@@ -21,12 +19,12 @@ export function TeamNow(): ReactNode {
   if (memberDays.length === 0) return null;
 
   const title = t('today.team.title');
-  const hiddenCount = memberDays.length - MAX_ROW_COUNT;
+  const hiddenCount = memberDays.length - maxRowCount;
   return (
     <Stack role="region" aria-label={title}>
       <SectionHeader title={title} action={{ label: t('today.team.openBoard'), ...boardLink }} />
       <ListCard>
-        {memberDays.slice(0, MAX_ROW_COUNT).map((memberDay) => (
+        {memberDays.slice(0, maxRowCount).map((memberDay) => (
           <MemberStatusRow key={memberDay.memberId} memberDay={memberDay} />
         ))}
         {hiddenCount > 0 && (

@@ -35,7 +35,7 @@ export function TodayScreen(): ReactNode {
         <>
           {hasTwoColumns && isManager && <NewWorkButtons />}
           {hasTwoColumns && (
-            <IconButton icon="search" label={t('common.search')} {...nav.link('Search')} />
+            <IconButton icon="search-outline" label={t('common.search')} {...nav.link('Search')} />
           )}
           <Bell />
         </>

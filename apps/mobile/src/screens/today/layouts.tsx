@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { MyShiftCard } from '@/components/shifts/MyShiftCard';
 import { NeedsCoverCard } from '@/components/shifts/NeedsCoverCard';
 import { Row, Stack } from '@/components/ui';
-import { useMe, useRows } from '@/store';
 import { Counts } from './Counts';
 import { GettingStarted } from './GettingStarted';
 import { NeedsAttention } from './NeedsAttention';
@@ -33,24 +32,21 @@ function TwoColumnLayout({ left, right }: { left: ReactNode; right: ReactNode })
 }
 
 export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
-  const memberId = useMe().id;
-  const hasOwnTasks = useRows((rows) => rows.list('openMemberTasks', memberId).length > 0);
-
   if (hasTwoColumns) {
     return (
       <TwoColumnLayout
         left={
           <>
             <GettingStarted />
-            <NeedsAttention showEmptyState />
+            <NeedsAttention maxRowCount={4} showEmptyState />
             <NeedsCoverCard />
-            <TeamNow />
+            <TeamNow maxRowCount={6} />
           </>
         }
         right={
           <>
-            <MyTasks />
-            <TasksToTake />
+            <MyTasks maxCardCount={4} />
+            <TasksToTake maxCardCount={2} />
             <NextShifts />
           </>
         }
@@ -63,13 +59,12 @@ export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
       <Counts />
       <NewWorkButtons />
       <GettingStarted />
-      {hasOwnTasks && <MyTasks />}
-      <NeedsAttention />
+      {/* Few rows each, so that both sections start on a phone's first screen. */}
+      <NeedsAttention maxRowCount={3} />
+      <TeamNow maxRowCount={4} />
       <NeedsCoverCard />
-      <TeamNow />
-      {/* The empty state goes below the team's sections, so that it does not displace them. */}
-      {!hasOwnTasks && <MyTasks />}
-      <TasksToTake />
+      <MyTasks maxCardCount={3} />
+      <TasksToTake maxCardCount={2} />
     </>
   );
 }
@@ -77,17 +72,18 @@ export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
 export function EmployeeLayout({ hasTwoColumns }: LayoutProps): ReactNode {
   const secondarySections = (
     <>
-      <TasksToTake />
+      <TasksToTake maxCardCount={3} />
       <NextShifts />
       <NeedsCoverCard />
     </>
   );
-  if (hasTwoColumns) return <TwoColumnLayout left={<MyTasks />} right={secondarySections} />;
+  if (hasTwoColumns)
+    return <TwoColumnLayout left={<MyTasks maxCardCount={6} />} right={secondarySections} />;
   return (
     <>
       <MyShiftCard />
       <Counts />
-      <MyTasks />
+      <MyTasks maxCardCount={6} />
       {secondarySections}
     </>
   );

@@ -1,26 +1,34 @@
-import { NOBODY, type TaskFilter } from '@crewlark/core';
-import type { ReactNode } from 'react';
+import { byWorkLeft, NOBODY, type Task, type TaskFilter, tasksToTake } from '@crewlark/core';
+import { type ReactNode, useMemo } from 'react';
 import { TaskCard } from '@/components/tasks/TaskCard';
 import { EmptyState, SectionHeader, Stack } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { type Excerpt, useMyTasks, useTasksToTake } from './useOwnWork';
+import { useAll, useList, useMe } from '@/store';
 
-interface Props extends Excerpt {
+interface SectionProps {
+  maxCardCount: number;
+}
+
+interface Props extends SectionProps {
   title: string;
-  /** Finds them all in the Tasks list. */
+  tasks: Task[];
+  /** The filter that shows all of `tasks` in the Tasks list. */
   filter: TaskFilter;
   children?: ReactNode;
 }
 
-function TaskSection({ title, shown, total, filter, children }: Props): ReactNode {
+function TaskSection({ title, tasks, maxCardCount, filter, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const seeAll = { label: t('common.seeAll'), ...useNav().link('Tasks', filter) };
+  const seeAllAction = { label: t('common.seeAll'), ...useNav().link('Tasks', filter) };
   return (
     <Stack role="region" aria-label={title}>
-      <SectionHeader title={title} {...(total > 0 && { count: total, action: seeAll })} />
+      <SectionHeader
+        title={title}
+        {...(tasks.length > 0 && { count: tasks.length, action: seeAllAction })}
+      />
       <Stack gap={8}>
-        {shown.map(({ id }) => (
+        {tasks.slice(0, maxCardCount).map(({ id }) => (
           <TaskCard key={id} taskId={id} />
         ))}
         {children}
@@ -29,30 +37,40 @@ function TaskSection({ title, shown, total, filter, children }: Props): ReactNod
   );
 }
 
-export function MyTasks(): ReactNode {
+export function MyTasks(props: SectionProps): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
-  const tasks = useMyTasks();
+  const memberId = useMe().id;
+  const openTasks = useList('openMemberTasks', memberId);
+  const tasks = useMemo(() => openTasks.toSorted(byWorkLeft), [openTasks]);
+  const formLink = nav.link('TaskForm', { draft: { assigneeId: memberId } });
   return (
-    <TaskSection {...tasks} title={t('today.mine.title')} filter={{ scope: 'mine' }}>
-      {tasks.total === 0 && (
+    <TaskSection {...props} tasks={tasks} title={t('today.mine.title')} filter={{ scope: 'mine' }}>
+      {tasks.length === 0 && (
         <EmptyState
           compact
           icon="checkmark-done"
           tone="green"
           title={t('today.mine.none')}
           hint={t('today.mine.noneHint')}
-          action={{ label: t('today.mine.add'), ...nav.link('TaskForm') }}
+          action={{ label: t('today.mine.add'), ...formLink }}
         />
       )}
     </TaskSection>
   );
 }
 
-export function TasksToTake(): ReactNode {
+export function TasksToTake(props: SectionProps): ReactNode {
   const { t } = useTranslation();
-  const tasks = useTasksToTake();
-  if (tasks.total === 0) return null;
+  const allTasks = useAll('task');
+  const groups = useAll('group');
+  const memberId = useMe().id;
+  const now = useNow();
+  const tasks = useMemo(
+    () => tasksToTake(allTasks, { memberId, groups, now }),
+    [allTasks, memberId, groups, now],
+  );
+  if (tasks.length === 0) return null;
   const filter = { scope: 'group', assigneeId: NOBODY } as const;
-  return <TaskSection {...tasks} title={t('today.toTake')} filter={filter} />;
+  return <TaskSection {...props} tasks={tasks} title={t('today.toTake')} filter={filter} />;
 }

@@ -17,7 +17,7 @@ export function ClientHistoryLink({ request }: { request: ClientRequest }): Reac
   return (
     <ListRow
       {...nav.link('Client', { name: request.clientName })}
-      leading={<Icon name="albums-outline" size={18} color="quiet" />}
+      leading={<Icon name="file-tray-stacked-outline" size={18} color="quiet" />}
       title={
         others.length > 0
           ? t(`requests.detail.${which}`, { count: others.length })

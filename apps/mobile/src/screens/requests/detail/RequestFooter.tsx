@@ -21,8 +21,11 @@ export function RequestFooter({ request, progress }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const commit = useCommit();
-  const moveTo = (status: RequestStatus, done: string): void =>
-    void commit(editRow('clientRequest', request.id, { status }), { done });
+  const setStatus = (status: RequestStatus, done: string): void =>
+    void commit(editRow('clientRequest', request.id, { status }), {
+      done,
+      undoable: status === 'done',
+    });
 
   if (!isOpen(request)) {
     return (
@@ -31,7 +34,7 @@ export function RequestFooter({ request, progress }: Props): ReactNode {
         icon="refresh"
         label={t('requests.detail.reopen')}
         onPress={() =>
-          moveTo(progress.total > 0 ? 'in_progress' : 'new', t('requests.detail.reopened'))
+          setStatus(progress.total > 0 ? 'in_progress' : 'new', t('requests.detail.reopened'))
         }
       />
     );
@@ -54,7 +57,7 @@ export function RequestFooter({ request, progress }: Props): ReactNode {
           variant={finished ? 'primary' : 'secondary'}
           icon="checkmark"
           label={t('requests.detail.markDone')}
-          onPress={() => moveTo('done', t('requests.detail.markedDone'))}
+          onPress={() => setStatus('done', t('requests.detail.markedDone'))}
         />
       )}
       {!finished && createTask}

@@ -1,46 +1,50 @@
-import { type ClientRequest, deleteRow, editRow, type Input, isOpen } from '@crewlark/core';
+import { type ClientRequest, deleteRow, editRow, isOpen } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
-import { Button, ListCard, ListRow, MenuButton, Sheet, Text, useConfirm } from '@/components/ui';
+import { MenuButton, useConfirm } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
+import { type LinkedTasksChoice, LinkedTasksSheet, type RequestAction } from './LinkedTasksSheet';
 
-type Ending = 'cancel' | 'delete';
-
-export function RequestMenu({
-  request,
-  openTasks: count,
-}: {
+interface Props {
   request: ClientRequest;
-  openTasks: number;
-}): ReactNode {
+  openTaskCount: number;
+}
+
+export function RequestMenu({ request, openTaskCount }: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const commit = useCommit();
   const confirm = useConfirm();
-  const [asking, setAsking] = useState<Ending>();
+  const [pendingAction, setPendingAction] = useState<RequestAction>();
   const { id } = request;
 
-  function end(ending: Ending, linkedTasks?: Input<'clientRequest'>['linkedTasks']): void {
-    setAsking(undefined);
+  function commitAction(action: RequestAction, linkedTasks?: LinkedTasksChoice): void {
+    setPendingAction(undefined);
     const step =
-      ending === 'delete'
+      action === 'delete'
         ? deleteRow('clientRequest', id, { linkedTasks })
         : editRow('clientRequest', id, { status: 'cancelled', linkedTasks });
-    const { status } = commit(step, { done: t(`requests.${ending}.done`), undoable: true });
-    if (status === 'applied' && ending === 'delete') nav.back();
+    const { status } = commit(step, { done: t(`requests.${action}.done`), undoable: true });
+    if (status === 'applied' && action === 'delete') nav.back();
   }
 
-  async function ask(ending: Ending): Promise<void> {
-    if (count > 0) return setAsking(ending);
-    const sure = await confirm({
-      title: t(`requests.${ending}.title`),
-      message: t(`requests.${ending}.message`),
-      confirmLabel: t(`requests.${ending}.action`),
+  function cancelRequest(): void {
+    if (openTaskCount > 0) setPendingAction('cancel');
+    else commitAction('cancel');
+  }
+
+  async function deleteRequest(): Promise<void> {
+    if (openTaskCount > 0) return setPendingAction('delete');
+    const confirmed = await confirm({
+      title: t('requests.delete.title'),
+      message: t('requests.delete.message'),
+      confirmLabel: t('requests.delete.action'),
       cancelLabel: t('requests.ending.keep'),
+      icon: 'trash',
       danger: true,
     });
-    if (sure) end(ending);
+    if (confirmed) commitAction('delete');
   }
 
   return (
@@ -55,49 +59,25 @@ export function RequestMenu({
           },
           isOpen(request) && {
             label: t('requests.cancel.action'),
-            icon: 'close-circle',
+            icon: 'ban',
             danger: true,
-            onPress: () => void ask('cancel'),
+            onPress: cancelRequest,
           },
           {
             label: t('requests.delete.action'),
             icon: 'trash',
             danger: true,
-            onPress: () => void ask('delete'),
+            onPress: deleteRequest,
           },
         ]}
       />
-      {asking && (
-        <Sheet
-          open
-          title={t(`requests.${asking}.title`)}
-          subtitle={t(`requests.${asking}.message`)}
-          onClose={() => setAsking(undefined)}
-          footer={
-            <Button
-              variant="secondary"
-              label={t('requests.ending.keep')}
-              onPress={() => setAsking(undefined)}
-            />
-          }
-        >
-          <Text variant="label">{t('requests.ending.question', { count })}</Text>
-          <ListCard>
-            <ListRow
-              icon="unlink"
-              title={t('requests.ending.unlink', { count })}
-              subtitle={t('requests.ending.unlinkHint')}
-              onPress={() => end(asking, 'unlink')}
-            />
-            <ListRow
-              danger
-              icon="close-circle"
-              title={t('requests.ending.cancel', { count })}
-              subtitle={t('requests.ending.cancelHint')}
-              onPress={() => end(asking, 'cancel')}
-            />
-          </ListCard>
-        </Sheet>
+      {pendingAction && (
+        <LinkedTasksSheet
+          action={pendingAction}
+          openTaskCount={openTaskCount}
+          onSelect={(choice) => commitAction(pendingAction, choice)}
+          onClose={() => setPendingAction(undefined)}
+        />
       )}
     </>
   );

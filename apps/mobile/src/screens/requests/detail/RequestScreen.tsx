@@ -40,7 +40,7 @@ function RequestDetail({ request }: { request: ClientRequest }): ReactNode {
     <Screen
       title={t('requests.one')}
       body="list"
-      actions={manages && <RequestMenu request={request} openTasks={progress.open} />}
+      actions={manages && <RequestMenu request={request} openTaskCount={progress.open} />}
       footer={manages && <RequestFooter request={request} progress={progress} />}
     >
       <List

@@ -8,11 +8,10 @@ import {
   requestFields,
   type Step,
 } from '@crewlark/core';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { useCommit } from '@/components/changes/useCommit';
-import { useDiscardGuard } from '@/components/ui';
+import { useFormCommit } from '@/components/changes/useFormCommit';
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useNewId, useReplica } from '@/store';
@@ -34,7 +33,7 @@ interface Result {
   question: MoveQuestion | undefined;
 }
 
-const startingValues = ({ request, draft }: RequestSource): Fields => ({
+const getInitialValues = ({ request, draft }: RequestSource): Fields => ({
   clientName: draft?.clientName ?? request?.clientName ?? '',
   clientPhone: draft?.clientPhone ?? request?.clientPhone ?? '',
   address: draft?.address ?? request?.address ?? '',
@@ -47,29 +46,22 @@ export function useRequestForm({ request, draft }: RequestSource): Result {
   const { timezone: zone } = useFormat();
   const { store, editor } = useReplica();
   const nav = useNav();
-  const commit = useCommit();
   const newId = useNewId();
-  const form = useSchemaForm(requestFields, startingValues({ request, draft }));
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+  const form = useSchemaForm(requestFields, getInitialValues({ request, draft }));
+  const commitForm = useFormCommit(form.formState.isDirty);
   const [question, setQuestion] = useState<MoveQuestion>();
   // Edits count from the request as it was opened, so what a colleague changes meanwhile stands.
   const [opened] = useState(request);
-  // A second tap may land before the screen has left.
-  const saved = useRef(false);
 
-  function save(steps: Step[], leave: () => void): void {
+  function saveSteps(steps: Step[], onSaved: () => void): void {
     setQuestion(undefined);
-    if (saved.current) return;
-    saved.current = commit(steps, { done: t('requests.form.saved') }).status === 'applied';
-    if (!saved.current) return;
-    allowLeaving();
-    leave();
+    if (commitForm(steps, t('requests.form.saved'))) onSaved();
   }
 
-  function update(current: ClientRequest, changed: Partial<Fields>): void {
+  function updateRequest(current: ClientRequest, changed: Partial<Fields>): void {
     const saveWith = (moves: DeadlineMove[]): void => {
       const taskSteps = moves.map(({ taskId, to }) => editRow('task', taskId, { deadline: to }));
-      save([editRow('clientRequest', current.id, changed), ...taskSteps], nav.back);
+      saveSteps([editRow('clientRequest', current.id, changed), ...taskSteps], nav.back);
     };
     const { dueAt } = changed;
     if (!dueAt) return saveWith([]);
@@ -79,16 +71,16 @@ export function useRequestForm({ request, draft }: RequestSource): Result {
     setQuestion({ dueAt, moves, onAnswer: saveWith, onClose: () => setQuestion(undefined) });
   }
 
-  function accept(values: Fields): void {
+  function saveValues(values: Fields): void {
     const fields = {
       ...values,
       clientPhone: values.clientPhone || null,
       address: values.address || null,
     };
-    if (request && opened) return update(request, changedFields<Fields>(opened, fields));
+    if (request && opened) return updateRequest(request, changedFields<Fields>(opened, fields));
     const id = newId();
-    save([createRow('clientRequest', id, fields)], () => nav.replace('Request', { id }));
+    saveSteps([createRow('clientRequest', id, fields)], () => nav.replace('Request', { id }));
   }
 
-  return { form, question, submit: () => void form.handleSubmit(accept)() };
+  return { form, question, submit: () => void form.handleSubmit(saveValues)() };
 }

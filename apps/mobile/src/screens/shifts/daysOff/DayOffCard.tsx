@@ -62,8 +62,11 @@ export function DayOffCard({ dayOff }: { dayOff: DayOff }): ReactNode {
 function Answers({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const commit = useCommit();
-  function answer(status: 'approved' | 'declined'): void {
-    commit(editRow('dayOff', id, { status }), { done: t(`shifts.daysOff.answered.${status}`) });
+  function answerRequest(status: 'approved' | 'declined'): void {
+    commit(editRow('dayOff', id, { status }), {
+      done: t(`shifts.daysOff.answered.${status}`),
+      undoable: true,
+    });
   }
   return (
     <Row wrap>
@@ -72,13 +75,13 @@ function Answers({ id }: { id: string }): ReactNode {
         size="small"
         variant="danger"
         label={t('shifts.daysOff.decline')}
-        onPress={() => answer('declined')}
+        onPress={() => answerRequest('declined')}
       />
       <Button
         grow
         size="small"
         label={t('shifts.daysOff.approve')}
-        onPress={() => answer('approved')}
+        onPress={() => answerRequest('approved')}
       />
     </Row>
   );

@@ -10,10 +10,10 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCommit } from '@/components/changes/useCommit';
+import { useMemberOptions } from '@/components/people/options';
 import { Button, DayField, FormTextField, SelectField, Sheet } from '@/components/ui';
 import { useFormat, useSchemaForm, useTranslation } from '@/i18n';
 import { useMay, useMe, useNewId } from '@/store';
-import { usePeopleOptions } from '../options';
 
 interface Props {
   title: string;
@@ -28,7 +28,7 @@ export function DayOffSheet(sheet: Props): ReactNode {
   const commit = useCommit();
   const newId = useNewId();
   const plans = useMay('shift.manage');
-  const people = usePeopleOptions();
+  const people = useMemberOptions();
   const tomorrow = plusDays(today, 1);
   const { control, handleSubmit, reset, setValue } = useSchemaForm(dayOffFields, {
     memberId: useMe().id,

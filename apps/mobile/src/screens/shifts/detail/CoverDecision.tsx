@@ -73,9 +73,10 @@ function Answers({ shift, chosen }: { shift: Shift; chosen: string | undefined }
     ? t('shifts.cover.giveTo', { name: names.short(chosen) })
     : t('shifts.cover.reassign');
 
-  function keep(): void {
+  function keepMember(): void {
     commit(editRow('shift', shift.id, { status: 'planned' }), {
       done: t('shifts.swap.refused', { name }),
+      undoable: true,
     });
   }
 
@@ -85,7 +86,7 @@ function Answers({ shift, chosen }: { shift: Shift; chosen: string | undefined }
         <Button
           variant="secondary"
           label={isOwn ? t('shifts.swap.keep') : keepLabel}
-          onPress={keep}
+          onPress={keepMember}
         />
       )}
       <Button

@@ -29,7 +29,7 @@ export function ShiftMenu({
       items={[
         {
           label: t('shifts.form.edit'),
-          icon: 'create-outline',
+          icon: 'create',
           onPress: () => nav.open('ShiftForm', { id }),
         },
         onReassign && {
@@ -44,7 +44,7 @@ export function ShiftMenu({
         },
         {
           label: t('shifts.detail.delete'),
-          icon: 'trash-outline',
+          icon: 'trash',
           danger: true,
           onPress: deleteShift,
         },

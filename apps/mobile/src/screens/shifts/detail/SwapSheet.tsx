@@ -1,11 +1,11 @@
 import { editRow, type Shift, shiftsDuring } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
+import { useMemberOptions } from '@/components/people/options';
 import { shiftTimes, shiftWhen } from '@/components/shifts/wording';
 import { Button, SelectField, Sheet } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useRows } from '@/store';
-import { usePeopleOptions } from '../options';
 
 export function SwapSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function SwapSheet({ shift, onClose }: { shift: Shift; onClose: () => voi
 
   // Unless the rota is shared, the device cannot tell who is free, so nobody is called free.
   const meanwhile = useRows((rows) => shiftsDuring(rows, shift));
-  const colleagues = usePeopleOptions()
+  const colleagues = useMemberOptions()
     .filter(({ value }) => value !== shift.memberId)
     .map((option) => {
       const clash = meanwhile.find(({ memberId }) => memberId === option.value);

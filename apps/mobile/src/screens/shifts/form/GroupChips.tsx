@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { useGroupOptions } from '@/components/people/options';
 import { ChoiceChips, Field } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useGroupOptions } from '../options';
 
 interface Props {
   value: string | null;

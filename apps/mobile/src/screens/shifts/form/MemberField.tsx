@@ -1,10 +1,10 @@
 import { latestShiftOf } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { useMemberOptions } from '@/components/people/options';
 import { SelectField } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useAll } from '@/store';
-import { usePeopleOptions } from '../options';
 import type { ShiftForm } from './useShiftForm';
 
 interface Props extends Pick<ShiftForm, 'form'> {
@@ -16,7 +16,7 @@ export function MemberField({ form, prefills }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const shifts = useAll('shift');
-  const options = usePeopleOptions();
+  const options = useMemberOptions();
   const { field, fieldState } = useController({ control: form.control, name: 'memberId' });
 
   function selectMember(memberId: string): void {

@@ -4,15 +4,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles } from '@/components/ui';
 import { DayHead } from './DayHead';
-import { nameColumn, useDensity } from './density';
+import { NAME_COLUMN_WIDTH, useDensity } from './density';
 import { Headcount } from './Headcount';
 
 export function GridHeader({ rota }: { rota: Rota }): ReactNode {
   const styles = useStyles();
-  const density = useDensity();
+  const isExpanded = useDensity() === 'roomy';
   return (
-    <View style={[styles.header, density === 'roomy' && styles.expanded]}>
-      <View style={nameColumn[density]} />
+    <View style={[styles.header, isExpanded && styles.expanded]}>
+      {isExpanded && <View style={styles.nameColumn} />}
       {rota.days.map((day, index) => (
         <View key={index} style={styles.column}>
           <DayHead day={day} />
@@ -26,10 +26,10 @@ export function GridHeader({ rota }: { rota: Rota }): ReactNode {
 const useStyles = makeStyles((colors) => ({
   header: {
     flexDirection: 'row',
-    gap: 2,
-    paddingTop: 10,
-    paddingBottom: 4,
-    paddingHorizontal: 4,
+    gap: 3,
+    paddingTop: 6,
+    paddingBottom: 2,
+    paddingHorizontal: 6,
     borderWidth: 1,
     borderBottomWidth: 0,
     borderColor: colors.outline,
@@ -37,6 +37,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radii.card,
     backgroundColor: colors.card,
   },
-  expanded: { gap: 4, paddingHorizontal: 16 },
+  expanded: { gap: 4, paddingTop: 10, paddingBottom: 4, paddingHorizontal: 16 },
+  nameColumn: { width: NAME_COLUMN_WIDTH },
   column: { flex: 1 },
 }));

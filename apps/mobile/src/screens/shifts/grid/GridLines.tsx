@@ -21,7 +21,7 @@ export function GridLines({ lines, groupId, held }: Props): ReactNode {
   const styles = useStyles();
   const density = useDensity();
   const names = useMemberNames();
-  const plans = useMay('shift.manage');
+  const canManage = useMay('shift.manage');
 
   // The lines further down follow a moment later, so a large team's week turns as fast as a small one's.
   const top = lines.slice(0, FIRST_SCREENFUL);
@@ -36,10 +36,11 @@ export function GridLines({ lines, groupId, held }: Props): ReactNode {
           key={line.memberId}
           line={line}
           name={names.short(line.memberId)}
+          fullName={names.full(line.memberId)}
           groupId={groupId}
           density={density}
-          opens={held}
-          plans={plans && held}
+          canOpen={held}
+          canPlan={canManage && held}
         />
       ))}
     </View>
@@ -48,8 +49,8 @@ export function GridLines({ lines, groupId, held }: Props): ReactNode {
 
 const useStyles = makeStyles((colors) => ({
   lines: {
-    gap: 3,
-    paddingHorizontal: 4,
+    gap: 8,
+    paddingHorizontal: 6,
     paddingBottom: 8,
     borderWidth: 1,
     borderTopWidth: 0,

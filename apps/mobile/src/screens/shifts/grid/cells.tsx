@@ -37,7 +37,7 @@ export function ShiftCell({ label, href, onPress, ...face }: Face & Pressing): R
 }
 
 /** Seven columns on a phone leave room for "10:30p", and not for "10:30pm". */
-const squeezed = (time: string): string => time.replace(/(:\d\d[ap])m$/, '$1');
+const abbreviateTime = (time: string): string => time.replace(/(:\d\d[ap])m$/, '$1');
 
 const ShiftFace = memo(function ShiftFace(face: Face): ReactNode {
   const { start, end, overnight, status, statusWord, density } = face;
@@ -57,16 +57,17 @@ const ShiftFace = memo(function ShiftFace(face: Face): ReactNode {
       </>
     );
   }
-  const small = [styles.times, styles[density], ink];
+  const timeStyle = [styles.times, styles[density], ink];
   return (
     <>
-      <NativeText allowFontScaling={false} style={small}>
-        {`${squeezed(start)}\n${squeezed(end)}`}
+      <NativeText allowFontScaling={false} style={timeStyle}>
+        {`${abbreviateTime(start)}\n`}
+        <NativeText style={styles.endTime}>{abbreviateTime(end)}</NativeText>
       </NativeText>
       {(icon || overnight) && (
         <View style={styles.marks}>
           {overnight && (
-            <NativeText allowFontScaling={false} style={small}>
+            <NativeText allowFontScaling={false} style={timeStyle}>
               +1
             </NativeText>
           )}
@@ -98,12 +99,13 @@ export function EmptyCell({ dayOff, word, alone, ...press }: EmptyProps): ReactN
 
 const useStyles = makeStyles((colors) => ({
   cell: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.small },
-  full: { flexGrow: 1, minHeight: measures.target, paddingVertical: 2 },
+  full: { flexGrow: 1, minHeight: measures.control, paddingVertical: 3 },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
   requested: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.fieldOutline },
   approved: { backgroundColor: colors.soft },
-  times: { fontFamily: fonts.semibold, lineHeight: 14, textAlign: 'center' },
-  compact: { fontSize: 11 },
-  tight: { fontSize: 10, letterSpacing: -0.2 },
+  times: { fontFamily: fonts.semibold, lineHeight: 15, textAlign: 'center' },
+  endTime: { fontFamily: fonts.regular },
+  compact: { fontSize: 12 },
+  tight: { fontSize: 11, letterSpacing: -0.2 },
   marks: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 }));

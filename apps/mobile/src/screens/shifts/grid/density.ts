@@ -1,16 +1,12 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
-/** How much room a day's column has: only `roomy` fits both times on one line. */
+/** The width class of a day's column. Only `roomy` has a name column and one-line times. */
 export type Density = 'tight' | 'compact' | 'roomy';
+
+export const NAME_COLUMN_WIDTH = 150;
 
 export function useDensity(): Density {
   const { width } = useWindowDimensions();
   if (width >= 1200) return 'roomy';
   return width < 375 ? 'tight' : 'compact';
 }
-
-export const nameColumn = StyleSheet.create({
-  tight: { width: 46 },
-  compact: { width: '14%' },
-  roomy: { width: 150 },
-});

@@ -21,7 +21,8 @@ export function WeekNote(props: Props): ReactNode {
   );
 }
 
-function WeekState({ week: { rota, held, retry }, planning, onCopy }: Props): ReactNode {
+function WeekState({ week, planning, onCopy }: Props): ReactNode {
+  const { rota, held, retry, previousWeekHasShifts } = week;
   const { t } = useTranslation();
   if (!rota) {
     return retry ? (
@@ -41,7 +42,7 @@ function WeekState({ week: { rota, held, retry }, planning, onCopy }: Props): Re
       title={t('shifts.week.empty')}
       message={t(planning ? 'shifts.week.emptyHintManager' : 'shifts.week.emptyHint')}
       action={
-        planning && onCopy
+        planning && onCopy && previousWeekHasShifts
           ? { label: t('shifts.week.startFromLast'), icon: 'copy-outline', onPress: onCopy }
           : undefined
       }

@@ -1,13 +1,16 @@
 import { memo, type ReactNode } from 'react';
+import { useGroupOptions } from '@/components/people/options';
+import { useShiftsToCover } from '@/components/shifts/cover';
 import { Chip, ChipRow, FilterChip, Segmented } from '@/components/ui';
-import { useTranslation } from '@/i18n';
+import { joinDetails, useTranslation } from '@/i18n';
 import { type Routes, useNav } from '@/navigation';
 import { useMay } from '@/store';
-import { useGroupOptions } from '../options';
 import { useDaysOffToAnswer } from '../useAnswersOwed';
 
 /** Someone who sees only their own shifts has no `view` to choose. */
 interface Props extends Pick<Routes['Shifts'], 'view' | 'groupId'> {
+  /** Whether shifts that need cover get a chip here, instead of a card below. */
+  showsCoverChip: boolean;
   onChange: (params: Routes['Shifts']) => void;
   onThisWeek: (() => void) | undefined;
 }
@@ -15,15 +18,16 @@ interface Props extends Pick<Routes['Shifts'], 'view' | 'groupId'> {
 const views = ['mine', 'team'] as const;
 
 export const WeekOptions = memo(function WeekOptions(props: Props): ReactNode {
-  const { view, groupId, onChange, onThisWeek } = props;
+  const { view, groupId, showsCoverChip, onChange, onThisWeek } = props;
   const { t } = useTranslation();
   const nav = useNav();
-  const plans = useMay('shift.manage');
-  const count = useDaysOffToAnswer();
+  const canManage = useMay('shift.manage');
+  const daysOffCount = useDaysOffToAnswer();
+  const coverCount = useShiftsToCover().length;
   const groups = useGroupOptions();
   return (
     <>
-      {view && !plans && (
+      {view && !canManage && (
         <Segmented
           label={t('shifts.title')}
           options={views.map((value) => ({ value, label: t(`shifts.week.${value}`) }))}
@@ -31,7 +35,25 @@ export const WeekOptions = memo(function WeekOptions(props: Props): ReactNode {
           onChange={(next) => onChange({ view: next })}
         />
       )}
-      <ChipRow scroll label={t('shifts.week.options')}>
+      {/* Wraps while a group is selected, so that an active filter is never scrolled out of view. */}
+      <ChipRow scroll={!groupId} label={t('shifts.week.options')}>
+        {showsCoverChip && coverCount > 0 && (
+          <Chip
+            {...nav.link('Cover')}
+            tone="amber"
+            icon="swap-horizontal"
+            label={t('shifts.cover.count', { count: coverCount })}
+          />
+        )}
+        <Chip
+          {...nav.link('DaysOff')}
+          icon="sunny-outline"
+          tone={daysOffCount > 0 ? 'amber' : undefined}
+          label={joinDetails(t('shifts.daysOff.title'), daysOffCount > 0 && String(daysOffCount))}
+          spokenLabel={
+            daysOffCount > 0 ? t('shifts.daysOff.toAnswer', { count: daysOffCount }) : undefined
+          }
+        />
         {view === 'team' && groups.length > 0 && (
           <FilterChip
             label={t('shifts.week.group')}
@@ -41,13 +63,7 @@ export const WeekOptions = memo(function WeekOptions(props: Props): ReactNode {
             onChange={(next) => onChange({ groupId: next })}
           />
         )}
-        <Chip
-          {...nav.link('DaysOff')}
-          icon="sunny-outline"
-          label={count > 0 ? `${t('shifts.daysOff.title')} · ${count}` : t('shifts.daysOff.title')}
-          spokenLabel={count > 0 ? t('shifts.daysOff.toAnswer', { count }) : undefined}
-        />
-        {plans && (
+        {canManage && (
           <Chip
             label={t('shifts.week.mine')}
             selected={view === 'mine'}

@@ -11,7 +11,7 @@ const MORE_SHOWN = 40;
 
 interface Props {
   taskId: string;
-  /** Opens "I can't finish this". Without it, the button is hiddenCount. */
+  /** Opens "I can't finish this". Without it, the button is hidden. */
   onReportStuck?: () => void;
 }
 

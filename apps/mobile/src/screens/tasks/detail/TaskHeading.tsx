@@ -21,7 +21,7 @@ export function TaskHeading({ task }: { task: Task }): ReactNode {
 
   const pills: (ComponentProps<typeof Pill> | false)[] = [
     priority !== 'normal' && { ...priorityLooks[priority], label: t(`tasks.priority.${priority}`) },
-    !!group && { icon: 'people', label: group.name },
+    !!group && { icon: 'albums', label: group.name },
     task.personal && { icon: 'person', label: t('tasks.card.personal') },
     task.photoRequired && { icon: 'camera', label: t('tasks.card.photo') },
     !!repeat && { icon: 'repeat', label: repeat },

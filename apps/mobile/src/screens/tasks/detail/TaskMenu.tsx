@@ -30,7 +30,7 @@ export function TaskMenu({ task, choices, changes, onReportStuck }: Props): Reac
   const confirm = useConfirm();
   const newId = useNewId();
   const replica = useReplica();
-  const savesTemplates = useMay('template.manage');
+  const canSaveTemplate = useMay('template.manage');
   const { id, title } = task;
 
   function saveAsTemplate(): void {
@@ -60,7 +60,7 @@ export function TaskMenu({ task, choices, changes, onReportStuck }: Props): Reac
       title={title}
       items={[
         choices.edit && {
-          label: t('common.edit'),
+          label: t('taskForm.heading.edit'),
           icon: 'create',
           onPress: () => nav.open('TaskForm', { id }),
         },
@@ -91,12 +91,12 @@ export function TaskMenu({ task, choices, changes, onReportStuck }: Props): Reac
         },
         choices.duplicate && {
           label: t('tasks.action.duplicate'),
-          icon: 'copy',
+          icon: 'duplicate',
           onPress: () => nav.open('TaskForm', { copyOf: id }),
         },
-        savesTemplates && {
+        canSaveTemplate && {
           label: t('tasks.action.saveTemplate'),
-          icon: 'bookmark',
+          icon: 'copy',
           onPress: saveAsTemplate,
         },
         choices.cancel && {
@@ -106,7 +106,7 @@ export function TaskMenu({ task, choices, changes, onReportStuck }: Props): Reac
           onPress: changes.cancel,
         },
         choices.delete && {
-          label: t('common.delete'),
+          label: t('tasks.remove.confirm'),
           icon: 'trash',
           danger: true,
           onPress: deleteTask,

@@ -3,9 +3,10 @@ import { EmptyState, type IconName, ListCard, ListRow } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useMay } from '@/store';
+import { useNewTaskLink } from './useNewTaskLink';
 import type { FilterProps } from './useTaskFilter';
 
-const icons = { mine: 'checkmark-done', group: 'people', all: 'checkbox' } satisfies Record<
+const icons = { mine: 'checkmark-done', group: 'albums', all: 'checkbox' } satisfies Record<
   string,
   IconName
 >;
@@ -17,13 +18,15 @@ const unfiltered = {
   overdue: undefined,
 };
 
-export function NoTasks({ filter: { scope, ...chosen }, onChange }: FilterProps): ReactNode {
+export function NoTasks({ filter, onChange }: FilterProps): ReactNode {
+  const { scope, ...criteria } = filter;
   const { t } = useTranslation();
   const nav = useNav();
+  const newTaskLink = useNewTaskLink(filter);
   const mayAdd = useMay('task.manage') || scope === 'mine';
   const mayUseTemplates = useMay('template.manage');
 
-  if (Object.values(chosen).some(Boolean)) {
+  if (Object.values(criteria).some(Boolean)) {
     return (
       <EmptyState
         icon="funnel"
@@ -44,9 +47,7 @@ export function NoTasks({ filter: { scope, ...chosen }, onChange }: FilterProps)
         title={t(`tasks.list.empty.${scope}.title`)}
         hint={t(`tasks.list.empty.${scope}.hint`)}
         action={
-          mayAdd
-            ? { label: t('tasks.list.empty.add'), icon: 'add', ...nav.link('TaskForm') }
-            : undefined
+          mayAdd ? { label: t('tasks.list.empty.add'), icon: 'add', ...newTaskLink } : undefined
         }
       />
       {mayUseTemplates && (
