@@ -30,11 +30,11 @@ interface Planned extends Span {
   offset: number;
 }
 
-/** From the Monday five weeks ago to the end of this week, and at least three days ahead. */
+/** From the Monday five weeks ago to six days ahead. */
 function planShifts(cafe: Cafe): Planned[] {
   const monday = daysBetween(cafe.day(0), weekStartOf(cafe.day(0), 1));
   const planned: Planned[] = [];
-  for (let offset = monday - 35; offset <= Math.max(monday + 6, 3); offset++) {
+  for (let offset = monday - 35; offset <= 6; offset++) {
     for (const [person, group] of shiftGroups) {
       for (const { note, ...times } of getSlots(cafe, person, offset)) {
         const span = shiftSpan(cafe.day(offset), times, cafe.zone);

@@ -1,33 +1,39 @@
-import type { Member } from '@crewlark/core';
+import { clip, type Member } from '@crewlark/core';
 import { useMemo } from 'react';
 import { type TFunction, useTranslation } from '@/i18n';
 import { useAll, useRows } from '@/store';
 
 export interface MemberNames {
   full(memberId: string | null | undefined): string;
-  /** The first name, or the whole name where two members share a first name. */
+  /** The first name, or the whole name where two members share a first name. Truncated if long. */
   short(memberId: string | null | undefined): string;
 }
 
-const firstName = ({ displayName }: Member): string => displayName.split(/\s/, 1)[0] ?? displayName;
+const MAX_SHORT_NAME_LENGTH = 22;
 
-function namesOf(members: readonly Member[], t: TFunction): MemberNames {
-  const naming =
-    (nameOf: (member: Member) => string): MemberNames['full'] =>
+export const getFirstName = ({ displayName }: Member): string =>
+  displayName.split(/\s/, 1)[0] ?? displayName;
+
+function createMemberNames(members: readonly Member[], t: TFunction): MemberNames {
+  const createLookup =
+    (getName: (member: Member) => string): MemberNames['full'] =>
     (memberId) => {
       if (!memberId) return t('common.unassigned');
       const member = members.find(({ id }) => id === memberId);
-      return member?.userId ? nameOf(member) : t('common.formerMember');
+      return member?.userId ? getName(member) : t('common.formerMember');
     };
   const hasNamesake = (member: Member, name: string): boolean =>
     members.some(
       (other) =>
-        other !== member && other.displayName.startsWith(name) && firstName(other) === name,
+        other !== member && other.displayName.startsWith(name) && getFirstName(other) === name,
     );
   return {
-    full: naming((member) => member.displayName),
-    short: naming((member) =>
-      hasNamesake(member, firstName(member)) ? member.displayName : firstName(member),
+    full: createLookup((member) => member.displayName),
+    short: createLookup((member) =>
+      clip(
+        hasNamesake(member, getFirstName(member)) ? member.displayName : getFirstName(member),
+        MAX_SHORT_NAME_LENGTH,
+      ),
     ),
   };
 }
@@ -36,7 +42,7 @@ function namesOf(members: readonly Member[], t: TFunction): MemberNames {
 export function useMemberNames(): MemberNames {
   const { t } = useTranslation();
   const members = useAll('member');
-  return useMemo(() => namesOf(members, t), [members, t]);
+  return useMemo(() => createMemberNames(members, t), [members, t]);
 }
 
 /** Those who can be given work, by name. */

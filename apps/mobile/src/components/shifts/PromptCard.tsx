@@ -11,7 +11,7 @@ import {
   type Tone,
 } from '@/components/ui';
 
-interface Props extends Press {
+export interface Prompt extends Press {
   icon: IconName;
   tone: Tone;
   title: string;
@@ -19,7 +19,7 @@ interface Props extends Press {
 }
 
 /** A link to shifts that need the user's action. */
-export function PromptCard({ icon, tone, title, subtitle, ...press }: Props): ReactNode {
+export function PromptCard({ icon, tone, title, subtitle, ...press }: Prompt): ReactNode {
   return (
     <Card {...press} padding={12}>
       <Row gap={12}>

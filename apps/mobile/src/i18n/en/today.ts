@@ -37,6 +37,9 @@ export const today = {
     unplanned: 'No task yet',
     postponed: 'Postponed {{count}} times',
     ready: 'Ready to close',
+    daysOff_one: '{{count}} request for days off',
+    daysOff_other: '{{count}} requests for days off',
+    unanswered: 'Not answered yet',
     allDone: 'All tasks done',
   },
   team: {

@@ -39,6 +39,9 @@ export const today: Translation<'today'> = {
     unplanned: 'Aún sin tarea',
     postponed: 'Aplazada {{count}} veces',
     ready: 'Lista para cerrar',
+    daysOff_one: '{{count}} petición de días libres',
+    daysOff_other: '{{count}} peticiones de días libres',
+    unanswered: 'Aún sin respuesta',
     allDone: 'Tareas hechas',
   },
   team: {

@@ -16,6 +16,7 @@ import {
   useWide,
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
+import { FocusRegion } from '@/platform/FocusRegion';
 import { declareTitle } from '@/platform/page';
 import { SyncLine } from '@/screens/sync/SyncLine';
 import { isDestination } from '../destinations';
@@ -90,11 +91,13 @@ export function RouteHost({ route, navigation }: Props): ReactNode {
       detail={
         selected ? (
           <Pane key={selected} {...detailPane}>
-            <RouteScreen
-              name={detail}
-              params={{ id: selected }}
-              setParams={({ id }) => navigation.setParams({ selected: id })}
-            />
+            <FocusRegion>
+              <RouteScreen
+                name={detail}
+                params={{ id: selected }}
+                setParams={({ id }) => navigation.setParams({ selected: id })}
+              />
+            </FocusRegion>
           </Pane>
         ) : (
           <EmptyState

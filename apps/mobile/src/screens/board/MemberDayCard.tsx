@@ -38,6 +38,7 @@ export function MemberDayCard({ memberDay, day }: Props): ReactNode {
         <ListRow
           leading={<PresenceAvatar memberId={memberId} working={attendance === 'working'} />}
           title={name}
+          lines={Math.max(shifts.length, 2)}
           subtitle={
             tasks.length > 0 ? formatShifts() : `${formatShifts()} · ${t('today.board.noTasks')}`
           }

@@ -1,29 +1,27 @@
-import { editRow, type Group } from '@crewlark/core';
+import type { Group } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
-import { useCommit } from '@/components/changes/useCommit';
 import { useActiveMembers } from '@/components/people/members';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  ListCard,
-  ListRow,
-  MultiOptionSheet,
-  Pill,
-  SectionHeader,
-} from '@/components/ui';
+import { Avatar, EmptyState, ListCard, ListRow, Pill, SectionHeader } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useMe } from '@/store';
+import { useMay, useMe } from '@/store';
+import { MemberPicker } from './MemberPicker';
 
 export function GroupMembers({ group }: { group: Group }): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const me = useMe();
   const members = useActiveMembers().filter(({ id }) => group.memberIds.includes(id));
+  const canManage = useMay('group.manage');
+  const [isPickerOpen, setPickerOpen] = useState(false);
+  const chooseAction = { label: t('groups.choose'), onPress: () => setPickerOpen(true) };
   return (
     <>
-      <SectionHeader title={t('groups.members')} count={members.length} />
+      <SectionHeader
+        title={t('groups.members')}
+        count={members.length}
+        action={canManage ? chooseAction : undefined}
+      />
       {members.length === 0 ? (
         <EmptyState
           compact
@@ -45,39 +43,7 @@ export function GroupMembers({ group }: { group: Group }): ReactNode {
           ))}
         </ListCard>
       )}
-    </>
-  );
-}
-
-export function ChooseMembers({ group }: { group: Group }): ReactNode {
-  const { t } = useTranslation();
-  const commit = useCommit();
-  const members = useActiveMembers();
-  const [open, setOpen] = useState(false);
-
-  // One person at a time, so that two managers' changes add up rather than replace each other.
-  function updateMembers(memberIds: string[]): void {
-    const addMember = memberIds.find((id) => !group.memberIds.includes(id));
-    const removeMember = group.memberIds.find((id) => !memberIds.includes(id));
-    commit(editRow('group', group.id, { addMember, removeMember }));
-  }
-
-  return (
-    <>
-      <Button grow variant="secondary" label={t('groups.choose')} onPress={() => setOpen(true)} />
-      <MultiOptionSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        label={t('groups.membersOf', { name: group.name })}
-        options={members.map(({ id, displayName, role }) => ({
-          value: id,
-          label: displayName,
-          hint: t(`common.roles.${role}`),
-          leading: <Avatar name={displayName} />,
-        }))}
-        values={group.memberIds}
-        onChange={updateMembers}
-      />
+      {isPickerOpen && <MemberPicker group={group} onClose={() => setPickerOpen(false)} />}
     </>
   );
 }

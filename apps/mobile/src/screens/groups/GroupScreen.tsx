@@ -1,11 +1,11 @@
 import { deleteRow, type Group } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { useCommit } from '@/components/changes/useCommit';
-import { Button, EmptyState, MenuButton, Row, Screen, useConfirm } from '@/components/ui';
+import { Button, EmptyState, MenuButton, Screen, useConfirm } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
 import { useMay, useRow } from '@/store';
-import { ChooseMembers, GroupMembers } from './GroupMembers';
+import { GroupMembers } from './GroupMembers';
 import { GroupSheet } from './GroupSheet';
 import { GroupTasks } from './GroupTasks';
 import { TasksInTheWay } from './TasksInTheWay';
@@ -57,14 +57,11 @@ function GroupDetail({ group }: { group: Group }): ReactNode {
       title={name}
       footer={
         canManage && (
-          <Row wrap>
-            <ChooseMembers group={group} />
-            <Button
-              grow
-              label={t('tasks.list.add')}
-              onPress={() => nav.open('TaskForm', { draft: { groupId: id } })}
-            />
-          </Row>
+          <Button
+            icon="add"
+            label={t('tasks.list.add')}
+            onPress={() => nav.open('TaskForm', { draft: { groupId: id } })}
+          />
         )
       }
       actions={

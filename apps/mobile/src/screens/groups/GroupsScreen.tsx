@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSortedGroups } from '@/components/people/options';
-import { EmptyState, Fab, Screen } from '@/components/ui';
+import { type Action, EmptyState, Fab, Screen } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useMay } from '@/store';
@@ -12,19 +12,19 @@ export function GroupsScreen({ params }: ScreenProps<'Groups'>): ReactNode {
   const { t } = useTranslation();
   const groups = useSortedGroups();
   const [creating, setCreating] = useState(false);
-  const create = useMay('group.manage')
-    ? { label: t('groups.new'), onPress: () => setCreating(true) }
+  const createAction: Action | undefined = useMay('group.manage')
+    ? { label: t('groups.new'), icon: 'add', onPress: () => setCreating(true) }
     : undefined;
 
   return (
-    <Screen title={t('groups.title')} fab={create && <Fab {...create} />}>
+    <Screen title={t('groups.title')} fab={createAction && <Fab {...createAction} />}>
       {groups.length === 0 ? (
         <EmptyState
           icon="albums"
           tone="green"
           title={t('groups.empty.title')}
-          hint={t(create ? 'groups.empty.hint' : 'groups.empty.employeeHint')}
-          action={create}
+          hint={t(createAction ? 'groups.empty.hint' : 'groups.empty.employeeHint')}
+          action={createAction}
         />
       ) : (
         <View style={styles.grid}>

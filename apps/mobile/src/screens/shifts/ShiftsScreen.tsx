@@ -91,13 +91,13 @@ export function ShiftsScreen({ params, setParams }: ScreenProps<'Shifts'>): Reac
           onThisWeek={isExpanded ? onThisWeek : undefined}
         />
         {!showsCoverChip && <NeedsCoverCard />}
-        <WeekNote week={week} planning={canManage && !isOwnView} onCopy={onCopy} />
         {isOwnView && (
           <UnconfirmedWeekCard
             visibleWeek={weekStart}
             onSelectWeek={(day) => setParams({ week: day })}
           />
         )}
+        <WeekNote week={week} planning={canManage && !isOwnView} onCopy={onCopy} />
         {ownRow && <MyWeek line={ownRow} held={week.held} />}
       </WeekPage>
       {isCopyOpen && (

@@ -34,14 +34,9 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
 
   return (
     <Card gap={8}>
-      <Row gap={4} align="start">
+      <Row gap={4} style={styles.titleRow}>
         <Tappable {...nav.link('TemplateForm', { id })} style={styles.heading}>
           <Text variant="cardTitle">{title}</Text>
-          {!!summary && (
-            <Text variant="caption" color="quiet" lines={1}>
-              {summary}
-            </Text>
-          )}
         </Tappable>
         <MenuButton
           variant="plain"
@@ -69,12 +64,18 @@ export const TemplateCard = memo(function TemplateCard(props: { templateId: stri
           spokenLabel={t('templates.useNamed', { title })}
         />
       </Row>
+      {!!summary && (
+        <Text variant="caption" color="quiet" lines={2}>
+          {summary}
+        </Text>
+      )}
       <TemplateMeta template={template} />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
+  titleRow: { marginTop: -4, marginBottom: -2 },
   heading: {
     flex: 1,
     minHeight: measures.target,

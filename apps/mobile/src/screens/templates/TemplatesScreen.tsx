@@ -1,13 +1,21 @@
 import { byTitle, fold, type Template } from '@crewlark/core';
 import { type ReactNode, useMemo, useState } from 'react';
-import { EmptyState, Fab, List, NoMatchState, Screen, SearchField } from '@/components/ui';
+import {
+  type Action,
+  EmptyState,
+  Fab,
+  List,
+  NoMatchState,
+  Screen,
+  SearchField,
+} from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { useAll } from '@/store';
 import { StarterSets } from './StarterSets';
 import { TemplateCard } from './TemplateCard';
 
-const wordsOf = ({ title, description, checklist, subtasks }: Template): string =>
+const getSearchText = ({ title, description, checklist, subtasks }: Template): string =>
   fold([title, description, ...checklist, ...subtasks.map((subtask) => subtask.title)].join(' '));
 
 const renderTemplate = ({ id }: { id: string }): ReactNode => <TemplateCard templateId={id} />;
@@ -19,17 +27,21 @@ export function TemplatesScreen(): ReactNode {
   const [query, setQuery] = useState('');
 
   const entries = useMemo(
-    () => [...templates].sort(byTitle).map((row) => ({ id: row.id, words: wordsOf(row) })),
+    () => [...templates].sort(byTitle).map((row) => ({ id: row.id, words: getSearchText(row) })),
     [templates],
   );
-  const sought = fold(query).split(' ');
-  const create = { label: t('templates.new'), ...nav.link('TemplateForm') };
+  const searchWords = fold(query).split(' ');
+  const createAction: Action = {
+    label: t('templates.new'),
+    icon: 'add',
+    ...nav.link('TemplateForm'),
+  };
 
   return (
     <Screen
       title={t('templates.title')}
       body="list"
-      fab={<Fab {...create} />}
+      fab={<Fab {...createAction} />}
       toolbar={
         templates.length > 0 && (
           <SearchField label={t('templates.search')} value={query} onChangeText={setQuery} />
@@ -37,7 +49,7 @@ export function TemplatesScreen(): ReactNode {
       }
     >
       <List
-        items={entries.filter(({ words }) => sought.every((word) => words.includes(word)))}
+        items={entries.filter(({ words }) => searchWords.every((word) => words.includes(word)))}
         renderItem={renderTemplate}
         footer={query === '' && <StarterSets />}
         empty={
@@ -47,7 +59,7 @@ export function TemplatesScreen(): ReactNode {
               icon="copy"
               title={t('templates.empty.title')}
               hint={t('templates.empty.hint')}
-              action={create}
+              action={createAction}
             />
           ) : (
             <NoMatchState onClear={() => setQuery('')} />

@@ -1,9 +1,11 @@
 import { type Concern, concernReasons } from '@crewlark/core';
 import { type ReactNode, useMemo } from 'react';
-import { EmptyState, ListCard, Screen, SectionedList } from '@/components/ui';
+import { PromptCard } from '@/components/shifts/PromptCard';
+import { EmptyState, ListCard, Screen, SectionedList, Stack } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { concernLooks, ConcernRow } from './ConcernRow';
 import { useConcerns } from './useConcerns';
+import { useStaffingPrompts } from './useStaffingPrompts';
 
 const renderConcern = (concern: Concern): ReactNode => (
   <ListCard>
@@ -14,6 +16,8 @@ const renderConcern = (concern: Concern): ReactNode => (
 export function AttentionScreen(): ReactNode {
   const { t } = useTranslation();
   const concerns = useConcerns();
+  const staffingPrompts = useStaffingPrompts();
+  const hasPrompts = staffingPrompts.length > 0;
   const sections = useMemo(
     () =>
       concernReasons.map((key) => ({
@@ -29,13 +33,24 @@ export function AttentionScreen(): ReactNode {
       <SectionedList
         sections={sections}
         renderItem={renderConcern}
+        header={
+          hasPrompts && (
+            <Stack gap={8}>
+              {staffingPrompts.map((prompt) => (
+                <PromptCard key={prompt.icon} {...prompt} />
+              ))}
+            </Stack>
+          )
+        }
         empty={
-          <EmptyState
-            icon="checkmark-done"
-            tone="green"
-            title={t('today.attention.none')}
-            hint={t('today.attention.noneHint')}
-          />
+          !hasPrompts && (
+            <EmptyState
+              icon="checkmark-done"
+              tone="green"
+              title={t('today.attention.none')}
+              hint={t('today.attention.noneHint')}
+            />
+          )
         }
       />
     </Screen>

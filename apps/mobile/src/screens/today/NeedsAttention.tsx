@@ -5,6 +5,7 @@ import { useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
 import { ConcernRow } from './ConcernRow';
 import { useConcerns } from './useConcerns';
+import { useStaffingPrompts } from './useStaffingPrompts';
 
 interface Props {
   maxRowCount: number;
@@ -15,10 +16,17 @@ export function NeedsAttention({ maxRowCount, showEmptyState }: Props): ReactNod
   const { t } = useTranslation();
   const nav = useNav();
   const concerns = useConcerns();
-  if (concerns.length === 0 && !showEmptyState) return null;
+  const staffingPrompts = useStaffingPrompts();
+  const totalCount = concerns.length + staffingPrompts.length;
+  if (totalCount === 0 && !showEmptyState) return null;
 
   const title = t('nav.titles.Attention');
-  const totalCount = concerns.length;
+  // One row is reserved for staffing, so that many late tasks cannot hide an uncovered shift.
+  const shownConcerns = leadingConcerns(
+    concerns,
+    maxRowCount - Math.min(staffingPrompts.length, 1),
+  );
+  const shownPrompts = staffingPrompts.slice(0, maxRowCount - shownConcerns.length);
   const seeAllAction = { label: t('common.seeAll'), ...nav.link('Attention') };
   return (
     <Stack role="region" aria-label={title}>
@@ -28,10 +36,13 @@ export function NeedsAttention({ maxRowCount, showEmptyState }: Props): ReactNod
         {...(totalCount > 0 && { count: totalCount, action: seeAllAction })}
       />
       <ListCard>
-        {leadingConcerns(concerns, maxRowCount).map((concern) => (
+        {shownConcerns.map((concern) => (
           <ConcernRow key={concern.id} concern={concern} />
         ))}
-        {concerns.length === 0 && (
+        {shownPrompts.map((prompt) => (
+          <ListRow key={prompt.icon} {...prompt} lines={1} />
+        ))}
+        {totalCount === 0 && (
           <ListRow icon="checkmark-done" tone="green" title={t('today.attention.none')} />
         )}
       </ListCard>

@@ -9,7 +9,7 @@ export function NewWorkButtons(): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   return (
-    <Row wrap>
+    <Row align="stretch">
       <Button {...look} label={t('today.newRequest')} {...nav.link('RequestForm')} />
       <Button {...look} label={t('today.newTask')} {...nav.link('TaskForm')} />
     </Row>

@@ -1,7 +1,7 @@
 import type { WallTime } from '@crewlark/core';
 import type { ReactNode } from 'react';
 import { useColumnCount } from '@/components/monitoring/useColumnCount';
-import { useMemberNames } from '@/components/people/members';
+import { getFirstName } from '@/components/people/members';
 import { Fab, IconButton, Meta, Screen } from '@/components/ui';
 import { joinDetails, useFormat, useNow, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
@@ -21,7 +21,7 @@ export function TodayScreen(): ReactNode {
   const nav = useNav();
   const hasTwoColumns = useColumnCount() >= 2;
   const isManager = useMay('task.manage');
-  const name = useMemberNames().short(useMe().id);
+  const name = getFirstName(useMe());
   const workspace = useWorkspace();
   const time = format.timeOf(useNow());
   const Layout = isManager ? ManagerLayout : EmployeeLayout;

@@ -38,8 +38,7 @@ export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
         left={
           <>
             <GettingStarted />
-            <NeedsAttention maxRowCount={4} showEmptyState />
-            <NeedsCoverCard />
+            <NeedsAttention maxRowCount={5} showEmptyState />
             <TeamNow maxRowCount={6} />
           </>
         }
@@ -62,7 +61,6 @@ export function ManagerLayout({ hasTwoColumns }: LayoutProps): ReactNode {
       {/* Few rows each, so that both sections start on a phone's first screen. */}
       <NeedsAttention maxRowCount={3} />
       <TeamNow maxRowCount={4} />
-      <NeedsCoverCard />
       <MyTasks maxCardCount={3} />
       <TasksToTake maxCardCount={2} />
     </>

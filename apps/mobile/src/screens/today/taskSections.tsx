@@ -53,7 +53,7 @@ export function MyTasks(props: SectionProps): ReactNode {
           tone="green"
           title={t('today.mine.none')}
           hint={t('today.mine.noneHint')}
-          action={{ label: t('today.mine.add'), ...formLink }}
+          action={{ label: t('today.mine.add'), icon: 'add', ...formLink }}
         />
       )}
     </TaskSection>

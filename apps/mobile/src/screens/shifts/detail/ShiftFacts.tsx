@@ -22,7 +22,6 @@ export function ShiftFacts({ shift }: { shift: Shift }): ReactNode {
         <Text variant="cardTitle" grow>
           {names.full(shift.memberId)}
         </Text>
-        <ShiftStatusPill shift={shift} />
       </Row>
       <Stack gap={0}>
         <Text color="quiet">{joinDetails(...new Set([format.day(day), format.date(day)]))}</Text>
@@ -31,6 +30,7 @@ export function ShiftFacts({ shift }: { shift: Shift }): ReactNode {
         </Text>
       </Stack>
       <Row wrap gap={12}>
+        <ShiftStatusPill shift={shift} />
         <Meta icon="time-outline" text={format.duration(shiftLength(shift))} />
         {endsNextDay(format, shift) && <Meta icon="moon-outline" text={t('shifts.nextDay')} />}
         {group && <Meta icon="albums-outline" text={group.name} />}

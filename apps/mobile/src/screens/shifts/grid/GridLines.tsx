@@ -51,7 +51,7 @@ const useStyles = makeStyles((colors) => ({
   lines: {
     gap: 8,
     paddingHorizontal: 6,
-    paddingBottom: 8,
+    paddingVertical: 8,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.outline,

@@ -1,11 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useGroupOptions } from '@/components/people/options';
 import { useShiftsToCover } from '@/components/shifts/cover';
+import { usePendingDaysOffCount } from '@/components/shifts/pendingCounts';
 import { Chip, ChipRow, FilterChip, Segmented } from '@/components/ui';
 import { joinDetails, useTranslation } from '@/i18n';
 import { type Routes, useNav } from '@/navigation';
 import { useMay } from '@/store';
-import { useDaysOffToAnswer } from '../useAnswersOwed';
 
 /** Someone who sees only their own shifts has no `view` to choose. */
 interface Props extends Pick<Routes['Shifts'], 'view' | 'groupId'> {
@@ -22,7 +22,7 @@ export const WeekOptions = memo(function WeekOptions(props: Props): ReactNode {
   const { t } = useTranslation();
   const nav = useNav();
   const canManage = useMay('shift.manage');
-  const daysOffCount = useDaysOffToAnswer();
+  const daysOffCount = usePendingDaysOffCount();
   const coverCount = useShiftsToCover().length;
   const groups = useGroupOptions();
   return (

@@ -28,7 +28,7 @@ export function WeekPage({ children, heads, lines }: Props): ReactNode {
 }
 
 const useStyles = makeStyles((colors) => ({
-  top: { gap: 8, paddingBottom: 10 },
+  top: { gap: 8, paddingBottom: 8 },
   heads: { backgroundColor: colors.page },
   nearEdge: { paddingHorizontal: 6 },
 }));

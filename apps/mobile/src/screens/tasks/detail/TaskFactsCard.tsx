@@ -36,7 +36,9 @@ export function TaskFactsCard({ task, choices, onReassign }: Props): ReactNode {
             onEdit={choices.reassign ? onReassign : undefined}
           >
             <MemberAvatar memberId={task.assigneeId} size="small" />
-            <Text variant="label">{names.full(task.assigneeId)}</Text>
+            <Text variant="label" lines={2}>
+              {names.full(task.assigneeId)}
+            </Text>
           </EditableFact>
           <EditableFact
             label={t(overdue ? 'tasks.detail.overdue' : 'tasks.fields.deadline')}

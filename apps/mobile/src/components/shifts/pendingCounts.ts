@@ -1,9 +1,9 @@
-import { useShiftsToCover } from '@/components/shifts/cover';
 import { useFormat } from '@/i18n';
 import { useAll, useMay } from '@/store';
+import { useShiftsToCover } from './cover';
 
 /** How many requests for days off wait for the user's answer. */
-export function useDaysOffToAnswer(): number {
+export function usePendingDaysOffCount(): number {
   const { today } = useFormat();
   const daysOff = useAll('dayOff');
   if (!useMay('shift.manage')) return 0;
@@ -11,7 +11,7 @@ export function useDaysOffToAnswer(): number {
 }
 
 /** The count on a manager's Shifts tab. */
-export function useAnswersOwed(): number {
-  const owed = useShiftsToCover().length + useDaysOffToAnswer();
-  return useMay('shift.manage') ? owed : 0;
+export function usePendingRequestCount(): number {
+  const pendingCount = useShiftsToCover().length + usePendingDaysOffCount();
+  return useMay('shift.manage') ? pendingCount : 0;
 }
