@@ -12,7 +12,7 @@ interface DemoCommand {
   isConfirmed?: boolean;
 }
 
-const demoCommands: DemoCommand[] = [
+const createCommands = (freeWeekday: string): DemoCommand[] => [
   {
     person: 'maya',
     transcript: 'Remind me to call the window cleaner in three days',
@@ -30,13 +30,18 @@ const demoCommands: DemoCommand[] = [
   { person: 'jonas', transcript: 'I need to swap my shift', minutesAgo: 8 },
   {
     person: 'maya',
-    transcript: 'Create task oil the benches for tomorrow and put Olivia on Friday nine to five',
+    transcript: `Create task oil the benches for tomorrow and put Olivia on ${freeWeekday} nine to five`,
     minutesAgo: 3,
   },
 ];
 
 export async function seedVoiceCommands(cafe: Cafe): Promise<void> {
-  for (const { person, transcript, minutesAgo, isConfirmed } of demoCommands) {
+  // Olivia has no shift in two days, so the proposed one does not overlap.
+  const freeWeekday = new Date(cafe.day(2)).toLocaleDateString('en', {
+    weekday: 'long',
+    timeZone: 'UTC',
+  });
+  for (const { person, transcript, minutesAgo, isConfirmed } of createCommands(freeWeekday)) {
     const spokenAt = cafe.getRecentInstant(minutesAgo);
     const runtime = cafe.runtimeAt(spokenAt);
     const speaker = { ...cafe.actor(person), role: demoPeople[person].role };

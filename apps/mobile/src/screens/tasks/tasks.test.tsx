@@ -85,3 +85,11 @@ it("creates a task for a group from the group's screen", async () => {
   await press('button', 'Save');
   expect(screen.getByRole('button', { name: 'Assign: Descale the kettle' })).toBeTruthy();
 });
+
+it('lists a task that a manager creates from Mine', async () => {
+  await renderApp({ path: '/tasks?scope=mine', me: manager });
+  await press('button', 'New task');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Call the bank');
+  await press('button', 'Save');
+  expect(screen.getByText('Call the bank')).toBeTruthy();
+});
