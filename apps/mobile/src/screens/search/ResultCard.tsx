@@ -9,15 +9,20 @@ import { useNav } from '@/navigation';
 import type { Result } from './useResults';
 
 /** The description, unless it is the address or the number that was sought. */
-function tellingText({ description, address, clientPhone }: ClientRequest, search: Search): string {
+function getMatchingText(
+  { description, address, clientPhone }: ClientRequest,
+  search: Search,
+): string {
   const holdsAWord = (text: string | null): boolean =>
     text !== null && search.words.some((word) => fold(text).includes(word));
   return [description, address].find(holdsAWord) ?? (search.digits && clientPhone) ?? description;
 }
 
-/** The line under a result's title, which shows why it was found. */
-export const detailOf = (row: Result, search: Search): string =>
-  excerpt('title' in row ? (row.description ?? '') : tellingText(row, search), search);
+/** Returns the excerpt that shows why `row` matches `search`. Empty if it would repeat the title. */
+export function getResultDetail(row: Result, search: Search): string {
+  if (!('title' in row)) return excerpt(getMatchingText(row, search), search);
+  return row.description && row.description !== row.title ? excerpt(row.description, search) : '';
+}
 
 /** Drawn from the row that it is handed, since an older record is not in the copy. */
 export const ResultCard = memo(function ResultCard({
@@ -45,23 +50,21 @@ export const ResultCard = memo(function ResultCard({
           tone={row.closedAt ? 'neutral' : 'blue'}
           size="small"
         />
-        <Stack gap={2} grow>
-          <Row align="start">
-            <Text variant="cardTitle" lines={2} grow>
-              {isTask ? row.title : row.clientName}
-            </Text>
+        <Stack gap={4} grow>
+          <Text variant="cardTitle" lines={2}>
+            {isTask ? row.title : row.clientName}
+          </Text>
+          {detail !== '' && <Text lines={2}>{detail}</Text>}
+          <Row>
             {isTask ? (
               <TaskStatusPill status={row.status} />
             ) : (
               <RequestStatusPill status={row.status} />
             )}
-          </Row>
-          {detail !== '' && <Text lines={2}>{detail}</Text>}
-          {facts !== '' && (
-            <Text variant="caption" color="quiet">
+            <Text variant="caption" color="quiet" lines={2} grow>
               {facts}
             </Text>
-          )}
+          </Row>
         </Stack>
       </Row>
     </Card>

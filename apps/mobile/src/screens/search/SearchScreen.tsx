@@ -3,7 +3,7 @@ import { OlderRecordsNote } from '@/components/records/OlderRecordsNote';
 import { EmptyState, Screen, SearchField, SectionedList, Segmented } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { detailOf, ResultCard } from './ResultCard';
+import { getResultDetail, ResultCard } from './ResultCard';
 import { type Kind, type Result, useResults } from './useResults';
 
 const kinds = ['tasks', 'requests'] as const;
@@ -57,7 +57,7 @@ const Results = memo(function Results({ typed, kind }: { typed: string; kind: Ki
   const { search, sections, reach } = useResults(typed, kind);
   const asked = search.words.length > 0;
   const renderItem = useCallback(
-    (row: Result) => <ResultCard row={row} detail={detailOf(row, search)} />,
+    (row: Result) => <ResultCard row={row} detail={getResultDetail(row, search)} />,
     [search],
   );
   const noMatch = reach.status !== 'loading' && (
