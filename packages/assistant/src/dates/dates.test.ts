@@ -35,6 +35,19 @@ test.each([
   ['in a month and a half', 'dentro de mes y medio', '2027-06-27T23:59'],
   ['three days before June 10', 'tres días antes del 10 de junio', '2027-06-07T23:59'],
   ['on 6/7 at 14:30', 'el 6/7 a las 14:30', '2027-07-06T14:30'],
+  ['in an hour and a quarter', 'en hora y cuarto', '2027-05-12T11:15'],
+  ['in two and three quarter hours', 'en dos horas y tres cuartos', '2027-05-12T12:45'],
+  ['in 1.25 hours', 'en 1.25 horas', '2027-05-12T11:15'],
+  ['in 1h30', 'en 1h30', '2027-05-12T11:30'],
+  ['in a day and a half', 'en día y medio', '2027-05-13T22:00'],
+  ['Monday in two weeks', 'el lunes de dentro de dos semanas', '2027-05-24T23:59'],
+  ['in three weeks on Thursday', 'dentro de tres semanas el jueves', '2027-06-03T23:59'],
+  ['tomorrow week', 'de mañana en ocho', '2027-05-20T23:59'],
+  ['not this Friday but the next', 'este viernes no, el siguiente', '2027-05-21T23:59'],
+  ['the day before the 20th', 'la víspera del 20', '2027-05-19T23:59'],
+  ['the fourth Monday of June', 'el cuarto lunes de junio', '2027-06-28T23:59'],
+  ['the last working day of July', 'el último día hábil de julio', '2027-07-30T23:59'],
+  ['tomorrow an hour before noon', 'mañana una hora antes del mediodía', '2027-05-13T11:00'],
   ['on February 31st', 'el 31 de febrero', undefined],
 ])('resolves "%s" and "%s" to %s', (english, spanish, expected) => {
   expect([parseDeadline('en', english), parseDeadline('es', spanish)]).toEqual([
@@ -54,4 +67,23 @@ test('counts days in the workspace timezone', () => {
 
 test('counts hours as elapsed time across a daylight saving change', () => {
   expect(parseDeadline('en', 'in 24 hours', { now: '2027-03-27T10:00' })).toBe('2027-03-28T11:00');
+});
+
+test.each([
+  ['en', 'by Easter'],
+  ['en', 'the Friday after Easter'],
+  ['en', 'on Monday or Tuesday'],
+  ['en', 'on June 31st'],
+  ['es', 'para Semana Santa'],
+  ['es', 'el lunes o el martes'],
+  ['es', 'el 31 de junio'],
+])('%s: reports the deadline as missing for the unresolved date "%s"', (language, phrase) => {
+  const [action] = parseLabelled(language, `${commands[language]} ${phrase}`);
+  expect(action.missing).toEqual(['deadline']);
+});
+
+test('reports the deadline as missing for a postponement to an unresolved date', () => {
+  expect(parseLabelled('en', 'postpone the towels to Monday or Tuesday')).toEqual([
+    { type: 'task.postpone', task: 'Wash the towels', missing: ['deadline'] },
+  ]);
 });

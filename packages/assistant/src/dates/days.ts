@@ -9,6 +9,7 @@ type DayRule = (captures: Captures, now: Now, lexicon: Lexicon) => Day | undefin
 const [MONDAY, FRIDAY, SATURDAY] = [1, 5, 6];
 /** Far enough to reach the next 29 February. */
 const MONTHS_AHEAD = 49;
+const ONE_WORKDAY = { minutes: 0, days: 0, workdays: 1, months: 0 };
 const MONTH_CODES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 export const onOrAfter = (day: Day, weekday: number): Day =>
@@ -67,6 +68,8 @@ export const dayRules = {
       : plusDays(now.today, captures.afterNext ? 14 : 7);
     return inWeekOf(inWeek, readWeekday(captures, lexicon), now);
   },
+  weekFromDay: ({ tomorrow, afterNext }, { today }) =>
+    plusDays(today, (tomorrow ? 1 : 0) + (afterNext ? 14 : 7)),
   dayOfMonth: inSomeMonth((first, captures, lexicon) => {
     const day = `${first.slice(0, 8)}${twoDigits(parseInt(captures.day ?? '1'))}`;
     if (!field.day.safeParse(day).success) return undefined;
@@ -80,6 +83,11 @@ export const dayRules = {
       : plusDays(lastOfMonth(first), -6);
     return onOrAfter(from, readWeekday(captures, lexicon));
   }),
+  workdayOfMonth: inSomeMonth((first, { last }) =>
+    last
+      ? dayAfter(plusMonths(first, 1), ONE_WORKDAY, -1)
+      : dayAfter(plusDays(first, -1), ONE_WORKDAY),
+  ),
   endOfMonth: inSomeMonth(lastOfMonth),
   middleOfMonth: inSomeMonth((first) => plusDays(first, 14)),
   holiday: findHoliday,

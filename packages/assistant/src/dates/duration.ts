@@ -10,7 +10,7 @@ import {
   weekdayOf,
 } from '@crewlark/core';
 import type { Lexicon } from '../languages/lexicon';
-import { capturesOf } from '../text/notation';
+import { type Captures, capturesOf } from '../text/notation';
 import type { Now } from './when';
 
 /** Minutes are elapsed time. The others move along the calendar and keep the time of day. */
@@ -28,6 +28,8 @@ const units: [name: string, measure: keyof Duration, size: number][] = [
   ['years', 'months', 12],
 ];
 
+const fractions = { quarter: 0.25, half: 0.5, threeQuarters: 0.75 };
+
 const DAYS_PER_MONTH = 30;
 const MINUTES_PER_DAY = 24 * 60;
 /** Far longer durations overflow the date arithmetic. */
@@ -41,18 +43,26 @@ function validateDuration({ minutes, days, workdays, months }: Duration): void {
     throw new DurationRangeError(`A duration of ${dayCount} days exceeds ${MAX_DURATION_DAYS}.`);
 }
 
-/** Adds up every amount of time in the words: "1 day 2 hours", "an hour and a half". */
+/** The number of units in one `amountOfTime` match, including its fraction. */
+function readUnitCount(captures: Captures): number {
+  const impliedCount = captures.couple ? 2 : captures.few ? 3 : captures.halfOf ? 0.5 : 1;
+  const fraction = Object.entries(fractions).find(([name]) => captures[name])?.[1] ?? 0;
+  return Number(captures.count?.replace(',', '.') ?? impliedCount) + fraction;
+}
+
+/** Sums every amount of time in `words`: "1 day 2 hours", "an hour and a half". */
 export function readDuration(words: string, lexicon: Lexicon): Duration {
   const duration: Duration = { minutes: 0, days: 0, workdays: 0, months: 0 };
   for (const captures of lexicon.matches('amountOfTime', ` ${words.trim()}`).map(capturesOf)) {
-    const unnumbered = captures.couple ? 2 : captures.few ? 3 : captures.halfOf ? 0.5 : 1;
-    const count =
-      Number(captures.count?.replace(',', '.') ?? unnumbered) + (captures.half ? 0.5 : 0);
+    duration.minutes += Number(captures.extraMinutes ?? 0);
     for (const [name, measure, size] of units) {
       if (!captures[name]) continue;
-      const amount = count * size;
+      const amount = readUnitCount(captures) * size;
+      // A fraction of a month carries into days, and a fraction of a day into minutes.
+      const carriesFraction = measure === 'months' || name === 'days';
       if (measure === 'months') duration.days += Math.round((amount % 1) * DAYS_PER_MONTH);
-      duration[measure] += measure === 'months' ? Math.floor(amount) : Math.round(amount);
+      if (name === 'days') duration.minutes += Math.round((amount % 1) * MINUTES_PER_DAY);
+      duration[measure] += carriesFraction ? Math.floor(amount) : Math.round(amount);
     }
   }
   return duration;

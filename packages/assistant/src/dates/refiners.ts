@@ -4,6 +4,7 @@ import { whenOf, writeWhen } from './components';
 import { isDoubtful, isMeantAsDate } from './doubt';
 import { dayAfter, readDuration } from './duration';
 import { SPOKEN } from './parsers';
+import { MIDNIGHT } from './when';
 
 const endOf = ({ index, text }: ParsingResult): number => index + text.length;
 
@@ -72,6 +73,20 @@ const offsets = ({ lexicon }: Phrase): Refiner =>
     return writeWhen(offset, { day: dayAfter(day, duration, sign) });
   });
 
+/** Joins "an hour before" and "noon". "For an hour before noon" is a length, not an offset. */
+const createClockOffsetRefiner = (phrase: Phrase): Refiner =>
+  joining((offset, base, between) => {
+    const { time, until } = whenOf(base);
+    if (between || !time || until || !offset.tags().has('offset')) return false;
+    const { inside, leadIn } = phrase.spanAt(offset.index, offset.text);
+    const sign = inside.has('earlierThan') ? -1 : inside.has('laterThan') ? 1 : 0;
+    const offsetMinutes = sign * readDuration(offset.text, phrase.lexicon).minutes;
+    const minutes = (time.minutes || MIDNIGHT) + offsetMinutes;
+    const isSameDay = minutes > 0 && minutes < MIDNIGHT;
+    if (offsetMinutes === 0 || !isSameDay || leadIn.endsWith('amountLead')) return false;
+    return writeWhen(offset, { time: { ...time, minutes } });
+  });
+
 const nonEmpty: Refiner = {
   refine: (_, results) => results.filter((result) => Object.keys(whenOf(result)).length > 0),
 };
@@ -89,6 +104,7 @@ export const spokenRefiners = (phrase: Phrase): Refiner[] => [
   meantAsDates(phrase),
   firstAndLongest,
   offsets(phrase),
+  createClockOffsetRefiner(phrase),
   nonEmpty,
   daysWithTimes(phrase),
 ];

@@ -1,4 +1,4 @@
-import { limits, type RepeatRule, type Weekday } from '@crewlark/core';
+import type { RepeatRule, Weekday } from '@crewlark/core';
 import { capturesOf } from '../text/notation';
 import type { Phrase } from '../text/phrase';
 import { dayPartIn } from './clock';
@@ -20,7 +20,7 @@ export function readRepeat({ text, tokens, lexicon }: Phrase): Repeat {
   const isWeekly = weekdays.length === 1 || (captures.weeks && weekdays.length === 0);
   return {
     rule: captures.months ? 'monthly' : isWeekly ? 'weekly' : 'daily',
-    every: captures.other ? 2 : Math.min(Number(captures.count) || 1, limits.repeatEvery),
+    every: captures.other ? 2 : Number(captures.count) || 1,
     weekdays,
     part: dayPartIn(text, lexicon),
   };

@@ -65,3 +65,7 @@ test('keeps "and" inside a title', () => {
     { title: 'Sand the door and finish the tiling' },
   ]);
 });
+
+test('returns an action that is stated twice only once', () => {
+  expect(parseLabelled('en', "liam doesn't belong in kitchen take him out")).toHaveLength(1);
+});

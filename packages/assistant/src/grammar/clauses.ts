@@ -1,6 +1,7 @@
 import type { VoiceAction, VoiceChoice } from '@crewlark/core';
 import type { Scene } from '../proposals/scene';
 import { readClause } from '../readers';
+import { isImperative } from '../readers/remarks';
 import type { Phrase } from '../text/phrase';
 import { completed, withDay, withPerson } from './ellipsis';
 
@@ -67,9 +68,6 @@ function standsApart(next: Clause, current: Clause): boolean {
   );
 }
 
-const isImperative = (phrase: Phrase): boolean =>
-  phrase.trimStart('preamble').startsWith('commandVerb');
-
 const isComplete = ({ actions }: Clause): boolean => actions.some(({ missing }) => !missing);
 
 /** The clause that `segment` would start, with its omitted words taken from `current`. */
@@ -95,7 +93,7 @@ function readNextClause(segment: Phrase, later: Phrase[], current: Clause, scene
 /** Joins each segment to the clause before it, unless it is a command of its own. */
 export function readSegments(segments: Phrase[], scene: Scene): VoiceAction[] {
   const clauses: Clause[] = [];
-  for (const [at, segment] of segments.entries()) {
+  for (const [index, segment] of segments.entries()) {
     const current = clauses.pop();
     if (!current) {
       clauses.push(read(segment, scene));
@@ -103,7 +101,7 @@ export function readSegments(segments: Phrase[], scene: Scene): VoiceAction[] {
     }
     const next = readNextClause(
       withDay(segment, current.phrase),
-      segments.slice(at + 1),
+      segments.slice(index + 1),
       current,
       scene,
     );
@@ -111,11 +109,13 @@ export function readSegments(segments: Phrase[], scene: Scene): VoiceAction[] {
       clauses.push(current, read(next.phrase, scene));
       continue;
     }
-    // Talk before or after a command must not spoil it.
+    // If the joined text gives no action, the part that gave one is kept.
     const joined = read(current.phrase.concat(segment), scene);
-    const spoiled =
+    const fallback =
       current.actions.length > 0 ? current : next.actions.length > 0 && read(next.phrase, scene);
-    clauses.push(joined.actions.length === 0 && spoiled ? spoiled : joined);
+    clauses.push(joined.actions.length === 0 && fallback ? fallback : joined);
   }
-  return clauses.flatMap(({ actions }) => actions);
+  // "Tom has left Kitchen, take him out" states one action twice.
+  const actions = clauses.flatMap((clause) => clause.actions);
+  return [...new Map(actions.map((action) => [JSON.stringify(action), action])).values()];
 }

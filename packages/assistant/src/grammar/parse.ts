@@ -10,6 +10,7 @@ import { tokenize } from '../text/tokenize';
 import { readSegments } from './clauses';
 import { applyCorrections } from './corrections';
 import { withoutFillers } from './fillers';
+import { resolveTitlePronouns } from './pronouns';
 import { segmentsOf } from './segments';
 
 const MAX_ACTIONS = 30;
@@ -26,10 +27,8 @@ function annotateTranscript(transcript: string, scene: Scene): Phrase {
 export function parse(transcript: string, context: CommandContext): VoiceAction[] {
   const scene = sceneOf(context);
   try {
-    return readSegments(segmentsOf(annotateTranscript(transcript, scene)), scene).slice(
-      0,
-      MAX_ACTIONS,
-    );
+    const actions = readSegments(segmentsOf(annotateTranscript(transcript, scene)), scene);
+    return resolveTitlePronouns(actions.slice(0, MAX_ACTIONS), scene);
   } catch (error) {
     if (error instanceof DurationRangeError) return [];
     throw error;

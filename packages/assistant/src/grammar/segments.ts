@@ -4,7 +4,7 @@ import { endsSentence } from '../text/token';
 /** Beyond this many, the rest is read as one, which keeps the longest transcript quick. */
 const MAX_SEGMENTS = 16;
 
-/** Splits wherever a new command could start. Most such places turn out to start none. */
+/** Splits wherever a new command could start. `readSegments` rejoins the parts that start none. */
 const splitAtBoundaries = (sentence: Phrase): Phrase[] =>
   sentence.split(({ pause }, index) => {
     const [before, after] = [
@@ -12,6 +12,8 @@ const splitAtBoundaries = (sentence: Phrase): Phrase[] =>
       sentence.slice(index + 1, index + 6),
     ];
     if (before.endsWith('conjunction')) return false;
+    // The verbs of "wash and dry the towels" share one object.
+    if (before.endsWith('verbWithoutObject') && after.startsWith('nextTitle')) return false;
     if (pause === ',' || after.startsWith('conjunction')) return true;
     return (
       after.startsWith('runOn') &&
@@ -19,21 +21,24 @@ const splitAtBoundaries = (sentence: Phrase): Phrase[] =>
       !before.endsWith('preamble') &&
       !before.endsWith('subordinator') &&
       !before.has('musing') &&
+      !before.has('remark') &&
       !before.endsWith('negation')
     );
   });
 
-/** The parts of a sentence that do not ask, forbid or only think aloud. */
-function ordersIn(sentence: Phrase): Phrase[] {
+/** The segments of `sentence` that are not questions, prohibitions or remarks. */
+function findCommandSegments(sentence: Phrase): Phrase[] {
   const segments = splitAtBoundaries(sentence);
   const openings = segments.map((segment) => segment.trimStart('preamble'));
   const isPolite =
     sentence.has('politeQuestion') || openings.some((words) => words.startsWith('commandVerb'));
-  if (sentence.tokens.at(-1)?.pause === '?' && !isPolite) return [];
+  const isQuestion = sentence.tokens.at(-1)?.pause === '?' || sentence.has('unmarkedQuestion');
+  if ((isQuestion && !isPolite) || sentence.has('remarkSentence')) return [];
   if (openings.find(({ length }) => length > 0)?.startsWith('question')) return [];
   return segments.filter(
     (segment, index) =>
       !segment.has('musing') &&
+      !segment.has('remark') &&
       !segment.startsWith('prohibition') &&
       !openings[index]?.startsWith('prohibition'),
   );
@@ -44,7 +49,7 @@ export function segmentsOf(phrase: Phrase): Phrase[] {
   const retraction = phrase
     .findAll('retraction')
     .findLast(({ followOn }) => followOn.length === 0 || followOn.startsWith('commandVerb'));
-  const segments = (retraction?.after ?? phrase).split(endsSentence).flatMap(ordersIn);
+  const segments = (retraction?.after ?? phrase).split(endsSentence).flatMap(findCommandSegments);
   const [overflow, ...more] = segments.slice(MAX_SEGMENTS);
   return overflow ? [...segments.slice(0, MAX_SEGMENTS), overflow.concat(...more)] : segments;
 }

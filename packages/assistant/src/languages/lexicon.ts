@@ -1,6 +1,7 @@
 import { compileList, type Notation, compileVocabulary } from '../text/notation';
 import { remembering } from '../text/remembering';
 import type { cues } from './en';
+import * as remarks from './en/remarks';
 
 /** A list of phrases that the grammar asks for by name, and that every language has. */
 export type Cue = keyof typeof cues;
@@ -12,6 +13,8 @@ export interface Words {
   cues: Record<Cue, string>;
   /** Lists that only this language's other lists refer to. */
   terms: Record<string, string>;
+  /** Commands that between them reach every reader. `warmUpGrammar` parses them at startup. */
+  sampleCommands: string[];
   inflection: RegExp;
   suffix: RegExp;
   /** Whether an adjective comes after its noun. */
@@ -49,7 +52,7 @@ const anchored: Record<Anchor, (source: string) => RegExp> = {
 };
 
 /** Lists of everyday words, which stay the speaker's own although the grammar knows them. */
-const everydayLists: Cue[] = [
+const everydayLists = [
   'numberedThing',
   'countedThing',
   'business',
@@ -61,6 +64,8 @@ const everydayLists: Cue[] = [
   'verb',
   'holiday',
   'quantityLead',
+  'unknownDay',
+  ...Object.keys({ ...remarks.terms, ...remarks.cues }),
 ];
 
 const numbered = (names: string[], first: number): Map<string, number> =>

@@ -81,6 +81,9 @@ function isClientMention({ span, score, isWhole }: Mention): boolean {
   if (!inside.hasFreeWord) return isWhole && inside.length > 1;
   const isPossessive = score === likeness.inflected;
   if (isWhole || isPossessive || score > likeness.same) return true;
+  // "The marathon" is not a misheard Martin.
+  const isCommonNoun = leadIn.endsWith('beforeCommonNoun') && !followOn.startsWith('workNoun');
+  if (isCommonNoun && score < likeness.soundsAlike) return false;
   const neighbours = [...leadIn.tokens.slice(-1), ...followOn.tokens.slice(0, 1)];
   // In a transcript with capitals, only a capitalised neighbour can be part of the name.
   const nameParts = isCapitalised(inside.tokens[0]) ? neighbours.filter(isCapitalised) : neighbours;

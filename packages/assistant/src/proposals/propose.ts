@@ -9,12 +9,15 @@ import { Candidates } from './candidates';
 
 type Fields<Type extends VoiceActionType> = VoiceActionOf<Type>['fields'];
 
+/** A draft value for a field that was said but not understood. It is reported as missing. */
+export const UNRESOLVED = Symbol('unresolved');
+
 export type Draft<Type extends VoiceActionType> = {
-  [Name in keyof Fields<Type>]?: Fields<Type>[Name] | Candidates;
+  [Name in keyof Fields<Type>]?: Fields<Type>[Name] | Candidates | typeof UNRESOLVED;
 };
 
 /** What each action cannot be carried out without. */
-const needed: { [Type in VoiceActionType]: (keyof Fields<Type>)[] } = {
+const requiredFields: { [Type in VoiceActionType]: (keyof Fields<Type>)[] } = {
   'task.create': ['title'],
   'task.update': ['taskId'],
   'task.postpone': ['taskId', 'deadline'],
@@ -45,9 +48,14 @@ export function propose<Type extends VoiceActionType>(
 ): VoiceAction[] {
   const fields: Record<string, unknown> = {};
   const choices: Record<string, VoiceChoice[]> = {};
-  const settled = new Set<unknown>();
+  const resolved = new Set<unknown>();
+  const required = new Set<unknown>(requiredFields[type]);
   for (const [name, value] of saidIn(draft)) {
-    settled.add(name);
+    if (value === UNRESOLVED) {
+      required.add(name);
+      continue;
+    }
+    resolved.add(name);
     if (!(value instanceof Candidates)) {
       fields[name] = value;
       continue;
@@ -55,17 +63,16 @@ export function propose<Type extends VoiceActionType>(
     const [first, second] = value.choices;
     if (!first) return [];
     const times = saidIn(first.fields ?? {});
-    for (const [time] of times) settled.add(time);
+    for (const [time] of times) resolved.add(time);
     if (second) choices[name] = value.choices;
     else Object.assign(fields, { [name]: first.id }, Object.fromEntries(times));
   }
 
-  const changesNothing = type.endsWith('.update') && settled.size < 2;
+  const changesNothing = type.endsWith('.update') && resolved.size < 2;
   if (changesNothing) return [];
   const startsSeries = type === 'task.create' && (fields.repeatRule ?? 'none') !== 'none';
-  const missing = [...needed[type], ...(startsSeries ? ['deadline'] : [])].filter(
-    (name) => !settled.has(name),
-  );
+  if (startsSeries) required.add('deadline');
+  const missing = [...required].filter((name) => !resolved.has(name));
   const { data } = voiceAction.safeParse({
     type,
     fields,

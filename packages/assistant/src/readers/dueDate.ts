@@ -22,16 +22,46 @@ function rankOf({ inside, followOn }: Span): number {
   return inside.startsWith('perhapsDue') ? 0 : 1;
 }
 
-/** Takes out of a phrase the date that its work is due, and leaves dates that belong to its text. */
-export function takeDueDate(phrase: Phrase, now: Now): { when?: When; rest: Phrase } {
-  const reasonAt = phrase.find('reason')?.from ?? phrase.length;
+/** A date that was said but has no single value: "by Easter", "31 June", "Monday or Tuesday". */
+export function findUnresolvedDate(phrase: Phrase): Span | undefined {
+  const hasTwoDays = ({ inside, leadIn }: Span): boolean =>
+    inside.all('when').every(({ day }) => day) &&
+    inside.tokens.slice(0, -1).every(({ pause }) => !pause) &&
+    !leadIn.endsWith('perhapsDue') &&
+    !leadIn.endsWith('attributive');
+  return phrase.find('unknownDate') ?? phrase.findAll('datePair').find(hasTwoDays);
+}
+
+/** In "order eggs before Easter, due Friday", the date outside `unresolved` is the due date. */
+function hasOtherDueDate(unresolved: Span): boolean {
+  const needsDueWord = !!unresolved.inside.first('when');
+  return unresolved.phrase
+    .cut(unresolved)
+    .findAll('dueDate')
+    .some(({ inside }) => inside.first('when')?.day && (!needsDueWord || inside.has('surelyDue')));
+}
+
+interface DueDate {
+  when?: When;
+  /** True if a due date was said but could not be resolved. */
+  isUnresolved?: boolean;
+  rest: Phrase;
+}
+
+/** Extracts the due date from `phrase`. Dates that belong to its text stay in `rest`. */
+export function takeDueDate(phrase: Phrase, now: Now): DueDate {
+  const unresolved = findUnresolvedDate(phrase);
+  if (unresolved && !hasOtherDueDate(unresolved))
+    return { isUnresolved: true, rest: phrase.cut(unresolved) };
+
+  const reasonIndex = phrase.find('reason')?.from ?? phrase.length;
   const dates = phrase
     .findAll('dueDate')
     .filter((span) => !isAttributiveDate(span))
     .sort(
       (a, b) =>
         rankOf(b) - rankOf(a) ||
-        Number(a.from > reasonAt) - Number(b.from > reasonAt) ||
+        Number(a.from > reasonIndex) - Number(b.from > reasonIndex) ||
         b.from - a.from,
     )
     .map((span) => ({ span, when: span.inside.first('when') ?? {} }));

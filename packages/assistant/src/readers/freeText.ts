@@ -13,14 +13,14 @@ export function trimAside(phrase: Phrase): Phrase {
   return aside?.before ?? phrase;
 }
 
-/** The speaker's own words at the start of a phrase, without what leads in or trails off. */
+/** The free text at the start of `phrase`, without leading keywords or a trailing remark. */
 export function ownWords(phrase: Phrase): Phrase {
   const [first, ...others] = trimAside(phrase.trimStart('textLead')).split(({ pause }) => pause);
   let text = first ?? phrase.slice(0, 0);
   for (const piece of others) {
     const last = text.tokens.at(-1);
-    if (endsSentence(last) || text.first('quote') || !piece.hasFreeWord) break;
-    if (last?.pause === 'cut' && !piece.startsWith('continuation')) break;
+    if (endsSentence(last) || text.first('quote') || text.trimEnd('dangling').length === 0) break;
+    if (!piece.hasFreeWord && !piece.startsWith('qualifier')) break;
     if (piece.has('statement') && !piece.has('subordinator')) break;
     text = text.concat(piece);
   }
@@ -33,12 +33,22 @@ function replaceFirstWord(text: Phrase, replacement: string | undefined): Phrase
   return text.with([{ ...first, word: fold(replacement), raw: replacement }, ...others]);
 }
 
+/** Converts the later verbs of "barrer el patio y saque la basura" to the infinitive. */
+function convertCoordinatedVerbs(text: Phrase): Phrase {
+  return text.findAll('coordinatedVerb').reduce((result, { to }) => {
+    const rest = result.slice(to - 1);
+    const verb = text.lexicon.words.findInfinitive(rest.tokens[0]?.word ?? '');
+    return result.slice(0, to - 1).concat(replaceFirstWord(rest, verb));
+  }, text);
+}
+
 /** "Sweeps the yard" and "le mande la factura" give "sweep…" and "mandarle…", for a known verb. */
 export function toInfinitive(text: Phrase): Phrase {
   const clitic = text.find('leadingClitic', 'start');
   const verbPhrase = clitic?.after ?? text;
   const verb = text.lexicon.words.findInfinitive(verbPhrase.tokens[0]?.word ?? '');
-  return verb ? replaceFirstWord(verbPhrase, verb + (clitic?.inside.raw ?? '')) : text;
+  if (!verb) return text;
+  return convertCoordinatedVerbs(replaceFirstWord(verbPhrase, verb + (clitic?.inside.raw ?? '')));
 }
 
 /** Whether the text starts like an order: a listed verb, or an unknown word before an article. */

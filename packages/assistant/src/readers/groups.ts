@@ -7,6 +7,7 @@ import type { Phrase } from '../text/phrase';
 import type { Span } from '../text/span';
 import { peopleIn } from './assignees';
 import { asName, trimAside, ownWords } from './freeText';
+import { findUnexplainedWords } from './remarks';
 
 function groupNameIn(phrase: Phrase): string | undefined {
   const [name] = phrase.trimStart('groupNameLead').split(({ pause }) => pause);
@@ -42,7 +43,7 @@ function readMembershipType({
 }
 
 function readMembership(clause: Phrase, scene: Scene): VoiceAction[] {
-  if (clause.has('whereabouts')) return [];
+  if (clause.has('whereabouts') || findUnexplainedWords(clause, 'group').length > 0) return [];
   const groups = clause.spansOf('group');
   const lists = clause.findAll('people');
   const named = lists.filter(({ inside }) => inside.first('member'));

@@ -7,11 +7,15 @@ import { plainTokens, type Token } from '../text/token';
 const isAsserted = ({ leadIn }: Span): boolean =>
   !leadIn.endsWith('negation') && !leadIn.endsWith('unrealised');
 
+/** In "Fiona started a new job", the verb does not refer to the request. */
+const isReported = (span: Span): boolean =>
+  isAsserted(span) && !span.followOn.startsWith('otherObject');
+
 /** The status that a phrase gives its `@task` or `@request`. */
 export function readStatus(phrase: Phrase): 'in_progress' | 'done' | 'cancelled' | undefined {
   if (phrase.affirms('cancelled')) return 'cancelled';
-  if (phrase.findAll('done').some(isAsserted)) return 'done';
-  return phrase.findAll('started').some(isAsserted) ? 'in_progress' : undefined;
+  if (phrase.findAll('done').some(isReported)) return 'done';
+  return phrase.findAll('started').some(isReported) ? 'in_progress' : undefined;
 }
 
 /** "I've washed the towels" and "I'm washing the towels" report with the verb of `title`. */

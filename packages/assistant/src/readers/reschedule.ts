@@ -2,7 +2,7 @@ import type { Instant } from '@crewlark/core';
 import { changeDeadline, postponedDeadline, shiftedDeadline } from '../dates/deadlines';
 import type { Now } from '../dates/when';
 import type { Phrase } from '../text/phrase';
-import { targetDate } from './dueDate';
+import { findUnresolvedDate, targetDate } from './dueDate';
 import { readStatus } from './progress';
 
 export interface Reschedule {
@@ -30,6 +30,7 @@ export function readReschedule(phrase: Phrase, now: Now): Reschedule | undefined
   const verb = advance ?? phrase.affirms('delay') ?? phrase.affirms('move');
   const afterVerb = phrase.slice(verb?.from ?? 0);
   const words = (afterVerb.first('when') ?? afterVerb.first('duration')) ? afterVerb : phrase;
+  if (findUnresolvedDate(words)) return kind === 'set' ? undefined : { kind };
 
   const offset = words.has('newDate') ? undefined : words.first('duration');
   if (offset)

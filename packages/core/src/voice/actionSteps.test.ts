@@ -106,6 +106,11 @@ describe('an employee’s action', () => {
     expect(team.get('task', taskId)).toMatchObject({ assigneeId: team.ana.id, taken: true });
   });
 
+  test('shift.create accepts a spoken day beside the answered times', () => {
+    const fields = { memberId: team.ben.id, day: morning.startAt.slice(0, 10), ...morning };
+    expect(confirmAction(team.manager, { type: 'shift.create', fields })).toBeUndefined();
+  });
+
   test('shift.swap suggests the named colleague', () => {
     const fields = { shiftId: ids.shiftId, memberId: team.ben.id };
     confirmAction(team.ana, { type: 'shift.swap', fields });

@@ -65,7 +65,7 @@ const stepBuilders: { [Type in VoiceActionType]: StepBuilder<Type> } = {
     return editRow('clientRequest', requestId, changedFields<ClientRequest>(request, fields));
   },
 
-  'shift.create': (fields, _tx, newId) => createRow('shift', newId(), fields),
+  'shift.create': ({ day, ...fields }, _tx, newId) => createRow('shift', newId(), fields),
   'shift.update': ({ shiftId, ...fields }, tx) =>
     editRow('shift', shiftId, changedFields<Shift>(tx.find('shift', shiftId), fields)),
   'shift.delete': ({ shiftId }) => deleteRow('shift', shiftId),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { type ClientRequest, requestStatuses } from '../entities/clientRequest';
-import { id, instant, type Language, requiredText } from '../entities/fields';
+import { day, id, instant, type Language, requiredText } from '../entities/fields';
 import type { Group } from '../entities/group';
 import type { Member } from '../entities/member';
 import type { Shift } from '../entities/shift';
@@ -73,7 +73,8 @@ export const voiceAction = z.discriminatedUnion('type', [
   proposal('task.status', { taskId: id, status: z.enum(taskStatuses) }),
   proposal('request.create', request),
   proposal('request.update', { requestId: id, ...request, status: z.enum(requestStatuses) }),
-  proposal('shift.create', shift),
+  // `day` is set only if a day was said without a start time.
+  proposal('shift.create', { ...shift, day }),
   proposal('shift.update', { shiftId: id, ...shift }),
   proposal('shift.delete', { shiftId: id }),
   // Here `memberId` is the colleague suggested as cover.

@@ -30,6 +30,9 @@ export const terms = {
     | [of] {nextYear next year} | [of] this year`,
   someMonth: `[next | this] {month <month>} [<year>]
     | [the] {nextMonth <next> month} | (this | the | the current) month`,
+  unknownDay: `easter [@when] | thanksgiving | payday | pay day | half term | ramadan | eid | diwali
+    | (labor | labour | memorial | (mother | father) 's | mothers | fathers) day
+    | the (bank holiday | holidays | long weekend)`,
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | point~)}`,
   afterHour: `am | pm | p | a m | oclock
     | (to | - | till | until) (#hour | #:# | noon | midday | midnight | half)
@@ -41,6 +44,7 @@ export const terms = {
     | {workdays (business | working | work) day~ | weekdays | workdays}
     | {days day~} | {weeks week~ | wk~} | {fortnights fortnight~} | {months month~}
     | {years year~}`,
+  fraction: `and (a {half half} | a {quarter quarter} | {threeQuarters 3 quarter~})`,
   minutesOff: `{half half} | [a] {quarter quarter}
     | {minute #minutes | #day} (minute~ | min~)
     | {minute 5 | 10 | 20 | 25}`,
@@ -65,7 +69,8 @@ export const cues = {
     | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow}`,
   laterWeek: `{weekday <weekday>} {span (# | a) week~} (from (now | today) | later)
     | {span (# | a) week~} from now [on] {weekday <weekday>}
-    | [the] {weekday <weekday>} {afterNext after next}
+    | [the] ({weekday <weekday>} | {weekend weekend}) {afterNext after next}
+    | not this {weekday <weekday>} [but] ([the] next [1] | the 1 after)
     | [{weekday <weekday>} [of]] the {afterNext week after next}
     | [the | this] <next> {weekday <weekday>}
     | {weekday <weekday>} ([of | in] [the] <next> week | week)
@@ -76,10 +81,11 @@ export const cues = {
     | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next>
         week}
     | {afterNext 2} {weekday <weekdays>} from now`,
+  weekFromDay: `(today | {tomorrow tomorrow}) (week | {afterNext fortnight})`,
   dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -]
         <someMonth> | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th}
         | the <dayNumber>)
-    | [this | next] {weekday <weekday>} <dayNumber> !(#minutes | oh)
+    | [this | next] {weekday <weekday>} !(1) <dayNumber> !(#minutes | oh)
     | {year #year} {month <month>} <dayNumber>
     | {nextMonth next month} [on] the <dayNumber>
     | [the] (start | beginning) of <someMonth>
@@ -90,6 +96,7 @@ export const cues = {
     | <month> ([the] #th | #day !(<afterHour> | <unit> | point~ | more))`,
   weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last) ({weekday <weekday>} (of | in)
         <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
+  workdayOfMonth: `[the] (1th | {last last}) (working | business | work) day (of | in) <someMonth>`,
   endOfMonth: `[the] (end | last day) of (<someMonth> | month) | month end | [later] this month`,
   middleOfMonth: `(mid | [the] middle of) <someMonth> | mid month`,
   holiday: `{dec24 christmas eve} | {dec25 christmas day} | {dec26 boxing day}
@@ -98,21 +105,24 @@ export const cues = {
     | {feb14 (valentine 's | valentines) day}
     | {oct31 halloween $}
     | {dec31 [the] end of (the | this) year}`,
-  fromNow: `(in | within) [about | around | the next | the] <duration> !(later | earlier | early
-        | late | and a half) ['s] [time]
-    | <duration> from now
+  fromNow: `(in | within) [about | around | under | less than | the next | the] <duration>
+        !(later | earlier | early
+        | late | <fraction>) ['s] [time]
+    | <duration> (from now | ['s] time $)
     | [the] next (working | business) day
     | within the hour`,
   offset: `(<duration> | the day) (after | from | before)
-    | (a | #) (week~ | fortnight) (on | &(today | tomorrow))`,
+    | (a | #) (week~ | fortnight | month~) (on | &(today | tomorrow))`,
   earlierThan: `before`,
+  laterThan: `after`,
 
-  amountOfTime: `{count 3} {quarters quarters of an hour}
+  amountOfTime: `{count #} {hours hour~ | hr~ | h} {extraMinutes #minutes} !(<countedThing>)
+    | {count 3} {quarters quarters of an hour}
     | [a] {quarters quarter of an hour}
     | ([a | another] {halfOf half} [a | an] | [a | another] {couple couple} [of | more]
-        | [a | another] {few few} [more] | [another] {count #.# | #} [{half and a half}]
+        | [a | another] {few few} [more] | [another] {count #.# | #} [<fraction>]
         [more | extra] | next &(working | business | hour) | the &(hour $ | day after $)
-        | (a | an | another) [extra | whole | full | further]) <unit> [{half and a half}]`,
+        | (a | an | another) [extra | whole | full | further]) <unit> [<fraction>]`,
   duration: `<amountOfTime> [[and] <amountOfTime>]+`,
 
   clock: `<plainClock> !(to #hour)
@@ -177,6 +187,14 @@ export const cues = {
         | before | at | around | until | no later than | sometime | over | from &(@when $)] @when
         [at the latest | onwards]`,
   dueAfter: `[due] [by | on | for] @duration later | after @duration | for @duration &(to)`,
+  unknownDate: `[due] ([by | on] [the] (@when | @duration) (after | before) | by | on
+        | before | after)
+        <unknownDay>
+    | [due] [by | on | for] [the] ((30 | 31 | 30th | 31th) [of] <month>
+        | <month> [the] (30 | 31 | 30th | 31th))
+    | [due] [by | before] [the] end of [the | this] (quarter | term | season)`,
+  datePair: `[due] [by | on] [the] @when [(or | and) [else | maybe] [on | by] | after | before
+        | following | (of | in) the week (of | after | before)] @when !('s)`,
   surelyDue: `due | deadline | by | before | latest | later than | starting`,
   perhapsDue: `for | until`,
   beforeTitle: `to | that | about | <who> (<must> | to)`,
@@ -197,7 +215,8 @@ export const cues = {
     | leave &(… (until | till | for) @when)
     | extend | extension
     | (give | need~ | allow | get | add | want~ | have) … (more time | &(@duration))
-    | @duration (later | longer) | (roll | carry) … over | slip~ | park &(… (until | till))
+    | @duration (later | longer) | (roll | carry) … over | slip~ | slide
+    | park &(… (until | till))
     | kick &(… to @when)
     | (hold | save | keep) &(… (until | till | for) @when)
     | wait &((until | till) @when | [for] @duration)
@@ -207,7 +226,8 @@ export const cues = {
     | leave &(… for @duration) | ask~ for &(@duration)`,
   advance: `(bring | brought | pull | move | push | bump) …
         (forward | up &(to @when | by | @duration))
-    | earlier | sooner`,
+    | earlier | sooner
+    | pull … in &(to @when | [by] @duration)`,
   setDate: `deadline | due | date
     | (need~ | want~ | <must> | get | have) … (by | before | for | on | done | ready | finished)
         &(@when)

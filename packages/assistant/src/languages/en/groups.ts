@@ -20,8 +20,10 @@ export const cues = {
     | separate | the`,
   called: `called | named | (call | name) (it | them) | [with] the name [of | is] | name is`,
   whereabouts: `@member (<is> [working] | works) (in | on | with) [the] @group !(<groupNoun> | now
-        | too | from now)`,
-  gathering: `meeting | chat | lunch | booking | game`,
+        | too | from now)
+    | @member <is> going (to | into) [the] @group for @duration`,
+  gathering: `meeting | chat | lunch | booking | game
+    | call $ | text | message | photo | hug`,
   afterNameInFrame: `[as a [new]] <groupNoun>`,
   groupNameLead: `for [the | our] | of | just`,
   afterGroupName: `(with | for | including | containing | and (add | put)) &(@member | me)
@@ -62,7 +64,7 @@ export const cues = {
   leaves: `((<delete> | removed | take~ | kick | pull | move~ | moving | transfer* | switch* | get
         | boot | want | come~ | <is>) … (from | out of | off [of]) | <bareRemoval> | leave~
         | leaving | left | quit~ | (no longer | should not be | <is> not | does not)
-        [work | works | belongs | be] ([a] (part | member) of | in | on | with | to)) <theGroup>
+        [work | works | belong~ | be] ([a] (part | member) of | in | on | with | to)) <theGroup>
         [[<groupNoun>] and [from] <theGroup>]+
     | ^ [<preamble>]+ !(ask | call | tell | *ed) _ <people> (from | out of | off) <theGroup>`,
 };

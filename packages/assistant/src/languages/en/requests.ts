@@ -3,7 +3,7 @@ export const cues = {
   surelyRequest: `request~ | booking | enquiry | inquiry`,
   clientNoun: `client | customer`,
   newRequest: `(<create> | take | book | file) [in] (a | an | another) [new] [<clientNoun> | job
-        | work | service] (request | enquiry | inquiry | booking | reservation)
+        | work | service] (request | enquiry | inquiry | booking | reservation) !(at !(@when))
     | (create | add | log | new | another | record | register | enter | take | note | open | got)
         [a | an] [new] [<clientNoun> | job] (request | enquiry | inquiry | booking
         | order &(from | for)) [(came | come | just) in | in]

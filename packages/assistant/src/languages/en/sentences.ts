@@ -23,8 +23,11 @@ export const cues = {
   hesitation: `um | umm | uh | uhh | uhm | er | erm | err | hmm | hm | mm | mmm | ah | eh`,
   stutter: `the | a | to | for | and | from | by | at | i | add | create | task | new`,
   courtesy: `^ (<greeting>)+ | <signOff> [thanks | thank you] $ | please | pls | plz | kindly
-    | (many thanks | thanks | thank you) [a lot | so much | very much]
-    | cheers [mate]
+    | (thanks | thank you | cheers) (for (that | this | everything | your help) | buddy | guys | pal
+        | love) $
+    | officially | literally
+    | (many thanks | thanks | thank you) [a lot | so much | very much] !(for)
+    | cheers [mate] !(for)
     | (when | whenever | if) you (get | have) a (chance | moment | minute | sec | 2th)
     | if you (can | could | would | do not mind)
     | if (possible | that <is> (ok | okay | alright))
@@ -79,7 +82,9 @@ export const cues = {
   sharedVerb: `(add | put | remove | take | drop | move | ask | tell | get | remind | give
         | assign | reassign | postpone | push | delay | mark | cancel | delete | schedule | book
         | make | rename)`,
-  verbless: `!(… <statement> !(… <shiftNoun>)) (@member | @group | the | my)`,
+  verbWithoutObject: `(to | task | @member) <verb>`,
+  verbless: `!(… <statement> !(… <shiftNoun>)) (@member | @group | the | my)
+    | @member 's [on] @when`,
   thatGroup: `it | (that | the) <groupNoun>`,
   bareRemoval: `(remove | drop) <people> | take <people> (out | off)`,
   bareAddition: `(add | include) <people> [too | as well] | put <people> in | [so] add (him | her)`,
@@ -179,15 +184,20 @@ export const cues = {
     | otherwise`,
   cause: `because | cos`,
   aside: `<reason>
-    | (<subject> | that | there) (<is> | have | has | will | can | do not | need~ | should | must
+    | (<subject> | that | there) (<is> | have | has | will | would be | can
+        | do not | need~ | should | must
         | keep~ | look~ | ran | want~)
     | and (make | mark | set | flag | assign | give) <it>
-    | but`,
+    | but !(not <the> | only | leave | keep | without | do not (use | touch))`,
   subordinator: `when | if | whether | that | sure | tell | say | ask | check | confirm | know
     | until | before | after | once | while | what | why | how | where`,
   continuation: `about | for | with | from | to | of | in | on | at | and | regarding | before
-    | after`,
-  dangling: `and | or | but | for | to | by | at | with | the | a | an | of | as | is | 's | be
+    | after | <qualifier>`,
+  qualifier: `without | using | except | behind | under | near | outside | inside
+    | upstairs | downstairs
+    | if | unless | only`,
+  dangling: `and | or | but | for | to | by | at | with | the | a | an | of | as | is | be
+    | (it | that | which | there | he | she) 's
     | due | also | too | as well | then | so | ok | okay | yeah | instead | from now on
     | going forward | for me | for us | that | which | <must> | make it | mate | starting | now
     | (put | add | log | note) (that | it) [in | down]

@@ -30,7 +30,8 @@ export const cues = {
     | shift [that] @member (has | <is> | works)
     | shift [on] [@when] (for | of) @member
     | (instead of | in place of | cover~ [for] | replace~ | replacing | (over | away | shift) from
-        | fill in for | (swap | switch) &(@member (for | with) @member)) (@member | me) !('s)
+        | (fill~ | stand~ | stepping) in for | (swap | switch) &(@member (for
+        | with) @member)) (@member | me) !('s)
     | from @member &(to) | with me`,
   strangersShift: `!(@when) _ 's | shift (for | of) !(@when) | the <rota> | all`,
   toSpeaker: `to me | give me | i (<will> | can) (take | do | cover | work)`,
@@ -58,7 +59,7 @@ export const cues = {
     | (someone | somebody | anyone | anybody | who) [else] … (cover | take | do | work | fill)
     | (cover | fill in) [for] (me | my)
     | covered | up for grabs | offer
-    | (someone | somebody | anyone | anybody) want~ my
+    | (someone | somebody | anyone | anybody) (want~ | fancy | fancies | would like) my
     | give away | give my <whichShift> away
     | @member [be able to | can | could | will | wants to] (take | do | work | cover) my
     | (someone | somebody) else
@@ -78,14 +79,16 @@ export const cues = {
     | @member <is> off [sick] [on] @when
     | @member <is> (not | no longer) (on the <rota> | coming [in] | in @when | on @when)
     | take away
-    | @member (will | can) not (be (needed | in | working | coming) | work | come in)`,
+    | @member (will | can) not (be (needed | in | working | coming) | work | come in)
+    | stand @member down`,
   changeShift: `<change> !(it $ | it [in] [on] @when $ | [it to] (my | the) <whichShift> [on]
         [@when] $)
     | <wholeShift> | <shiftStart> | <shiftEnd> | give | hand | reassign | assign | transfer
     | instead | replac* | cover~
     | (take~ | taking | do | doing | work~) [over] (@member 's | @member <whichShift>)
     | should (be | run | go) | <is> now | now (work~ | run~) | put @member on @member | goes to
-    | shift~ … (to | for) @member $ | <is> going to &(@member)`,
+    | shift~ … (to | for) @member $ | <is> going to &(@member)
+    | (fill~ | stand~ | stepping) in for`,
   changeOrSwap: `switch`,
   wholeShift: `move~ | push* | bring | reschedule | postpone | delay | shift &(@member | my | the)
     | moving | rescheduled | postponed | delayed`,
@@ -96,9 +99,11 @@ export const cues = {
     | arrive~ | open~`,
   shiftEnd: `end~ | finish* | until | till | leave~ | leaving
     | (go | goes | going | send @member) home
-    | let @member go | stay~ | extend | lengthen | shorten | cut | knock~ off | longer | shorter
-    | clock~ (off | out) | keep @member | add &(@duration)
+    | let @member go | stay~ | <lengthen> | !(short) <shorten> | knock~ off
+    | clock~ (off | out) | keep @member
     | (take~ | head~) (off | out) &(at)`,
   edgeNoun: `start | end | finish`,
-  sooner: `earlier | early | sooner | forward | shorten | shorter | cut | short`,
+  sooner: `earlier | early | sooner | forward`,
+  shorten: `shorten~ | shorter | cut | short | trim | reduce | @duration off`,
+  lengthen: `extend~ | lengthen~ | longer | (add | tack) &(@duration)`,
 };

@@ -46,7 +46,9 @@ export const cues = {
         [_] [_] for @member !('s))
     | (a | another) [new] task &(for <who> | to <verb> | called | named | titled)
     | ^ [<preamble>]+ task &(<verb> !(… (<statement> | <done> | <started> | <cancelled>
-        | to (@member | @when))))`,
+        | to (@member | @when))))
+    | ^ [<preamble>]+ (jot | note | write) down &([to] !(<requestNoun>) <verb> _)
+    | (put in | set up | make) task &(to | for <who>)`,
   afterNewTask: `!(<verb> | for | to | called | named | <who>) _ [!(<verb> | to) _]+
         &(for <who> [to] <verb>)
     | (asking | telling | reminding | getting | so [that] | to (ask | get | remind))
@@ -59,13 +61,15 @@ export const cues = {
     | set up`,
   severalTasks: `(2 | 3 | these | some) … (tasks | jobs | chores)`,
   nextTitle: `and <verb>`,
-  reminder: `(notify | alert | ping | nudge) me &(to | about | of)
+  coordinatedVerb: `and *s &(<the>)`,
+  reminder: `(notify | alert | ping | nudge) me &(to | (about | of) !(… (<offTopic> | updates)))
     | be reminded | help me remember
     | make sure [that] i [do not forget | remember]
-    | set [up] [a | an] (notification | alert)
+    | set [up] [a | an] (notification | alert) !(for … <offTopic>)
     | (remind | remember) me !(what | who | how | where | which | why)
     | remind &(to | about) | do not let me forget | note to self | make a note &(to)
-    | (<create> | send | give | new) [me] [up] [a | an | the | another] [new] [!(<smallWord>) _]
+    | (<create> | send | give | get | new) [me] [up] [a | an | the
+        | another] [new] [!(<smallWord>) _]
         reminder~ [alert | up] [for me]
     | ^ reminder [for me]
     | (to | in | on) my (reminders | (to do | task) list | tasks)
@@ -84,12 +88,11 @@ export const cues = {
         (<must> | <will> | can) (do | handle | take) <it> | (it | that) <is> for <who>)
     | <who> (<is> [going to be] (doing | on | responsible for | in charge of) <it> | does <it>)`,
   trailingAssignee: `for <who> !('s) | @member`,
-  delegation: `(ask | tell | get | need | want | would like | remind | assign | instruct)
+  delegation: `(ask | tell | get | need | want | would like | remind | assign | instruct | chase
+        | nudge)
         !(me | myself) <who> to !(<theGroup>)
     | (tell | remind) !(me) <who> [that] (he | she | they) <must>
     | remind !(me) <who> about
-    | @member [[and] @member]+ ((has | have | 's) got to | (has | have | need | needs) to | must)
-        !(not)
     | let <who> know [that] ((he | she | they) <must> | to)
     | (ask | see if) !(me) <who> [(if | whether) (he | she | they)] (can | could)
     | (give | assign) <who> the (job | task) of
@@ -136,6 +139,10 @@ export const cues = {
     | @member <must> | @member <will>`,
   futureTense: `@member <will>`,
   complaint: `the (!(<statement>) _)+ &(<statement>)`,
+  verbWithPronoun: `_ [a <photoNoun> of | for | on | at | about | with | over
+        | up on] (it | them | that 1)`,
+  objectBoundary: `up | out | off | down | back | away | to | for | from | with | at | on
+    | in | and`,
   needing: `want | need~ | get | have | to be | <must> be | would like`,
   needsDoing: `(the | our) (!(<statement> | need) _)+ (need~ [to be] | <must> be)
         (*ing | <pastForm>)
@@ -152,7 +159,8 @@ export const cues = {
     | <setAs> [very | really | super | quite] ((high | top | highest | higher | urgent | maximum)
         priority | urgent | urgently | important | critical | asap | as soon as possible)
     | (raise | increase | bump up | bump | up) [the] priority
-    | prioriti*e | a priority | (to | as) high $ | (make | mark | set) <it> high $
+    | prioriti*e | escalate | expedite
+    | a priority | (to | as) high $ | (make | mark | set) <it> high $
     | <is> an emergency`,
   lowPriority: `priority [(of | on | for) <thing>] [is | [down] to | as | should be] low
     | (lower | reduce | drop) the priority
@@ -171,7 +179,8 @@ export const cues = {
   photoNoun: `photo~ | picture~ | pic~ | photograph~`,
   proofWord: `proof | evidence | require~ | need~ | with`,
   photoSubject: `of | for | to | on | in`,
-  photo: `[and] [i | we | he | she | they | it | that | which] [will] (<needs> | turn on
+  photo: `[and [(make | have | get | ask | tell) (him | her | them | @member) [to]]]
+        [i | we | he | she | they | it | that | which] [will] (<needs> | turn on
         | switch on | enable) [a | an] <proof> [<is>] [required | needed]
         [(when | once | after) [<subject> (<is> | have | has)] (done | finished | finishes)
         | afterwards | after $ | at the end | to prove it]
@@ -248,7 +257,8 @@ export const cues = {
     | (does | do) not (want | need) the
     | abort | decided (not to | against) | (not | no longer) interested
     | gone (elsewhere | with someone else)
-    | fell through`,
+    | fell through
+    | pull the plug on`,
   done: `done | complete~ | finish | finished
     | (tick~ | cross* | check~ | sign~) [<thing> | <it>] off
     | tick
@@ -266,7 +276,8 @@ export const cues = {
     | (crack~ | getting) on with | kick~ off | being (done | worked on) | get~ (going | cracking)
     | getting (going | cracking)
     | <is> (busy with | in the middle of)
-    | picked up &(<thing>) | halfway through | half way through | partway through | in the works`,
+    | picked up &(<thing>) | halfway through | half way through | partway through | in the works
+    | (get~ | getting | got) stuck (in | into)`,
   unrealised: `(need~ | want~ | <must> | <will> | would | can | could | might | get | when | once
         | if | until | before | after | almost | nearly | half | being | sure)
         [!(mark | set | and | so | but | as) _]+`,

@@ -34,6 +34,8 @@ export const terms = {
     | de este ano`,
   someMonth: `[el mes de] {month <month>} [<year>]
     | {nextMonth <nextMonth>} | [este | el] mes [actual]`,
+  unknownDay: `[la] semana santa | pascua | carnaval | el puente !(de) | la quincena de <month>
+    | el dia de (la madre | el padre | pago | cobro) | las (fiestas | vacaciones)`,
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | punto*)}`,
   afterHour: `am | pm | en punto | y (media | cuarto) | menos | (a | -) (#hour | #:#)
     | de la <dayPart>`,
@@ -44,6 +46,7 @@ export const terms = {
     | {workdays (dia | dias) (laborable* | habil* | laboral*)}
     | {days dia | dias} | {weeks semana | semanas} | {fortnights quincena*} | {months mes | meses}
     | {years ano | anos}`,
+  fraction: `y ({half media | medio} | [un] {quarter cuarto} | {threeQuarters 3 cuartos})`,
   plainClock: `([el | la] ({noon mediodia | medio dia} | {midnight medianoche | media noche})
         | ([un] {quarter cuarto} | {minute #day} minutos | {minute 5 | 10 | 20 | 25})
         {before para} (las | la) {hour #hour}
@@ -63,11 +66,14 @@ export const cues = {
     | (el | este) {weekend fin de semana | finde}
     | {end [el] (final | finales | fin) de (la | esta) semana | finales de semana | esta semana}`,
   laterWeek: `[el | este] (<next> {weekday <weekday>} | {weekday <weekday>}
-        ([de] <nextWeek> | <coming> | (dentro de | en) {span <duration>}))
+        ([de] <nextWeek> | <coming> | ([de] dentro de | en | de aqui a) {span <duration>}))
+    | (dentro de | en | de aqui a) {span <duration>} [el] {weekday <weekday>}
     | <nextWeek> [el] {weekday <weekday>}
     | el {weekend <next> fin de semana | fin de semana <coming>}
     | {vague [({end [el] final | finales} | principios | primeros) de] <nextWeek>}
-    | [de] [el | este] {weekday <weekday>} en (8 | {afterNext 15}) [dias]`,
+    | [de] [el | este] {weekday <weekday>} en (8 | {afterNext 15}) [dias]
+    | este {weekday <weekday>} no [sino] el (<coming> | otro) !(<weekday>)`,
+  weekFromDay: `[de] (hoy | {tomorrow manana}) en (8 | {afterNext 15}) [dias] !(<unit>)`,
   dayOfMonth: `[el | este] [<next>] [{weekday <weekday>}]
         ([el] [dia] {day #th | #day} ([de | -] <someMonth> | de el {month #month} [<year>])
         | {month <month>} <dayNumber> [<year>] | (el [dia] | dia) <dayNumber>)
@@ -79,8 +85,9 @@ export const cues = {
   calendarNameInDate: `(# | #th | fin | final* | principios | mediados | mes) de <month>
     | (en | hasta) <month> | <weekday> (a | y) <weekday>
     | <weekday> #day !(<unit> | punto*)`,
-  weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th} | ultimo | ultima)
+  weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th | 4th} | ultimo | ultima)
         ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
+  workdayOfMonth: `[el] (1th | {last ultimo}) dia (habil | laborable | laboral) de <someMonth>`,
   endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth>
     | este mes
     | que (termine | acabe) (el | este) mes`,
@@ -89,15 +96,21 @@ export const cues = {
     | {dec25 el dia de navidad | navidad $}
     | {dec31 nochevieja | fin de ano $}
     | {jan1 ano nuevo} | {jan6 el dia de reyes} | {feb14 san valentin}`,
-  fromNow: `(en | dentro de | de aqui a) [unos | unas] <duration>
+  fromNow: `(en [(un | el) plazo de | menos de] | dentro de | de aqui a) [unos | unas
+        | <el> proxim*]
+        <duration>
     | <duration> (a partir de | desde) ahora`,
-  offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)`,
-  earlierThan: `antes`,
+  offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)
+    | la vispera de | el dia (anterior | siguiente) a`,
+  earlierThan: `antes | vispera | anterior`,
+  laterThan: `despues`,
 
-  amountOfTime: `({count 3} | un) {quarters (cuarto | cuartos) de hora}
+  amountOfTime: `({count #} | una) {hours hora | horas | h} [y] {extraMinutes #minutes}
+        !(<countedThing>)
+    | ({count 3} | un) {quarters (cuarto | cuartos) de hora}
     | ({halfOf media | medio} | un {couple par} de | {few unos | unas} [pocos | pocas]
-        | {count #.# | #} | <un> | &((hora | dia | semana | mes) y (media | medio))) <unit>
-        [y {half media | medio}]`,
+        | {count #.# | #} [<fraction>] | <un>
+        | &((hora | dia | semana | mes) <fraction>)) <unit> [<fraction>]`,
   duration: `<amountOfTime> [[y] <amountOfTime>]+`,
 
   clock: `<plainClock>`,
@@ -153,6 +166,11 @@ export const cues = {
         | a mas tardar | como muy tarde | sobre | hacia | hasta | desde | alrededor de] @when
         [como muy tarde | a mas tardar | sin falta]`,
   dueAfter: `[para] @duration (despues | mas tarde) | despues de @duration`,
+  unknownDate: `([para] [@when | @duration] (antes | despues) de | para) <unknownDay>
+    | [para | antes de] [el] (30 | 31) de <month>
+    | [a | para | antes de] [el] (fin | final*) de [el | la] (trimestre | temporada)`,
+  datePair: `[para] @when [(o | y) [para] | despues de | (anterior | siguiente) a
+        | de la semana de] @when`,
   surelyDue: `fecha | plazo | vence | antes de | tardar | empezando`,
   perhapsDue: `hasta | desde`,
   beforeTitle: `que | <verb> | <who> <must>`,
@@ -161,7 +179,7 @@ export const cues = {
   newDate: `(a [el] | para | hasta | antes de | (es | sea | vence) [ahora]) @when`,
   oldDate: `de @when &(… @when) | <ratherThan> | (@task | turno) de @when`,
   ratherThan: `(en (vez | lugar) de | [y] no) [a | de | para] @when`,
-  delay: `aplaz* | aplac* | pospon* | pospue* | retras* | atras* | posterg* | prorrog*
+  delay: `aplaz* | aplac* | pospon* | pospue* | retras* | atras* | posterg* | prorrog* | demora~
     | (puede | pueden | <must>) esperar
     | que espere*
     | (deja~ | deje~) &(… (para | hasta) (@when | mas (tarde | adelante) | luego | otro))

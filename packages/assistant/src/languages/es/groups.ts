@@ -15,8 +15,9 @@ export const cues = {
     | [que] se (llame | llama | llamara)
     | llamalo | [con] [el] nombre [de] | ponle [de nombre]
     | (lo | le) (llamas | llamamos | pones)`,
-  whereabouts: `@member esta en [<el>] @group !(ahora | tambien)`,
-  gathering: `de (whatsapp | musica)`,
+  whereabouts: `@member esta en [<el>] @group !(ahora | tambien)
+    | @group un (momento | rato)`,
+  gathering: `de (whatsapp | telegram | facebook | chat | musica | rock | pop | jazz)`,
   afterNameInFrame: `<groupNoun>`,
   groupNameLead: `(de | para) [<el>] | ahora`,
   afterGroupName: `(con | para | y (mete | anade | pon) a) &(@member)

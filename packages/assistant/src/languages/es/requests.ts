@@ -54,7 +54,7 @@ export const cues = {
   descriptionLabel: `descripcion [es]`,
   descriptionLead: `<gotInTouch>
     | <wants> [que [<clitic>] | (encargar | reservar) &(<un> | #)]
-    | que | y | para | por | porque | sobre | de | dice | es | pedir | encargar`,
+    | que | y | para | por | porque | sobre | de | dice | es | [a] (pedir | encargar)`,
   newClientName: `(nombre | renombra~) … @request … (a | por | como | es) !(@phone)
     | @request … (en realidad se llama | se llama [en realidad])`,
   newDescription: `(descripcion | detalle*) … @request (a | por | [ahora] es | [para] que

@@ -7,6 +7,7 @@ export const terms = {
   clitic: `me | te | se | le | les | nos | lo | la | los | las`,
   is: `es | son | esta | estan | estoy | estamos | sea | sera | era | queda | quedan`,
   have: `he | has | ha | hemos | han`,
+  participle: `*ado | *ada | *ados | *adas | *ido | *ida | *idos | *idas | hech* | *uesto`,
   must: `(tiene | tienen | tengo | tenemos | tienes | (va | van | voy | vamos) a tener | tendr*
         | hay | habra | habria) que
     | (debe | deben | debo | debemos | deberia*) [de]`,
@@ -29,14 +30,15 @@ export const cues = {
   hesitation: `eh | ehh | em | emm | ehm | mm | mmm | um | ah | eee`,
   stutter: `el | un | una | de | para | a | en | y | que | crea | tarea`,
   courtesy: `^ (<greeting>)+ | <signOff> [gracias] $ | por favor | porfa | porfi | porfavor
-    | [muchas | mil] gracias
+    | [muchas | mil] gracias por (todo | (la | tu) ayuda) | oficialmente
+    | [muchas | mil] gracias !(por !(favor))
     | cuando (puedas | tengas un (momento | rato))
     | si (puedes | puede ser | es posible | no te importa)
     | o sea | si no es molestia`,
   greeting: `hola que tal | buenas (tardes | noches) | antes de que se me olvide | escucha
     | perdon | si (mira | oye | bueno) | a ver a ver | una cosa mas`,
   signOff: `[y] eso es todo | y (listo | ya esta | nada mas) | de acuerdo | hasta luego | adios
-    | chao`,
+    | chao | andale | orale`,
   preamble: `<conjunction> | vale | ok | bueno | pues | oye | mira | hola | venga | a ver | anda
     | este &(!(@when)) | entonces | ahora | nada | perdona | buenas | buenos dias
     | (una | 2 | 3 | otra) cosa*
@@ -69,9 +71,11 @@ export const cues = {
     | reasigna~`,
   sharedVerb: `anade | agrega | mete | pon~ | quita~ | saca | pasa~ | mueve | dile | pidele
     | asigna~ | dale | aplaza | pospon | retrasa | marca | cancela | borra | elimina | apunta`,
+  verbWithoutObject: `<verb>`,
   verbless: `!(… <statement>) ([a] @member | @group | <el> | lo de | mi)`,
   thatGroup: `(el | ese) <groupNoun>`,
-  bareRemoval: `(saca | quita) a <people>`,
+  bareRemoval: `(saca | quita) a <people>
+    | sacalo | sacala`,
   bareAddition: `(anade~ | agrega~ | mete~ | suma~) [tambien] a <people> [tambien]`,
   another: `[crea | anade] (otra | otro) [mas] &(para | de | que | llamad* | <verb> | @when)`,
   question: `que (hay !(que) | tal | es | hora | tiempo | dia | tarea* | turno* | tengo | tiene
@@ -80,7 +84,8 @@ export const cues = {
         | cuanta* | cual | cuales | donde)
     | como !(<clitic> | no | @member) | a que | por que | dime | sabes | muestra* | ensena*
     | no se si | (comprueba | me pregunto) si | saber | si (esta | ha) | como se !(<have>)`,
-  politeQuestion: `puede* | podria* | podemos | puedo | te importa* | alguien
+  politeQuestion: `puede* | podria* | podemos | puedo | te importa*
+    | alguien !([ya] [<clitic>]+ (ha | *o) | <el> | lo de | $)
     | quien me (cubre | cambia) | (vale | ok) $ | es posible | que tal si
     | ^ [<preamble>]+ [@member] (me | le | les | nos | se) [lo | la] (*as | *es)`,
   prohibition: `(no | nunca) [(vayas a | hace falta | quiero | es necesario | hay) [que]]
@@ -103,7 +108,7 @@ export const cues = {
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
   negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido
         | hace falta | quiero | hay | <must> | que | voy a | va a | vayas a | todavia | aun
-        | puedo | puede | podido | de el todo | estar]+`,
+        | puedo | puede | podemos | pueden | podido | de el todo | estar]+`,
   correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno
         | que diga)+`,
   apology: `perdon | perdona | digo | decir | dicho | espera | diga | no mejor`,
@@ -134,9 +139,10 @@ export const cues = {
   directObject: `<el> | <un>`,
 
   person: `@member | me | mi | mis | yo | ponme | meteme | anademe | agregame | sacame | quitame
-    | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo | necesito $`,
+    | sumame | incluyeme | apuntame | dame~ | asigname~ | pasame~ | creame | tengo | debo
+    | necesito $`,
   people: `(@member | ponme | meteme | anademe | agregame | sacame | quitame | apuntame | pasame
-        | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
+        | sumame | incluyeme | yo | a mi) [[y | e] [a] (@member | yo | mi !(turno))]+`,
   who: `@member [[y | e] [a] @member]+ | mi !(turno*) | yo
     | [(alguien | los | las | la gente | el personal | los chicos | las chicas | todos los) de]
         [<el>] [<groupNoun> [de]] @group`,
@@ -157,10 +163,14 @@ export const cues = {
     | que (<is> | <have> | <clitic> | no | ya | hay | viene* | tiene* | tengo | tenemos | hace
         | huele* | gotea | falta* | llega* | va | van | luego)`,
   cause: `porque | ya que`,
-  aside: `<reason> | pero | y (ponla | marcala | hazla | asignala | asignasela | dasela)`,
+  aside: `<reason> | pero !(no (<el> | use* | toque*) | solo | sin)
+    | y (ponla | marcala | hazla | asignala | asignasela | dasela)
+    | (seria | estaria) (genial | bien | ideal | perfecto | estupendo)`,
   subordinator: `cuando | si | comprobar | asegurar* | verificar | confirmar | decir* | avisar*
     | mirar | revisar $`,
-  continuation: `sobre | para | con | de | a | en | y | por | antes | despues`,
+  continuation: `sobre | para | con | de | a | en | y | por | antes | despues | <qualifier>`,
+  qualifier: `sin | usando | menos | excepto | salvo | detras | debajo | delante | encima | junto
+    | si | solo`,
   dangling: `y | e | o | pero | para | por | a | de | con | en | <el> | un | una | que | es | sea
     | como | tambien | vale | anda | venga | (a partir de | desde) ahora | de ahora en adelante
     | ya | anotalo | apuntalo | apuntamelo | ponlo | ahora mismo | ya mismo`,

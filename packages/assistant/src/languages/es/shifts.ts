@@ -22,10 +22,10 @@ export const cues = {
     | (<turno> | entrada | salida | el) [de @when | de (noche | tarde)]+ (de | que (tiene | hace))
         @member
     | <turno> que tengo
-    | (en (vez | lugar) de | (cubr* | sustitu* | reemplaz*) a) @member
+    | (en (vez | lugar) de | (cubr* | sustitu* | reemplaz* | suple | suplir*) a) @member
     | quita~ &(… <turno>) a @member | me &(cubr* | cambi* | sustitu*) | conmigo
     | (hace | haga | hara | cubre) @when de @member
-    | le (hace | hara) el turno [de @when] a @member`,
+    | le (hace | hara | cubr*) (el turno [de @when] | @when) a @member`,
   strangersShift: `<turno> de !(@when) | el cuadrante | todos los <turno>`,
   toSpeaker: `a mi !(<turno>) | damelo | dame | pasamelo | yo`,
   shiftDays: `<turno> de @when [y [el] [de] @when]+`,
@@ -43,7 +43,7 @@ export const cues = {
     | no (ire | vendre | voy $ | voy @when | vengo | estare | tengo disponibilidad)
     | no (cuentes | conteis | cuenten | cuente) conmigo
     | me (es | resulta | va a ser) imposible
-    | no me (viene bien | es posible) | (voy a | tengo que) faltar | falto
+    | no me ((viene | va) bien | es posible) | (voy a | tengo que) faltar | falto
     | no (puedo | podre | voy a poder) &(<reason>)`,
   swapShift: `intercambi* | permut*
     | (un | el | pide | pedir | solicita~ | busco) cambio
@@ -52,11 +52,11 @@ export const cues = {
     | (alguien | quien) … (cubr* | cambi* | haga | hacer* | sustitu*)
     | me (cubr* | sustitu*) | cubrirme | sustituto | sustituta | relevo | si … me (cambi* | hace)
     | reemplazo | suplente | me (reemplac* | reemplaz*) | ofrece~
-    | me (puede | podria) (hacer | cubrir | cambiar)
+    | me (puede* | podria*) (hacer | cubrir | cambiar)
     | otra persona
     | (puedo | quiero | necesito | gustaria | quisiera) cambiarle !(… @member @when)
     | @member me (cambia | cambie | hace | haga)
-    | alguien quiere mi | cambi* conmigo
+    | alguien (quiere | le interesa) mi | cambi* conmigo
     | @member (quiere | coge | toma | se queda [con] | hace | haga
         | puede (hacer | coger | tomar)) mi
     | (ceder | cede~ | pasar~ a alguien) mi
@@ -84,7 +84,7 @@ export const cues = {
     | (hace | haga | hara | va a hacer | coge | toma | se queda [con]) el turno de
     | ahora (es | trabaja) | (sea | sera | ser)
     | <put> &(el <turno> | mi | a @member en el turno de)
-    | reemplaz* | ponselo | entra por | va por
+    | reemplaz* | suple | suplir* | ponselo | entra por | va por
     | (es | va | pasa) (para | a) &(@member)
     | (hace | haga | hara) &(@when de @member)
     | le (hace | hara) el turno`,
@@ -94,13 +94,14 @@ export const cues = {
   shiftStart: `no (entra | entro | entrara | empieza | empiezo | viene | llega) hasta
     | entra | entre !(@when) | entrar* | entro | entrada | entrando | empiez* | empiece | empez*
     | comienz* | comience | inicio | venga | viene | llega | llegue | llegar* | venir | vendra`,
-  shiftEnd: `sale | salga | salir | saldra | salgo | salida | termin* | acab* | hasta | alarg*
-    | acort* | recort* | amplia~ | extiende~ | prolonga~ | (se | me) (qued* | vaya | va) | irse
+  shiftEnd: `sale | salga | salir | saldra | salgo | salida | termin* | acab* | hasta
+    | <lengthen> | <shorten> | (se | me) (qued* | vaya | va | retira) | irse
     | irme | marcharse | quedarse | quedarme
-    | (anade~ | suma~ | agrega~) &(@duration)
     | (se | me) <must> (ir | quedar) | hora (de fin | final)
     | (fin | final) de (el | mi | su) &(<turno>)
     | finaliz* | finalic*`,
   edgeNoun: `entrada | salida | inicio | fin | final`,
-  sooner: `antes | adelant* | acort* | recort* | menos | mas (pronto | temprano)`,
+  sooner: `antes | adelant* | menos | mas (pronto | temprano)`,
+  shorten: `acort* | recort* | reduc* | (quita~ | resta~) &(@duration)`,
+  lengthen: `alarg* | amplia~ | extiende~ | prolonga~ | (anade~ | suma~ | agrega~) &(@duration)`,
 };

@@ -46,14 +46,17 @@ export const cues = {
   listing: `<create>`,
   severalTasks: `(2 | 3 | estas) tareas`,
   nextTitle: `y <verb>`,
+  coordinatedVerb: `(y | e) [luego | despues] (*a | *e | *an | *en) &(<the>)`,
   reminder: `(recuerdame | recordarme | recordame | me (recuerdas | recuerdes) | acuerdame
         | me (puedes | podrias) recordar | hazme (acordar | recordar) | no dejes que (me | se me)
-        olvide | avisame &(de | para | que)) !(quien | cual | donde | como)
+        olvide | avisame &(de !(… <offTopic>) | para | que))
+        !(quien | cual | donde | como)
     | que no se me olvide | no me dejes olvidar
     | (<create> | nuevo) [un] recordatorio
     | ^ recordatorio
     | (a | en) mi lista de (tareas | pendientes)
-    | (apuntame | anotame | agendame) &(<verb> | que)`,
+    | (apuntame | anotame | agendame) &(<verb> | que)
+    | (tengo que | debo) acordarme`,
   ownRemark: `<must> | tengo | tenemos | hay`,
   recipient: `(a | para) <who>
     | (tareas | lista | pendientes) de @member
@@ -70,7 +73,6 @@ export const cues = {
     | a <who> (dile | diles | pidele | pideles | encargale | recuerdale) que
     | (di~ | decir~ | dices | digas | pide~ | pedir~ | pidas | encarga~ | recuerda~ | recordar~
         | manda~ | avisa~) a <who> ([de] que [<must>] | &(<verb>))
-    | @member [[y] @member]+ ((tiene | tienen | tendra) que | debe | deben)
     | a <who> (le | les) toca &(<verb>)
     | (asigna~ | dale | ponle) a <who> la tarea de &(<verb>)
     | pon a <who> a &(<verb>) | que no se le olvide a <who> | que <who> no se olvide de
@@ -107,11 +109,11 @@ export const cues = {
     | dejar (de | [el] [<groupNoun>] [de] @group)
     | hacerlo | hacerla
     | (llegar | llegue | faltar | descansar | irse | se vaya) ($ | @duration | tarde)
-    | (cubr* | sustitu* | reempla*) a @member
+    | (cubr* | sustitu* | reempla* | suplir) a @member
     | tener | admitir | reconocer | pensar | creer | dormir | comer | esperar | decirte | irme
     | ver $ | hacer $ | haga $ | llamarse | tomarse | cogerse
     | ir [todos] a (cenar | comer | dormir | casa)
-    | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar $
+    | aprovechar | disfrutar | aceptar | entender | vivir | cuidarse | hablar !(con | a)
     | cambi* (conmigo | con @member)
     | (hacer | hace | haga | hara) de @member
     | me (cambi* | cubr* | sustitu* | haga el turno)
@@ -122,6 +124,8 @@ export const cues = {
   modal: `(puede | podria) @member`,
   futureTense: `@member va a`,
   complaint: `<el> (!(<statement>) _)+ &(<statement>)`,
+  verbWithPronoun: `(*rlo | *rla | *rlos | *rlas) !(todo | <the>)`,
+  objectBoundary: `para | con | en | y`,
   needing: `<is> (sin | por) | hay que`,
   needsDoing: `<el> (!(<statement>) _)+ (<is> (sin | por) | hay que) !(<backReference>) <verb>`,
   beforeWork: `<taskNoun> [de | es] | (para | a) <who> [a] | <must> | <assigning>`,
@@ -133,7 +137,8 @@ export const cues = {
     | (sube~ | subir~ | aumenta~) la prioridad
     | prioriza~
     | <setAs> [muy | super] (prioridad [es] (alta | maxima | urgente) | (alta | maxima) prioridad
-        | urgente* | importante | prioritari* | urge* | corre* [mucha] prisa | cuanto antes
+        | urgente* | urgentisim* | importante
+        | prioritari* | urge* | corre* [mucha] prisa | cuanto antes
         | lo antes posible)
     | (a | en | como) alta $ | es una (emergencia | urgencia)`,
   lowPriority: `la prioridad [(de | a) <thing>] (a | en) baja
@@ -175,7 +180,8 @@ export const cues = {
         (a | por | como))
     | <change> <thing> por | @task … que (diga | ponga)`,
   handover: `(asign* | reasign* | da~ | pasa~ | pase~ | encarga~ | deja~ | dejo | doy | paso
-        | encargo | <change> | <put> | mueve~ | transfiere~ | delega~) … (a | para | en) <who>
+        | encargo | <change> | <put> | mueve~ | transfiere~ | delega~ | endosa~) …
+        (a | para | en) <who>
     | asigname~ | pasame~ &(!(… @when)) | dame~ | <who> <takesOn> | <takesOn> [mejor] <who>
     | me (encargo | ocupo | quedo) | <clitic> hago yo
     | (es | son | pasa | pasan) [ahora] (para | a | [cosa | tarea | responsabilidad] de) <who>
@@ -189,11 +195,11 @@ export const cues = {
     | cancel* | anul* | eliminala | borrala | quitala | descartala
     | no (hace falta | hay que | es necesari* | necesitamos) [hacer] <thing>
     | ya no [<clitic>] (hace* falta | quiere* | necesita* | es necesari*)
-    | se (ha echado | echa) atras
+    | se (<have> echado | echa | echan | echo | echaron) [para] atras
     | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)
     | no (vamos | voy | se va) a (hacer <thing> | <thing>) !(… @when)
     | se (suspende | cae | descarta) | sobra $ | retira~ &(<thing>) | ha retirado | desiste
-    | ya no (va | se hace) $ | ya no le* interesa | (decidio | <have> decidido) no
+    | ya no (va | viene | se hace) $ | ya no le* interesa | (decidio | <have> decidido) no
     | no (sigue | siguen | va a seguir) adelante
     | <have> cambiado de (idea | opinion) $
     | no te (preocupes | molestes) (por | con | en)
@@ -213,12 +219,14 @@ export const cues = {
     | concluid* | solucionad* | entregamos | entregue | finalice | finalizamos | complete
     | hicimos | hicieron | acabamos !(de) | acabaron | atendid* | tachal* | cierral* | completal*
     | finalizal*
-    | <is> (completa | completo | completas | completos)`,
+    | <is> (completa | completo | completas | completos)
+    | (consegui | logre | pude) (terminar | acabar)`,
   started: `en (curso | marcha | proceso | progreso | ello)
     | (voy | va | vamos | van) a (empezar | comenzar | poner* con)
     | empez* | empiez* | empece | comenz* | comienz* | comence | inicia* | arranc*
-    | (<is> | anda | ando) [ya | ahora] (con | en lo de | haciendo | trabajando | liad*)
-    | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse) [ya | ahora] (con | a)
+    | (<is> | anda | ando) [ya | ahora] (con | en lo de | haciendo | trabajando | liad* | metid*)
+    | (me | se | nos) ([<have>] puesto | pongo | pone | ponemos | puse | puso) [ya
+        | ahora] (con | a)
     | por la mitad | a medias`,
   unrealised: `(<must> | necesito | quiero | va a | voy a | cuando | si | casi | hasta que
         | antes de | que este* | estara* | medio | a medio) [!(marca~ | y | pero | como | por) _]+`,

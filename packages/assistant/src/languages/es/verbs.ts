@@ -13,17 +13,17 @@ export const workVerbs = wordsIn(`
   doblar echar embalar empacar empapelar empaquetar encargar encender encerar encintar enfoscar
   engrasar enjuagar enlucir enmasillar enseñar entregar entrevistar envasar enviar envolver enyesar
   escanear escribir escurrir esterilizar estirar etiquetar excavar exprimir facturar firmar formar
-  fotografiar fregar freír fumigar gestionar guardar hacer hervir hornear impermeabilizar imprimir
-  inflar inspeccionar instalar inventariar ir juntar lavar levantar lijar limpiar llamar llenar
-  llevar lubricar lustrar mandar marinar medir meter mezclar mirar moler montar mover nivelar
+  fotografiar fregar freír fumigar gestionar guardar hablar hacer hervir hornear impermeabilizar
+  imprimir inflar inspeccionar instalar inventariar ir juntar lavar levantar lijar limpiar llamar
+  llenar llevar lubricar lustrar mandar marinar medir meter mezclar mirar moler montar mover nivelar
   ordenar organizar pagar pasar pedir pegar pelar pesar picar pintar planchar plantar plastificar
   podar poner preparar presupuestar probar programar publicar pulir purgar quitar rallar rascar
   rebanar recargar recibir reciclar reclamar recoger recolocar recortar redactar reemplazar reforzar
   regar rehacer rellenar remojar renovar reordenar reorganizar reparar repartir repasar repintar
   reponer resanar reservar responder restaurar resurtir retirar retocar revisar rotar rotular sacar
   sacudir secar sellar separar servir soldar subir surtir sustituir taladrar tallar tapar tapizar
-  tender  terminar tirar tomar tostar traer tramitar trapear trocear vaciar vender ventilar
-  verificar vigilar
+  tender terminar tirar tomar tostar traer tramitar trapear trocear vaciar vender ventilar verificar
+  vigilar
 `);
 
 export const synonyms = [

@@ -1,6 +1,12 @@
-import { countingFrom } from '../wordLists';
+import { countingFrom, wordsIn } from '../wordLists';
 
 export const spellings = {
+  // "Cuarto" is an ordinal only before a weekday.
+  ...Object.fromEntries(
+    wordsIn('lunes martes miércoles miercoles jueves viernes sábado sabado domingo').map(
+      (weekday) => [`cuarto ${weekday}`, '4th'],
+    ),
+  ),
   al: 'a el',
   del: 'de el',
   pa: 'para',

@@ -8,6 +8,7 @@ import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { asName, asSentence, ownWords } from '../freeText';
 import { inferStatusFromTense, readStatus } from '../progress';
+import { isRemarkAbout } from '../remarks';
 import { readReschedule } from '../reschedule';
 import { selectSubjects } from '../subjects';
 
@@ -61,6 +62,8 @@ export function readRequestChange(clause: Phrase, scene: Scene): VoiceAction[] {
   if (subjects.length === 0) return [];
   const phrase = clause.tag('request', subjects).trimStart('preamble');
   const textEdit = textEditIn(phrase);
+  const namesField = textEdit ?? phrase.first('phone');
+  if (!namesField && isRemarkAbout(phrase, 'request', scene.directory('requests'))) return [];
   const to = textEdit ? undefined : readReschedule(phrase, scene.now)?.to;
   const [request] = withIds(scene.requests, subjects[0]?.meaning ?? []);
   const status = readStatus(phrase) ?? inferStatusFromTense(phrase, request?.description ?? '');

@@ -1,6 +1,6 @@
 import { limits, type VoiceAction } from '@crewlark/core';
 import { newDeadline } from '../../dates/deadlines';
-import { propose } from '../../proposals/propose';
+import { type Draft, propose, UNRESOLVED } from '../../proposals/propose';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { isCapitalised } from '../../text/token';
@@ -27,18 +27,21 @@ function readRequest(
   scene: Scene,
   isClient: (name?: Phrase) => unknown,
 ): VoiceAction[] {
-  const { when, rest } = takeDueDate(clause.cut(...clause.findAll('phoneGiven')), scene.now);
+  const { when, isUnresolved, rest } = takeDueDate(
+    clause.cut(...clause.findAll('phoneGiven')),
+    scene.now,
+  );
   const frame = rest.find('newRequest');
   const client = clientNameIn(rest, frame);
   if (!isClient(client?.name)) return [];
 
   const remainder = rest.cut(frame, client?.span);
   const opening = Math.min(frame?.from ?? Infinity, client?.span.from ?? Infinity);
-  const draft = {
+  const draft: Draft<'request.create'> = {
     clientName: client && asName(client.name, limits.clientName),
     clientPhone: clause.first('phone'),
     description: readDescription(remainder.slice(opening)),
-    dueAt: when && newDeadline(when, scene.now),
+    dueAt: isUnresolved ? UNRESOLVED : when && newDeadline(when, scene.now),
   };
   return (frame ?? draft.description) ? propose('request.create', draft) : [];
 }

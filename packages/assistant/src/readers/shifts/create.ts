@@ -49,10 +49,10 @@ function hoursIn(clause: Phrase): When {
   };
 }
 
-function timesOn(when: When, clause: Phrase, now: Now): Draft<'shift.create'> {
+function readShiftTimes(when: When, clause: Phrase, now: Now): Draft<'shift.create'> {
   const hours = hoursIn(clause);
   const { time, until, part = hours.part } = when.until ? when : hours;
-  if (!time) return {};
+  if (!time) return { day: when.day };
   const startFrom = (day: Day): Instant => startOn(day, { time, until, part }, now);
   const soonest = plusDays(now.today, startFrom(now.today) < now.instant ? 1 : 0);
   const startAt = startFrom(when.day ?? soonest);
@@ -66,22 +66,26 @@ function timesOn(when: When, clause: Phrase, now: Now): Draft<'shift.create'> {
 /** A shift for each person and day that a clause names. */
 export function readNewShift(clause: Phrase, scene: Scene): VoiceAction[] {
   const lists = clause.findAll('people');
-  const timeAt = clause.tokens.findLastIndex(({ meaning }) => meaning?.when?.time);
+  const timeIndex = clause.tokens.findLastIndex(({ meaning }) => meaning?.when?.time);
   const named = lists.filter(({ inside }) => inside.first('member'));
-  const list = named.findLast(({ to }) => to <= timeAt) ?? named[0];
+  const list = named.findLast(({ to }) => to <= timeIndex) ?? named[0];
   const speaker = clause.has('ownShift') ? [[scene.speakerId]] : [];
   const people = list ? peopleIn(list.inside, scene) : speaker;
 
   const { time, until } = hoursIn(clause);
   const hasHours = time && (until ?? clause.first('duration'));
   const isStated = clause.affirms('newShift');
-  const isImplied = people.length > 0 && hasHours && !clause.has('notWorking');
+  const isImplied =
+    people.length > 0 && hasHours && !clause.has('notWorking') && !clause.has('absence');
   if (!isStated && !isImplied) return [];
 
   const days = daysIn(clause, scene.now);
   return (people.length > 0 ? people : [undefined]).flatMap((ids) =>
     (days.length > 0 ? days : [{}]).flatMap((day) => {
-      const draft = { memberId: ids && anyMember(ids, scene), ...timesOn(day, clause, scene.now) };
+      const draft = {
+        memberId: ids && anyMember(ids, scene),
+        ...readShiftTimes(day, clause, scene.now),
+      };
       return propose('shift.create', draft);
     }),
   );

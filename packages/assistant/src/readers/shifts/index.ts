@@ -3,15 +3,27 @@ import { clientsIn, workIn } from '../../names/work';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { trimAside } from '../freeText';
+import { findUnexplainedWords, isImperative } from '../remarks';
 import { readShiftChange } from './change';
 import { readNewShift } from './create';
 
-/** People and hours make a shift, unless the clause is about a task or a client instead. */
+/** Whether a shift already has every value that `action` would set. */
+function isRestatement(action: VoiceAction, { shifts }: Scene): boolean {
+  if (action.type !== 'shift.create' && action.type !== 'shift.update') return false;
+  if (action.choices ?? action.missing) return false;
+  return shifts.some(({ id, ...shift }) => {
+    const current: Record<string, unknown> = { shiftId: id, ...shift };
+    return Object.entries(action.fields).every(([name, value]) => current[name] === value);
+  });
+}
+
+/** Reads a new or changed shift, unless `clause` is about a task or a client. */
 export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
   const changes = clause.has('newShift') ? [] : readShiftChange(clause, scene);
   const isAboutExisting = changes.length > 0 || clause.has('existingShift');
   const actions = isAboutExisting ? changes : readNewShift(clause, scene);
   if (actions.length === 0) return [];
+  if (!isImperative(clause) && actions.every((action) => isRestatement(action, scene))) return [];
 
   const clients = clientsIn(clause, scene.directory('clients'));
   const others = [
@@ -22,9 +34,13 @@ export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
   const titles = others.map(({ span }) => span).filter(({ inside }) => inside.length > 1);
   const saysShift = clause.cut(...titles).has('shiftNoun');
   if (saysShift) return actions;
-  // Without the word, it takes a date with little else beside it: "play the news from 9 to 10".
+  if (findUnexplainedWords(clause, 'member').length > 0) return [];
+  // "I have to leave at five" names no member, day or shift.
+  if (!clause.first('member') && !clause.all('when').some(({ day }) => day)) return [];
+  // Without a shift noun, the date may have few other words beside it. This rejects
+  // "play the news from 9 to 10".
   const dated = clause.split(({ pause }) => pause).filter((piece) => piece.first('when'));
-  const allowed = (clause.first('member') ?? clause.has('coverWanted')) ? 2 : 0;
-  const isPlain = dated.some((piece) => trimAside(piece).freeWords.length <= allowed);
+  const maxFreeWords = (clause.first('member') ?? clause.has('coverWanted')) ? 2 : 0;
+  const isPlain = dated.some((piece) => trimAside(piece).freeWords.length <= maxFreeWords);
   return isPlain && others.length === 0 && !clause.has('surelyTask') ? actions : [];
 }

@@ -96,3 +96,33 @@ test('offers a choice when no day identifies the shift', () => {
     { type: 'shift.decline', shift: { choices: [ownThursdayShift, ownSaturdayShift] } },
   ]);
 });
+
+test.each([
+  ['en', 'Add a shift for Mark on Friday'],
+  ['es', 'Crea un turno para Mark el viernes'],
+])('%s: keeps the day of a shift without hours', (language, transcript) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    {
+      type: 'shift.create',
+      member: 'Mark Petrov',
+      day: '2027-05-14',
+      missing: ['startAt', 'endAt'],
+    },
+  ]);
+});
+
+test.each([
+  ['en', "knock an hour off the end of Liam's shift", { endAt: '2027-05-14T15:00' }],
+  ['en', "take an hour off the start of Liam's shift", { startAt: '2027-05-14T09:00' }],
+  ['en', "add an hour to the start of Liam's shift", { startAt: '2027-05-14T07:00' }],
+  ['es', 'quítale una hora al final del turno de Liam', { endAt: '2027-05-14T15:00' }],
+])('%s: changes the length of the shift in: %s', (language, transcript, expected) => {
+  expect(parseLabelled(language, transcript)).toMatchObject([expected]);
+});
+
+test.each([
+  ["delete my shift tomorrow and Liam's on Friday", ['shift.delete', 'shift.delete']],
+  ['decline my shift tomorrow and swap the Saturday one', ['shift.decline', 'shift.swap']],
+])('reads a second shift without its noun in: %s', (transcript, expectedTypes) => {
+  expect(parseLabelled('en', transcript).map(({ type }) => type)).toEqual(expectedTypes);
+});

@@ -26,10 +26,16 @@ function findLastEdge(phrase: Phrase): Edge | undefined {
   return startIndex > 0 ? 'startAt' : undefined;
 }
 
+/** The direction in which `edge` moves. A shorter shift starts later or ends earlier. */
+function readDirection(clause: Phrase, edge: Edge | undefined): 1 | -1 {
+  if (clause.has('sooner')) return -1;
+  return clause.has(edge === 'startAt' ? 'lengthen' : 'shorten') ? -1 : 1;
+}
+
 /** "End an hour earlier", "two hours longer" and "make it six hours". */
 function shiftedBy(by: Duration, shift: KnownShift, clause: Phrase, now: Now): Times {
   const edge = findLastEdge(clause);
-  const sign = clause.has('sooner') ? -1 : 1;
+  const sign = readDirection(clause, edge);
   if (edge) return { [edge]: moved(shift[edge], by, sign, now) };
   if (sign === 1 && !clause.has('delay') && !clause.has('wholeShift'))
     return { endAt: moved(shift.startAt, by, 1, now) };

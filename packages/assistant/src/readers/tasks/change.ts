@@ -9,9 +9,11 @@ import { Span } from '../../text/span';
 
 import { peopleIn } from '../assignees';
 import { inferStatusFromTense, readStatus } from '../progress';
+import { isRemarkAbout } from '../remarks';
 import { readReschedule } from '../reschedule';
 import { selectSubjects } from '../subjects';
 import { readEdits } from './edits';
+import { takeSettings } from './settings';
 
 /** Of tasks with like titles, "Tom's", "my" and "tomorrow's" pick some. */
 function narrowed(tasks: KnownTask[], phrase: Phrase, scene: Scene): KnownTask[] {
@@ -34,6 +36,10 @@ function proposeChanges(tasks: KnownTask[], phrase: Phrase, scene: Scene): Voice
   const isPastDate =
     tenseStatus === 'done' && rest.first('when')?.day === scene.now.today && !rest.has('setDate');
   const { kind, to } = (!isPastDate && readReschedule(rest, scene.now)) || {};
+  // "The towels are due on Thursday" only restates a deadline that they already have.
+  const isRestatement =
+    to?.(task.deadline) === task.deadline && !saysAnything(edits) && !phrase.has('commandVerb');
+  if (isRestatement) return [];
   const dated = anyTask(ids, scene, to && (({ deadline }) => ({ deadline: to(deadline) })));
 
   // A postponement has to be to a later time, whatever it was called.
@@ -66,6 +72,10 @@ function proposeChanges(tasks: KnownTask[], phrase: Phrase, scene: Scene): Voice
 
 function readChanges(clause: Phrase, subjects: Mention[], scene: Scene): VoiceAction[] {
   const phrase = clause.tag('task', subjects).trimStart('preamble');
+  // A repeat names no field by itself: "the gate squeaks every day".
+  const { settings, repeat } = takeSettings(phrase);
+  const namesField = phrase.has('newTitle') || (saysAnything(settings) && !repeat);
+  if (!namesField && isRemarkAbout(phrase, 'task', scene.directory('tasks'))) return [];
   return subjects.flatMap(({ meaning }) =>
     proposeChanges(narrowed(withIds(scene.tasks, meaning), phrase, scene), phrase, scene),
   );

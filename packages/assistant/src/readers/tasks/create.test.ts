@@ -85,3 +85,27 @@ test('reports a missing title', () => {
     { type, assignee: 'Liam Doyle', missing: ['title'] },
   ]);
 });
+
+test.each([
+  ['en', 'ask Liam to mop the hall tomorrow without bleach', 'Mop the hall without bleach'],
+  [
+    'en',
+    'ask Liam to dust the shelves but not the top one',
+    'Dust the shelves but not the top one',
+  ],
+  ['en', "ask Liam to drop the keys at the landlord's", "Drop the keys at the landlord's"],
+  ['en', 'add a task to rinse and dry the cups for Liam', 'Rinse and dry the cups'],
+  ['es', 'dile a Liam que barra mañana detrás del mostrador', 'Barrer detrás del mostrador'],
+  ['es', 'dile a Liam que barra el patio y saque la basura', 'Barrer el patio y sacar la basura'],
+])('%s: keeps the whole title of: %s', (language, transcript, title) => {
+  expect(parseLabelled(language, transcript)).toMatchObject([{ title }]);
+});
+
+test('reads "photo" as a list item', () => {
+  const [action] = parseLabelled('en', 'task for Liam mop the hall ten points photo');
+  expect(action.photoRequired).toBe(true);
+});
+
+test('returns no action for bonus points over the limit', () => {
+  expect(parseLabelled('en', 'ask Liam to mop the hall for 99999 points')).toEqual([]);
+});

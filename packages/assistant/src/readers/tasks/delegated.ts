@@ -47,15 +47,19 @@ function isExistingTitle({ inside, after }: Span, scene: Scene): boolean {
 /** Words such as "Tom should" ask for a task only if work follows. */
 function introducesWork(frame: Span, isDated: boolean): boolean {
   const { inside, leadIn, followOn } = frame;
-  if (leadIn.endsWith('negation')) return false;
-  // With a person and a date, even a verb that no list has will do: "can Tom nip to the bank".
+  if (leadIn.endsWith('negation') || ownWords(frame.after).has('privateLife')) return false;
+  // With a person and a date, an unlisted verb is accepted: "can Tom nip to the bank".
   if (isDated && inside.has('modal') && followOn.slice(0, 1).hasFreeWord) return true;
   const title = readTitleAfter(frame);
   // "Carmen limpia muy bien" is a remark, and "Carmen, limpia la sala" an order.
   const isNameAlone = inside.trimStart('preamble').text === ' @member';
   if (isNameAlone)
     return title.length > 1 && title.startsWith('verb') && (isDated || followOn.length === 0);
-  return inside.first('member') ? startsWithVerb(title) : title.startsWith('verb');
+  if (!inside.first('member')) return title.startsWith('verb');
+  // "Tom needs to calm down" has no date, work verb or object.
+  const hasWorkVerb = title.lexicon.isWorkWord(title.tokens[0]?.word ?? '');
+  const hasObject = title.slice(1, 3).has('article') && !inside.endsWith('weakModal');
+  return startsWithVerb(title) && (isDated || hasWorkVerb || hasObject);
 }
 
 /** "Ask Tom to…", "Priya has to…" and "we need to…". */

@@ -1,6 +1,6 @@
 import { limits, type VoiceAction } from '@crewlark/core';
 import { firstDeadline, newDeadline } from '../../dates/deadlines';
-import { type Draft, propose } from '../../proposals/propose';
+import { type Draft, propose, UNRESOLVED } from '../../proposals/propose';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import type { Span } from '../../text/span';
@@ -12,12 +12,12 @@ import { takeSettings } from './settings';
 
 type Details = Draft<'task.create'>;
 
-/** Details may stand anywhere in a clause. What is left without them says who does what. */
+/** Extracts the deadline and settings from anywhere in `clause`. `rest` holds the other words. */
 export function takeDetails(clause: Phrase, { now }: Scene): { details: Details; rest: Phrase } {
   const { settings, repeat, rest: unset } = takeSettings(clause);
-  const { when, rest } = takeDueDate(unset, now);
+  const { when, isUnresolved, rest } = takeDueDate(unset, now);
   const deadline = repeat ? firstDeadline(repeat, when, now) : when && newDeadline(when, now);
-  return { details: { ...settings, deadline }, rest };
+  return { details: { ...settings, deadline: isUnresolved ? UNRESOLVED : deadline }, rest };
 }
 
 /** "Mop the hall for Tom" names who does it. "Call Tom" and "buy soap for the kitchen" do not. */

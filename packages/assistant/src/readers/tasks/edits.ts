@@ -19,6 +19,8 @@ function findReplacement(phrase: Phrase, task: KnownTask): Span | undefined {
 /** The new assignee. "Tom is doing the towels" reassigns them, unless they are his already. */
 function readNewAssignee(phrase: Phrase, task: KnownTask, scene: Scene): Assignee | undefined {
   const explicit = phrase.affirms('handover') ?? findReplacement(phrase, task);
+  // "I showed the menu to Tom" reassigns nothing.
+  if (explicit?.leadIn.endsWith('communication')) return undefined;
   const words = (explicit ?? phrase.affirms('doing'))?.inside;
   if (!words) return undefined;
   const isCurrentAssignee = peopleIn(words, scene)

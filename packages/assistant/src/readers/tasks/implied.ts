@@ -17,7 +17,7 @@ export function readImpliedTask(clause: Phrase, scene: Scene): VoiceAction[] {
     findTitleByVerb(body) ?? (label && !body.has('statement') ? ownWords(body) : undefined);
   const isWorkMention = title && title.slice(1).cut(...title.spansOf('member')).hasFreeWord;
   if (!title || !isWorkMention || title.startsWith('notWork') || body.has('negation')) return [];
-
+  if (title.has('privateLife')) return [];
   if (title.find('statement')?.before.has('subordinator') === false) return [];
 
   const others = body.with(

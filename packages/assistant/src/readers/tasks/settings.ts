@@ -1,4 +1,4 @@
-import { limits, type TaskSettings } from '@crewlark/core';
+import type { TaskSettings } from '@crewlark/core';
 import type { Repeat } from '../../dates/repeats';
 import type { Cue } from '../../languages/lexicon';
 import type { Phrase } from '../../text/phrase';
@@ -15,8 +15,8 @@ function repeatSettings(said: Phrase): Settings {
   };
 }
 
-const points = ({ text }: Phrase): Settings => ({
-  bonusPoints: Math.min(Number(text.match(/\d+/g)?.at(-1) ?? 0), limits.bonusPoints),
+const readPoints = ({ text }: Phrase): Settings => ({
+  bonusPoints: Number(text.match(/\d+/g)?.at(-1) ?? 0),
 });
 
 /** In this order, so that "not urgent" is gone before "urgent" is looked for. */
@@ -26,7 +26,7 @@ const settingCues: [Cue, (said: Phrase) => Settings][] = [
   ['highPriority', () => ({ priority: 'high' })],
   ['noPhoto', () => ({ photoRequired: false })],
   ['photo', () => ({ photoRequired: true })],
-  ['points', points],
+  ['points', readPoints],
   ['noRepeat', () => ({ repeatRule: 'none' })],
   ['repeating', repeatSettings],
 ];
@@ -54,6 +54,10 @@ function belongsToTitle({ inside, leadIn, followOn }: Span): boolean {
   );
 }
 
+/** Whether the span is a list item of its own, like "photo" in "mop, ten points, photo". */
+const isStandalone = ({ leadIn, followOn }: Span): boolean =>
+  followOn.length === 0 && (leadIn.length === 0 || !!leadIn.slice(-1).first('when'));
+
 /** Takes a task's priority, photo proof, points and repeat out of a phrase. */
 export function takeSettings(phrase: Phrase): {
   settings: Settings;
@@ -67,10 +71,12 @@ export function takeSettings(phrase: Phrase): {
     const spans = rest.findAll(cue).filter((span) => !belongsToTitle(span));
     const said = spans.at(-1)?.inside;
     if (!said) continue;
-    // "It isn't urgent, make it normal": the plainer cue is looked for first, and stands.
+    // "It isn't urgent, make it normal": the value of an earlier cue takes precedence.
     Object.assign(settings, { ...read(said), ...settings });
     repeat ??= said.first('repeat');
     rest = rest.cut(...spans);
   }
-  return { settings, repeat, rest };
+  const barePhoto = rest.findAll('photoNoun').find(isStandalone);
+  if (barePhoto) settings.photoRequired ??= true;
+  return { settings, repeat, rest: rest.cut(barePhoto) };
 }

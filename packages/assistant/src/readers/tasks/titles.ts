@@ -36,19 +36,30 @@ export function findTitleByVerb(phrase: Phrase): Phrase | undefined {
   return verb ? convertGerund(ownWords(phrase.slice(verb.from))) : readPassiveTitle(phrase);
 }
 
+/** Replaces the object pronoun of `title`, if it has one, with `referent`. */
+export function replacePronoun(title: Phrase, referent: Phrase): Phrase {
+  const span = title.find('verbWithPronoun', 'start');
+  const pronoun = span?.inside.tokens.at(-1);
+  if (!span || !pronoun) return title;
+  // Spanish appends the pronoun to the verb: "limpiarlo".
+  const verbTokens =
+    span.inside.length === 1
+      ? [{ ...pronoun, raw: pronoun.raw.replace(/l[oa]s?$/, '') }]
+      : span.inside.tokens.slice(0, -1);
+  return title
+    .with([
+      ...verbTokens.map((token) => ({ ...token, gap: ' ' })),
+      ...referent.tokens.map((token, index) =>
+        index === referent.length - 1 ? { ...token, gap: pronoun.gap } : token,
+      ),
+    ])
+    .concat(span.after);
+}
+
 /** "The tap drips, add a task to fix it" gives "fix the tap". */
 export function resolvePronoun(title: Phrase, earlier: Phrase): Phrase {
-  const pronoun = title.find('backReference');
   const referent = earlier.find('complaint')?.inside;
-  const [verb] = title.tokens;
-  if (!pronoun || pronoun.from > 1 || !referent || !verb) return title;
-  // Spanish appends the pronoun to the verb: "limpiarlo".
-  const raw = pronoun.from === 0 ? verb.raw.replace(/l[oa]s?$/, '') : verb.raw;
-  const tokens = [{ ...verb, raw, gap: ' ' }, ...lowerFirstWord(referent).tokens];
-  const spaced = tokens.map((token, index) =>
-    tokens[index + 1]?.word === "'s" ? token : { ...token, gap: token.gap || ' ' },
-  );
-  return title.with(spaced).concat(pronoun.after);
+  return referent ? replacePronoun(title, lowerFirstWord(referent)) : title;
 }
 
 /** The title usually follows the words that ask for a task, but a remark may stand there. */

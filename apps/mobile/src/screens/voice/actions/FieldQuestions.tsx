@@ -73,7 +73,11 @@ export function FieldQuestions({ fieldNames, action, target, onAnswer }: Props):
         />
       ))}
       {(isAsked('startAt') || isAsked('endAt')) && (
-        <ShiftTimesQuestion initialSpan={{ ...target.shift, ...fields }} onChange={onAnswer} />
+        <ShiftTimesQuestion
+          initialDay={fields.day}
+          initialSpan={{ ...target.shift, ...fields }}
+          onChange={onAnswer}
+        />
       )}
       {isAsked('status') && (
         <Field label={t('voice.questions.status')}>

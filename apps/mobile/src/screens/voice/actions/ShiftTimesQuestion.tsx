@@ -1,21 +1,23 @@
-import { shiftSpan, type Span } from '@crewlark/core';
+import { type Day, shiftSpan, type Span } from '@crewlark/core';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DayField, Row, TimeField } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 
 interface Props {
+  /** Used if `initialSpan` has no start. */
+  initialDay?: Day;
   initialSpan: Partial<Span>;
   /** Called only when the day, the start and the end are all set. */
   onChange: (span: Span) => void;
 }
 
-export function ShiftTimesQuestion({ initialSpan, onChange }: Props): ReactNode {
+export function ShiftTimesQuestion({ initialDay, initialSpan, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const { timezone, dayOf, timeOf } = useFormat();
   const { startAt, endAt } = initialSpan;
   const [entry, setEntry] = useState({
-    day: startAt ? dayOf(startAt) : null,
+    day: startAt ? dayOf(startAt) : (initialDay ?? null),
     start: startAt ? timeOf(startAt) : null,
     end: endAt ? timeOf(endAt) : null,
   });

@@ -40,7 +40,10 @@ export function useActionForm(
       const params = { id: request?.id, draft: action.fields, voiceAction };
       return { openForm: () => nav.open('RequestForm', params) };
     }
-    case 'shift.create':
+    case 'shift.create': {
+      const { day, ...draft } = action.fields;
+      return { openForm: () => nav.open('ShiftForm', { day, draft, voiceAction }) };
+    }
     case 'shift.update': {
       const params = { id: shift?.id, draft: action.fields, voiceAction };
       return { openForm: () => nav.open('ShiftForm', params) };

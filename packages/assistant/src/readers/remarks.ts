@@ -1,0 +1,45 @@
+import type { Catalogue } from '../names/catalogue';
+import type { Phrase } from '../text/phrase';
+import { trimAside } from './freeText';
+
+export const isImperative = (phrase: Phrase): boolean =>
+  phrase.trimStart('preamble').startsWith('commandVerb');
+
+/**
+ * The words that the grammar does not account for in a statement about `tag`, between its first and
+ * last anchor: "far" in "the gate is far from done". An imperative has none.
+ */
+export function findUnexplainedWords(
+  clause: Phrase,
+  tag: 'member' | 'group' | 'task' | 'request',
+): string[] {
+  const { lexicon } = clause;
+  const parts = clause.split(
+    ({ pause }, index) => pause ?? clause.slice(index + 1, index + 2).has('conjunction'),
+  );
+  const part = parts.find((candidate) => candidate.first(tag));
+  if (!part || parts.some(isImperative) || clause.has('embeddedCommand')) return [];
+
+  // Words outside the anchors may be a reason that was said without a pause.
+  const anchors = part.findAll(tag === 'task' || tag === 'request' ? 'workAnchor' : 'memberAnchor');
+  return trimAside(part.slice(anchors[0]?.from ?? 0, anchors.at(-1)?.to))
+    .freeWords.tokens.map(({ word }) => word)
+    .filter(
+      (word) =>
+        !lexicon.isWorkWord(word) &&
+        !lexicon.lists('adverb', word) &&
+        !lexicon.lists('neutralWord', word),
+    );
+}
+
+/** Whether `clause` only talks about its `tag`. Words of its text in `catalogue` are explained. */
+export function isRemarkAbout(
+  clause: Phrase,
+  tag: 'task' | 'request',
+  catalogue: Catalogue,
+): boolean {
+  const ids = clause.all(tag).flat();
+  return findUnexplainedWords(clause, tag).some(
+    (word) => !catalogue.entriesWith(word).some(({ id }) => ids.includes(id)),
+  );
+}
