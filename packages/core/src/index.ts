@@ -1,4 +1,5 @@
 export * as field from './entities/fields';
+export { personalTaskFields } from './access/employeeFields';
 export * from './access/roles';
 export * from './access/taskAccess';
 export * from './changes/applyChange';

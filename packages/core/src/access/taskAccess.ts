@@ -1,7 +1,7 @@
 import { refuse } from '../changes/refusal';
 import type { Transaction } from '../changes/transaction';
 import type { Member } from '../entities/member';
-import type { Task, TaskFields } from '../entities/task';
+import type { Task } from '../entities/task';
 import type { Rows } from '../rows/rows';
 import { may } from './roles';
 
@@ -40,17 +40,6 @@ const tiesThatMay = {
 };
 
 export type TaskAction = keyof typeof tiesThatMay;
-
-/** All that an employee's personal task has, beside its checklist. */
-export const personalTaskFields: readonly (keyof TaskFields)[] = [
-  'title',
-  'description',
-  'deadline',
-  'priority',
-  'repeatRule',
-  'repeatEvery',
-  'repeatDays',
-];
 
 export const mayOnTask = (rows: Rows, member: Member, action: TaskAction, task: Task): boolean =>
   tiesThatMay[action].some((tie) => tie(task, member, rows));

@@ -1,10 +1,8 @@
-import type { TaskSettings } from '../entities/task';
+import type { RepeatSettings } from '../entities/task';
 import { type Day, plusDays, weekdayOf } from '../time/days';
 import type { Instant } from '../time/instants';
 import { dayOf, END_OF_DAY, instantAt, moveToDay, timeOf, type WallTime } from '../time/zoned';
 import type { Edited } from './checklistDraft';
-
-export type RepeatSettings = Pick<TaskSettings, 'repeatRule' | 'repeatEvery' | 'repeatDays'>;
 
 /** What a new draft takes from its surroundings. */
 export interface DraftContext {

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { personalTaskFields } from '../access/taskAccess';
+import { personalTaskFields } from '../access/employeeFields';
 import { changedFields, createRow, deleteRow, editRow, type Step } from '../changes/steps';
 import { id } from '../entities/fields';
-import { type Task, taskFields, type TaskFields } from '../entities/task';
+import { defaultTaskFields, type Task, taskFields, type TaskFields } from '../entities/task';
 import { limits } from '../limits';
 import type { Rows } from '../rows/rows';
 import { byDeadline, isOpen } from '../rules/tasks/state';
@@ -17,10 +17,8 @@ export const taskDraft = subtaskDraft.extend({
 });
 export type TaskDraft = z.infer<typeof taskDraft>;
 
-const blankFields: TaskFields = { ...taskFields.parse({ title: '-' }), title: '' };
-
 export const blankDraft = (id: string): TaskDraft => ({
-  ...blankFields,
+  ...defaultTaskFields,
   id,
   checklist: [],
   subtasks: [],
@@ -52,7 +50,10 @@ const fieldsOfDraft = (draft: SubtaskDraft): TaskFields =>
   taskFields.parse({ ...draft, description: draft.description || null });
 
 function ownSteps(rows: Rows, after: SubtaskDraft, before: SubtaskDraft | undefined): Step[] {
-  const set = changedFields(before ? fieldsOfDraft(before) : blankFields, fieldsOfDraft(after));
+  const set = changedFields(
+    before ? fieldsOfDraft(before) : defaultTaskFields,
+    fieldsOfDraft(after),
+  );
   const write = before ? editRow : createRow;
   return [
     ...(Object.keys(set).length > 0 ? [write('task', after.id, set)] : []),

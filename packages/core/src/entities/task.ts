@@ -32,6 +32,7 @@ export const taskSettings = z.object({
   repeatDays: orNull(z.array(weekday).max(7)),
 });
 export type TaskSettings = z.infer<typeof taskSettings>;
+export type RepeatSettings = Pick<TaskSettings, 'repeatRule' | 'repeatEvery' | 'repeatDays'>;
 
 export const taskFields = taskSettings.extend({
   assigneeId: orNull(id),
@@ -41,6 +42,12 @@ export const taskFields = taskSettings.extend({
   parentTaskId: orNull(id),
 });
 export type TaskFields = z.infer<typeof taskFields>;
+
+/** The default of every field. `title` has none, so it is empty. */
+export const defaultTaskFields: TaskFields = {
+  title: '',
+  ...taskFields.omit({ title: true }).parse({}),
+};
 
 export const taskIntents = z.object({
   status: z.enum(taskStatuses),

@@ -1,3 +1,4 @@
+import { isAssigneeOnlyEdit } from '../access/employeeFields';
 import { may } from '../access/roles';
 import { refuse } from '../changes/refusal';
 import { changedFields, createRow, deleteRow, editRow, type Step } from '../changes/steps';
@@ -10,7 +11,7 @@ import type { Task, TaskFields, TaskStatus } from '../entities/task';
 import { isGroupNameTaken } from '../rules/people/groupNames';
 import { completeSteps, startSteps } from '../rules/tasks/taskSteps';
 import type { VoiceActionOf, VoiceActionType } from './actions';
-import { isActionAllowed, isAssigneeOnlyEdit } from './permissions';
+import { isActionAllowed } from './permissions';
 import { isActionComplete, type UnlabelledAction } from './storedActions';
 
 type NewId = () => string;

@@ -1,5 +1,6 @@
+import { hasOnlyPersonalFields, isAssigneeOnlyEdit } from '../access/employeeFields';
 import { may } from '../access/roles';
-import { mayOnTask, personalTaskFields } from '../access/taskAccess';
+import { mayOnTask } from '../access/taskAccess';
 import { mayTake } from '../doing/choices';
 import type { Member } from '../entities/member';
 import type { Task, TaskFields, TaskStatus } from '../entities/task';
@@ -14,16 +15,6 @@ function getCandidateIds(action: UnlabelledAction, name: 'taskId' | 'shiftId'): 
   return id ? [id] : (action.choices?.[name]?.map((choice) => choice.id) ?? []);
 }
 
-function hasOnlyPersonalFields(member: Member, fields: Partial<TaskFields>): boolean {
-  const { assigneeId = member.id, ...otherFields } = fields;
-  const names = Object.keys(otherFields) as (keyof TaskFields)[];
-  return assigneeId === member.id && names.every((name) => personalTaskFields.includes(name));
-}
-
-/** For an employee, an edit of `assigneeId` alone means "Take it" or "Put back". */
-export const isAssigneeOnlyEdit = (fields: Partial<TaskFields>): boolean =>
-  Object.keys(fields).length === 1 && fields.assigneeId !== undefined;
-
 function mayUpdateTask(
   rows: Rows,
   member: Member,
@@ -31,7 +22,7 @@ function mayUpdateTask(
   fields: Partial<TaskFields>,
 ): boolean {
   if (!isAssigneeOnlyEdit(fields)) {
-    return mayOnTask(rows, member, 'edit', task) && hasOnlyPersonalFields(member, fields);
+    return mayOnTask(rows, member, 'edit', task) && hasOnlyPersonalFields(member.id, fields);
   }
   if (fields.assigneeId === null) return task.taken && mayOnTask(rows, member, 'work', task);
   return fields.assigneeId === member.id && mayStartTask(rows, member, task);
@@ -63,7 +54,7 @@ export function isActionAllowed(rows: Rows, member: Member, action: UnlabelledAc
 
   switch (action.type) {
     case 'task.create':
-      return may(member, 'task.manage') || hasOnlyPersonalFields(member, action.fields);
+      return may(member, 'task.manage') || hasOnlyPersonalFields(member.id, action.fields);
     case 'task.update': {
       const { taskId, ...fields } = action.fields;
       return allowsSomeTask((task) => mayUpdateTask(rows, member, task, fields));

@@ -1,4 +1,4 @@
-import type { Task } from '../../entities/task';
+import type { RepeatSettings, Task } from '../../entities/task';
 import type { Calendar } from '../../entities/workspace';
 import {
   type Day,
@@ -12,8 +12,7 @@ import {
 import type { Instant } from '../../time/instants';
 import { dayOf, moveToDay } from '../../time/zoned';
 
-type Repeat = Pick<Task, 'repeatRule' | 'repeatEvery' | 'repeatDays'>;
-type Instance = Repeat & Pick<Task, 'anchorAt' | 'deadline'>;
+type Instance = RepeatSettings & Pick<Task, 'anchorAt' | 'deadline'>;
 
 const MISSED_DAYS_KEPT = 100;
 
@@ -26,7 +25,7 @@ function firstMonthlyDay(anchor: Day, every: number, from: Day): Day {
   return day >= from ? day : plusMonths(anchor, months + every);
 }
 
-function firstChosenWeekday(repeat: Repeat, firstWeek: Day, from: Day): Day {
+function firstChosenWeekday(repeat: RepeatSettings, firstWeek: Day, from: Day): Day {
   let day = from;
   for (;;) {
     const weeks = Math.floor(daysBetween(firstWeek, day) / 7);
@@ -40,7 +39,7 @@ function firstChosenWeekday(repeat: Repeat, firstWeek: Day, from: Day): Day {
 /** A repeating task's slots. They count from its anchor, so a short month does not stick. */
 class Series {
   constructor(
-    private readonly repeat: Repeat,
+    private readonly repeat: RepeatSettings,
     private readonly anchorAt: Instant,
     private readonly calendar: Calendar,
   ) {}

@@ -1,10 +1,11 @@
+import { hasOnlyPersonalFields, isAssigneeOnlyEdit } from '../../access/employeeFields';
 import { may } from '../../access/roles';
-import { demandOnTask, personalTaskFields } from '../../access/taskAccess';
+import { demandOnTask } from '../../access/taskAccess';
 import type { TimedStep } from '../../changes/readSteps';
 import { refuse } from '../../changes/refusal';
 import { changedFields } from '../../changes/steps';
 import { fieldsOf, type Transaction } from '../../changes/transaction';
-import { type Task, taskFields, type TaskFields } from '../../entities/task';
+import { defaultTaskFields, type Task } from '../../entities/task';
 import type { Rule } from '../rule';
 import { checkTask } from './checks';
 import { deleteTask } from './closing';
@@ -15,18 +16,13 @@ import { resolveStuckTask } from './stuck';
 import { putTaskBack, takeTask } from './taking';
 import { moveTask } from './transitions';
 
-const defaults = taskFields.parse({ title: '-' });
-
-const fitsPersonalTask = (fields: Partial<Task>): boolean =>
-  Object.keys(fields).every((field) => personalTaskFields.includes(field as keyof TaskFields));
-
 function createTask(tx: Transaction, step: TimedStep<'task'>): void {
   const createdBy = tx.actor.id;
   const personal = !may(tx.actor, 'task.manage');
-  const { assigneeId = createdBy, ...chosen } = changedFields(defaults, fieldsOf(step));
-  if (personal && (assigneeId !== createdBy || !fitsPersonalTask(chosen))) refuse('role');
+  const nonDefaultFields = changedFields(defaultTaskFields, fieldsOf(step));
+  if (personal && !hasOnlyPersonalFields(createdBy, nonDefaultFields)) refuse('role');
 
-  const task = tx.create(step, personal ? { createdBy, personal, assigneeId } : { createdBy });
+  const task = tx.create(step, { createdBy, ...(personal && { personal, assigneeId: createdBy }) });
   checkTask(tx, task, task);
   afterCreation(tx, task);
 }
@@ -38,7 +34,7 @@ function editTask(tx: Transaction, before: Task, step: TimedStep<'task'>): void 
   if (Object.keys(changed).length === 0) return;
   if (!isOpen(before)) refuse('closed', { title: before.title });
 
-  if (before.personal && !fitsPersonalTask(changed)) {
+  if (before.personal && !hasOnlyPersonalFields(before.assigneeId, changed)) {
     if (!may(tx.actor, 'task.manage')) refuse('role');
     tx.update('task', before.id, { personal: false });
   }
@@ -47,15 +43,12 @@ function editTask(tx: Transaction, before: Task, step: TimedStep<'task'>): void 
 }
 
 function applyFields(tx: Transaction, task: Task, step: TimedStep<'task'>): void {
-  const fields = Object.keys(step.fieldTimes);
-  const { assigneeId } = step.set;
-  if (fields.length === 0) return;
-  if (fields.length > 1 || assigneeId === undefined || may(tx.actor, 'task.manage')) {
-    return editTask(tx, task, step);
-  }
-  // For an employee, setting the assignee can only mean "Take it" or "Put back".
-  if (assigneeId === null) putTaskBack(tx, task);
-  else if (assigneeId === tx.actor.id) takeTask(tx, task);
+  const fields = fieldsOf(step);
+  if (Object.keys(fields).length === 0) return;
+
+  if (may(tx.actor, 'task.manage') || !isAssigneeOnlyEdit(fields)) editTask(tx, task, step);
+  else if (fields.assigneeId === null) putTaskBack(tx, task);
+  else if (fields.assigneeId === tx.actor.id) takeTask(tx, task);
   else refuse('role');
 }
 
