@@ -94,6 +94,7 @@ export * from './search/search';
 export * from './text/clip';
 export * from './text/compare';
 export * from './text/fold';
+export * from './text/taskStatusLabels';
 export * from './time/days';
 export * from './time/instants';
 export * from './time/zoned';

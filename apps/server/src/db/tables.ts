@@ -1,5 +1,5 @@
 import { entities, type Entity, entityNames } from '@crewlark/core';
-import { raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 export interface Table {
   name: Sql;
@@ -7,6 +7,8 @@ export interface Table {
   columns: [field: string, column: string][];
   /** Selects the row aliased `t` as devices receive it. */
   fields: Sql;
+  /** `fields` as one JSON object, in which pg does not convert a `date` column to a `Date`. */
+  json: Sql;
 }
 
 const snakeCase = (name: string): string =>
@@ -27,15 +29,17 @@ export function selectFields(columns: Table['columns'], omitted: string[] = []):
   return raw(selected.join(', '));
 }
 
-function describe(entity: Entity): Table {
+function describeTable(entity: Entity): Table {
   const columns: Table['columns'] = Object.keys(entities[entity].row.shape).map((field) => [
     field,
     snakeCase(field),
   ]);
-  return { name: raw(`"${snakeCase(entity)}"`), columns, fields: selectFields(columns) };
+  const fields = selectFields(columns);
+  const json = sql`(SELECT row_to_json(r) FROM (SELECT ${fields}) r)`;
+  return { name: raw(`"${snakeCase(entity)}"`), columns, fields, json };
 }
 
 /** Each entity's table, read off its schema: the names are the same, in snake case. */
 export const tables = Object.fromEntries(
-  entityNames.map((entity) => [entity, describe(entity)]),
+  entityNames.map((entity) => [entity, describeTable(entity)]),
 ) as Record<Entity, Table>;

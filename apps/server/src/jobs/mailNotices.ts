@@ -1,4 +1,5 @@
 import { DAY, HOUR, type Instant, MINUTE, plusTime, type Write, writesOf } from '@crewlark/core';
+import { Mutex } from 'async-mutex';
 import { recordMailFailure, recordMailSuccess, withMailLock } from '../db/notices/mailThrottle';
 import {
   findPendingNotices,
@@ -59,13 +60,13 @@ export async function mailNotices(runtime: Runtime, urgentWorkspaceId?: string):
  */
 export function startUrgentMailer(runtime: Runtime): { stop(): Promise<void> } {
   const queuedWorkspaceIds = new Set<string>();
-  let queue = Promise.resolve();
+  const mutex = new Mutex();
 
   function handleWrites(workspaceId: string, writes: readonly Write[]): void {
     const hasUrgentNotice = writesOf(writes, 'notice').some(({ row }) => row?.urgent && !row.read);
     if (!hasUrgentNotice || queuedWorkspaceIds.has(workspaceId)) return;
     queuedWorkspaceIds.add(workspaceId);
-    queue = queue.then(async () => {
+    void mutex.runExclusive(async () => {
       queuedWorkspaceIds.delete(workspaceId);
       await mailNotices(runtime, workspaceId).catch((error: unknown) => runtime.log.error(error));
     });
@@ -75,7 +76,7 @@ export function startUrgentMailer(runtime: Runtime): { stop(): Promise<void> } {
   return {
     stop() {
       runtime.events.off('written', handleWrites);
-      return queue;
+      return mutex.waitForUnlock();
     },
   };
 }

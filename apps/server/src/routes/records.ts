@@ -4,11 +4,12 @@ import { z } from 'zod';
 import { callerOf } from '../middleware/caller';
 import type { Runtime } from '../runtime';
 import { clientHistory, familyOf, olderClients, searchOlder } from '../services/records';
+import { pageIndex } from './pageIndex';
 
 const typedQuery = z.object({ q: field.text(limits.search) });
 const searchQuery = typedQuery.extend({
   entity: z.enum(recordEntities).optional(),
-  page: z.coerce.number().pipe(z.uint32()).default(0),
+  page: pageIndex,
 });
 const clientQuery = z.object({ name: field.requiredText(limits.clientName) });
 const recordKey = z.object({ entity: z.enum(recordEntities), id: field.id });

@@ -1,13 +1,13 @@
 import { pipeline } from 'node:stream/promises';
 import { reportFileOptions, reportFiles, reportFilter, reportRange } from '@crewlark/core';
 import { Router } from 'express';
-import { z } from 'zod';
 import { callerOf } from '../middleware/caller';
 import type { Runtime } from '../runtime';
 import { exportReport } from '../services/reports/csv';
 import { readReportEvents, readReportSummary } from '../services/reports/figures';
+import { pageIndex } from './pageIndex';
 
-const eventQuery = reportFilter.safeExtend({ page: z.coerce.number().pipe(z.uint32()).default(0) });
+const eventQuery = reportFilter.safeExtend({ page: pageIndex });
 
 export function createReportRoutes(runtime: Runtime): Router {
   const router = Router();

@@ -1,13 +1,8 @@
+import { taskStatusLabels } from '@crewlark/core';
+
 export const tasks = {
   title: 'Tasks',
-  status: {
-    todo: 'To do',
-    in_progress: 'In progress',
-    review: 'In review',
-    rejected: 'Rejected',
-    done: 'Done',
-    cancelled: 'Cancelled',
-  },
+  status: taskStatusLabels.en,
   priority: { low: 'Low priority', normal: 'Normal priority', high: 'High priority' },
   repeat: {
     daily_one: 'Daily',

@@ -1,15 +1,9 @@
+import { taskStatusLabels } from '@crewlark/core';
 import type { Translation } from '../translation';
 
 export const tasks: Translation<'tasks'> = {
   title: 'Tareas',
-  status: {
-    todo: 'Pendiente',
-    in_progress: 'En curso',
-    review: 'En revisión',
-    rejected: 'Rechazada',
-    done: 'Hecha',
-    cancelled: 'Cancelada',
-  },
+  status: taskStatusLabels.es,
   priority: { low: 'Prioridad baja', normal: 'Prioridad normal', high: 'Prioridad alta' },
   repeat: {
     daily_one: 'A diario',

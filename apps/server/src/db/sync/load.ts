@@ -55,8 +55,7 @@ export interface StoredRow {
 /** Loads all that is wanted in one statement. */
 export function loadRows(db: Db, workspaceId: string, wanted: Wanted): Promise<StoredRow[]> {
   const select = (entity: Entity, condition: Sql): Sql =>
-    sql`SELECT ${entity}::text AS entity, edit_times AS "editTimes",
-               (SELECT row_to_json(r) FROM (SELECT ${tables[entity].fields}) r) AS row
+    sql`SELECT ${entity}::text AS entity, edit_times AS "editTimes", ${tables[entity].json} AS row
         FROM ${tables[entity].name} t WHERE workspace_id = ${workspaceId} AND ${condition}`;
 
   const byId = entityNames.flatMap((entity) =>

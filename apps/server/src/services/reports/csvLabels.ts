@@ -1,4 +1,4 @@
-import type { Language } from '@crewlark/core';
+import { type Language, taskStatusLabels } from '@crewlark/core';
 
 const en = {
   headers: {
@@ -22,14 +22,7 @@ const en = {
     reason: 'Reason',
     time: 'Time',
   },
-  taskStatuses: {
-    todo: 'To do',
-    in_progress: 'In progress',
-    review: 'In review',
-    rejected: 'Rejected',
-    done: 'Done',
-    cancelled: 'Cancelled',
-  },
+  taskStatuses: taskStatusLabels.en,
   shiftStatuses: {
     planned: 'Planned',
     confirmed: 'Confirmed',
@@ -66,14 +59,7 @@ const es: CsvLabels = {
     reason: 'Motivo',
     time: 'Hora',
   },
-  taskStatuses: {
-    todo: 'Pendiente',
-    in_progress: 'En curso',
-    review: 'En revisión',
-    rejected: 'Rechazada',
-    done: 'Hecha',
-    cancelled: 'Cancelada',
-  },
+  taskStatuses: taskStatusLabels.es,
   shiftStatuses: {
     planned: 'Previsto',
     confirmed: 'Confirmado',

@@ -2,9 +2,13 @@ import { field } from '@crewlark/core';
 import { z } from 'zod';
 import { type Position, type Source, sources } from '../../db/sync/pull';
 
-/** A cursor keeps its microseconds, which `field.instant` would drop. Any other time is normalized. */
+/** Validated like `field.instant` but not normalized, which would drop its microseconds. */
+const exactCursor = z.iso
+  .datetime({ precision: 6 })
+  .refine((text) => field.instant.safeParse(text).success);
+
 export const cursorSchema = z.union(
-  [z.iso.datetime({ precision: 6 }).startsWith('2'), field.instant],
+  [exactCursor, field.instant],
   'Must be a cursor or an ISO 8601 time',
 );
 
