@@ -1,5 +1,4 @@
 export * as field from './entities/fields';
-export { personalTaskFields } from './access/employeeFields';
 export * from './access/roles';
 export * from './access/taskAccess';
 export * from './changes/applyChange';
@@ -113,7 +112,6 @@ export { confirmShift, finishShift } from './rules/shifts/answers';
 export { daysOffFault } from './rules/shifts/dayOffRule';
 export { mayReview } from './rules/proof/review';
 export { monthTotalId } from './rules/points/ledger';
-export { opensLaterFor } from './rules/tasks/transitions';
 export { payoutId } from './rules/points/payout';
 export { successorId } from './rules/tasks/successor';
 export { type Language, languages, type Weekday } from './entities/fields';

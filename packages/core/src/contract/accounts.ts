@@ -16,7 +16,7 @@ export const phoneNumber = z
   .regex(/^\+[1-9]\d{6,14}$/, 'Give the number with its country code, such as +34 600 123 456');
 
 /** A sign-in or invite code, without the case, spaces and hyphens that people add. */
-export const typedCode = z
+const typedCode = z
   .string()
   .max(64, { abort: true })
   .overwrite((typed) => typed.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, ''))
@@ -72,7 +72,6 @@ export const accountSchema = z.object({
   ),
 });
 export type Account = z.infer<typeof accountSchema>;
-export type User = Account['user'];
 export type Membership = Account['memberships'][number];
 
 export interface Tokens {

@@ -58,7 +58,6 @@ export interface ReportEventPage {
 
 /** `done` selects `onTime`, `noDeadline` and `late`. */
 export const reportKind = z.enum(['done', ...reportOutcomes]);
-export type ReportKind = z.infer<typeof reportKind>;
 
 export const reportMemberFilter = id.or(z.literal('unassigned'));
 

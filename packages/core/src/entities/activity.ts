@@ -6,7 +6,7 @@ import { taskFields } from './task';
 /** `stuck` is the comment "I can't finish this". */
 const commentKinds = ['comment', 'stuck'] as const;
 
-export const activityKinds = [
+const activityKinds = [
   ...commentKinds,
   'created',
   'repeated',

@@ -2,13 +2,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { baseRow, id, instant, orNull, text } from './fields';
 
-export const shiftStatuses = [
-  'planned',
-  'confirmed',
-  'swap_requested',
-  'declined',
-  'done',
-] as const;
+const shiftStatuses = ['planned', 'confirmed', 'swap_requested', 'declined', 'done'] as const;
 export type ShiftStatus = (typeof shiftStatuses)[number];
 
 export const shiftFields = z.object({

@@ -13,7 +13,6 @@ export const taskStatuses = [
 export type TaskStatus = (typeof taskStatuses)[number];
 
 export const priorities = ['low', 'normal', 'high'] as const;
-export type Priority = (typeof priorities)[number];
 
 export const repeatRules = ['none', 'daily', 'weekly', 'monthly'] as const;
 export type RepeatRule = (typeof repeatRules)[number];

@@ -9,7 +9,7 @@ import type { Calendar } from '../entities/workspace';
 import { limits } from '../limits';
 import type { Instant } from '../time/instants';
 
-export const voiceChoice = z.object({
+const voiceChoice = z.object({
   id,
   label: z.string(),
   /** Times that follow from this choice: "a day later" differs from one task to the next. */

@@ -44,7 +44,7 @@ const deletedPhotos = (writes: Write[]): PhotoRef[] =>
   writesOf(writes, 'proofPhoto').flatMap(({ before, row }) => (before && !row ? before : []));
 
 /** A database transaction that writes synced rows. Nothing else may write them. */
-export class Writer {
+class Writer {
   readonly saved: { workspaceId: string; writes: Write[] }[] = [];
 
   constructor(
