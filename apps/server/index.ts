@@ -1,15 +1,16 @@
 import dotenv from 'dotenv';
 import { createAssistantPorts } from './src/assistantPorts';
 import { createSmtpMailer } from './src/mail/smtpMailer';
-import { createFolderPhotoStore } from './src/photos/folderPhotoStore';
+import { createFolderPhotoStore, ensurePhotoDirectory } from './src/photos/folderPhotoStore';
 import { runProcess } from './src/process';
 import { startServer } from './src/server';
 import { readSettings } from './src/settings';
 
 dotenv.config({ quiet: true });
 
-await runProcess((log) => {
+await runProcess(async (log) => {
   const settings = readSettings(process.env);
+  await ensurePhotoDirectory(settings.PHOTO_DIR);
   return startServer(settings, {
     log,
     clock: () => new Date().toISOString(),

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { ensurePhotoDirectory } from '../src/photos/folderPhotoStore';
 import { readSettings } from '../src/settings';
 
 it('names every missing or bad setting, and prints no value', () => {
@@ -15,4 +16,9 @@ it('names every missing or bad setting, and prints no value', () => {
     expect(read).toThrow(name);
   }
   expect(read).not.toThrow('short-secret');
+});
+
+it('names PHOTO_DIR if that directory cannot be created', async () => {
+  const pathBelowFile = `${import.meta.filename}/photos`;
+  await expect(ensurePhotoDirectory(pathBelowFile)).rejects.toThrow('PHOTO_DIR');
 });

@@ -1,8 +1,19 @@
-import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { PhotoRef, PhotoSize, PhotoStore } from '../ports';
+import { SetupError } from '../settings';
 
 const sizes: PhotoSize[] = ['full', 'thumb'];
+
+/** Creates `directory` if it is missing. Throws a `SetupError` unless it is writable. */
+export async function ensurePhotoDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true });
+    await access(directory, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(`Cannot write to PHOTO_DIR: ${(error as Error).message}`);
+  }
+}
 
 /** Keeps photos as `<folder>/<workspace>/<fileRef>.<size>.jpg`. The server makes every name. */
 export function createFolderPhotoStore(folder: string): PhotoStore {
