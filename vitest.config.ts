@@ -1,27 +1,15 @@
 import { defineConfig } from 'vitest/config';
 
-const resolve = { alias: { '@/': `${import.meta.dirname}/apps/mobile/src/` } };
-const onDatabase = { testTimeout: 60_000, hookTimeout: 60_000 };
-
 export default defineConfig({
+  resolve: { alias: { '@/': `${import.meta.dirname}/apps/mobile/src/` } },
   test: {
-    projects: [
-      { test: { name: 'packages', include: ['packages/*/src/**/*.test.ts'] } },
-      {
-        resolve,
-        test: { name: 'app', include: ['apps/mobile/src/**/*.test.ts'] },
-      },
-      {
-        resolve,
-        test: { name: 'sync', include: ['apps/mobile/test/sync/**/*.test.ts'], ...onDatabase },
-      },
-      {
-        test: {
-          name: 'server',
-          include: ['apps/server/test/**/*.test.ts', 'dev/**/*.test.ts'],
-          ...onDatabase,
-        },
-      },
-    ],
+    include: ['{apps,dev,packages}/**/*.test.ts'],
+    // A worker imports each module once for all its files, so no test may leave a module changed.
+    isolate: false,
+    maxWorkers: '100%',
+    // Timeouts only end a test that hangs. They are long enough for an overloaded machine.
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
   },
 });

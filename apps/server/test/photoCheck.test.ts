@@ -55,7 +55,7 @@ it('asks once when the job and two phones race', async () => {
     verify(manager).expect(200),
     checkProofs(server.runtime),
   ]);
-  await vi.waitUntil(() => model.mock.calls.length > 0, 10_000);
+  await expect.poll(() => model).toHaveBeenCalled();
   await checkProofs(server.runtime);
   answer();
   const [first, second] = await racing;
@@ -98,7 +98,7 @@ it('lets a manager decide while the model thinks, and ignores its answer', async
   await owner.edit('workspace', owner.workspaceId, { autoApprove: true });
   const answer = holdModel();
   const asking = Promise.resolve(verify().expect(200));
-  await vi.waitUntil(() => model.mock.calls.length > 0, 10_000);
+  await expect.poll(() => model).toHaveBeenCalled();
   await manager.edit('task', taskId, { status: 'rejected', reviewComment: 'Still wet' });
   answer();
   expect((await asking).body.verification).toMatchObject({

@@ -1,9 +1,10 @@
 import { DAY, HOUR, plusTime } from '@crewlark/core';
 import { createOwner, hire } from '../support/people';
 import { newJpeg, startedTask, upload } from '../support/proof';
+import { START_TIME } from '../support/server';
 
 /** The deadline of the fixture's tasks, and the start of its first shift. */
-export const tomorrow = plusTime(new Date().toISOString(), DAY);
+export const tomorrow = plusTime(START_TIME, DAY);
 
 /** Stubs that let the photo check and transcription routes succeed. */
 export const modelPorts = {

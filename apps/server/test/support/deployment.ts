@@ -5,11 +5,11 @@ import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
-import getPort from 'get-port';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, vi } from 'vitest';
 import { createScratchDatabase } from '../../../../dev/database';
 import { startMailbox } from '../../../../e2e/support/mailbox';
+import { findFreePort } from '../../../../e2e/support/ports';
 import { startTcpProxy } from './tcpProxy';
 
 const POSTGRES_PORT = 5432;
@@ -89,7 +89,7 @@ class Deployment {
   }
 
   async startServer(env) {
-    const server = new ServerProcess(this, { PORT: await getPort(), ...env });
+    const server = new ServerProcess(this, { PORT: await findFreePort(), ...env });
     this.processes.push(server);
     await server.start();
     return server;

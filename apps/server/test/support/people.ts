@@ -3,8 +3,12 @@ import { createRow, deleteRow, editRow, toChange } from '@crewlark/core';
 import supertest from 'supertest';
 import { expect } from 'vitest';
 
+/** Returns the newest sign-in code mailed to `email`, even if a notice was mailed after it. */
 export const lastCode = (server, email) =>
-  server.mail.findLast((mail) => mail.to === email).subject.match(/\d{6}/)[0];
+  server.mail
+    .filter(({ to }) => to === email)
+    .flatMap(({ subject }) => subject.match(/\b\d{6}\b/) ?? [])
+    .at(-1);
 
 /** Someone who is signed in, and calls the API as the app does. */
 export class Person {

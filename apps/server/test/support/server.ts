@@ -9,12 +9,15 @@ import { createFolderPhotoStore } from '../../src/photos/folderPhotoStore';
 import { listen } from '../../src/server';
 import { readSettings } from '../../src/settings';
 
+/** A Wednesday morning. Starting here makes tests independent of the real date and hour. */
+export const START_TIME = '2027-01-13T09:00:00.000Z';
+
 /**
  * The real server on a database of its own, for the tests of one file. Jobs run only when a test
  * calls them. `server.mail` holds what was sent, and `server.travelTo` sets the running clock.
  */
 export function useServer({ settings = {}, ports = {} } = {}) {
-  let skew = 0;
+  let skew = Date.parse(START_TIME) - Date.now();
   let database, running, photoDir;
   const server = {
     mail: [],

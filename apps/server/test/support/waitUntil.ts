@@ -1,4 +1,4 @@
 import { expect } from 'vitest';
 
 /** Polls `getValue` until the chained matcher passes. */
-export const waitUntil = (getValue) => expect.poll(getValue, { timeout: 30_000 });
+export const waitUntil = (getValue) => expect.poll(getValue);
