@@ -1,32 +1,5 @@
-import { readdir, readFile } from 'node:fs/promises';
-import path from 'node:path';
 import { expect, test } from './support';
-
-/** Strings from the test logins, the demo data, the stand-ins and the dev entry points. */
-const DEV_MARKERS = [
-  '@aurora.test',
-  'Cafe Aurora',
-  'Stand-in check',
-  'stand-in transcript',
-  'Stand-in: count the till',
-  '/dev/mail',
-  'scheduleNotificationAsync',
-  'postgres:postgres@',
-];
-
-/** Returns the markers that occur in any file below `directory`. */
-async function findDevMarkers(directory) {
-  const entries = await readdir(path.join(import.meta.dirname, '..', directory), {
-    recursive: true,
-    withFileTypes: true,
-  });
-  const contents = await Promise.all(
-    entries
-      .filter((entry) => entry.isFile())
-      .map(({ parentPath, name }) => readFile(path.join(parentPath, name))),
-  );
-  return DEV_MARKERS.filter((marker) => contents.some((content) => content.includes(marker)));
-}
+import { DEV_MARKERS, findDevMarkers } from './support/devMarkers';
 
 test('every dev marker occurs in dev/', async () => {
   expect(await findDevMarkers('dev')).toEqual(DEV_MARKERS);

@@ -6,7 +6,7 @@ test('proof submitted offline survives a restart and is uploaded once', async ({
   device,
 }) => {
   const taskId = await createPhotoTask(team);
-  const page = await device(team.employee, { path: `/proof/${taskId}` });
+  const page = await device(team.employee, { path: `/proof/${taskId}`, serviceWorkers: 'allow' });
   const uploadStatuses = [];
   page.on('response', (response) => {
     if (response.url().endsWith(`/tasks/${taskId}/photos`)) uploadStatuses.push(response.status());
@@ -55,8 +55,7 @@ test('a 413 response shows the reason and keeps the photo', async ({
 }) => {
   allowConsoleError(/413/);
   const taskId = await createPhotoTask(team);
-  // `page.route` does not intercept the requests of a page that a service worker controls.
-  const page = await device(team.employee, { path: `/proof/${taskId}`, serviceWorkers: 'block' });
+  const page = await device(team.employee, { path: `/proof/${taskId}` });
   await page.route('**/tasks/*/photos', (route) => route.fulfill({ status: 413 }));
 
   await givePhoto(page, 'Take photo');

@@ -33,7 +33,7 @@ test('an open report follows changes made on other devices', async ({ team, devi
 
 test('a report requested offline loads on reconnection', async ({ team, device }) => {
   await createOverdueTask(team, 'Defrost the freezer');
-  const page = await device(team.manager, { path: reportPath });
+  const page = await device(team.manager, { path: reportPath, serviceWorkers: 'allow' });
   await expect(page.getByRole('link', { name: 'Overdue: 1' })).toBeVisible();
 
   await goOffline(page);

@@ -24,7 +24,7 @@ test('search works offline, and online reaches and opens older records', async (
   device,
 }) => {
   await team.manager.create('task', { title: 'Ring Café Lumière' });
-  const page = await device(team.manager, { path: '/search' });
+  const page = await device(team.manager, { path: '/search', serviceWorkers: 'allow' });
   await page.getByRole('searchbox').waitFor();
 
   await goOffline(page);

@@ -15,7 +15,7 @@ test('the language persists on the device and applies to mail', async ({ team, d
 
 test('signing out warns of unsent changes, and cancelling keeps them', async ({ team, device }) => {
   const { employee } = team;
-  const page = await device(employee, { path: '/settings' });
+  const page = await device(employee, { path: '/settings', serviceWorkers: 'allow' });
   await pressRow(page, 'Change your name');
   await goOffline(page);
   await page.getByRole('textbox', { name: 'Your name' }).fill('Jonas Berg');

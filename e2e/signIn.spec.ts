@@ -1,4 +1,4 @@
-import { expect, goOffline, newEmail, restart, test } from './support';
+import { expect, goOffline, newEmail, restart, signIn, test } from './support';
 
 test('a newcomer signs in with the code from the mail', async ({ device, server, request }) => {
   const email = newEmail();
@@ -21,8 +21,14 @@ test('a newcomer signs in with the code from the mail', async ({ device, server,
   await expect(page.getByRole('heading', { name: 'Welcome to Crewlark' })).toBeVisible();
 });
 
-test('a member stays signed in after a restart with no network', async ({ device, team }) => {
-  const page = await device(team.manager);
+test('a member stays signed in after a restart with no network', async ({
+  device,
+  server,
+  team,
+}) => {
+  const page = await device(undefined, { serviceWorkers: 'allow' });
+  await signIn(page, server, team.manager.email);
+  await page.getByRole('navigation').waitFor();
   await goOffline(page);
   await restart(page, '/more');
 

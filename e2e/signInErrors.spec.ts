@@ -1,4 +1,4 @@
-import { expect, getButton, goOffline, newEmail, test } from './support';
+import { expect, getButton, newEmail, test } from './support';
 import { catchCode } from './support/site';
 
 let page, email, code;
@@ -11,6 +11,8 @@ async function resendCode() {
 }
 
 test.use({ settings: { RATE_LIMIT_SCALE: '1' } });
+// These settings need a separate server, so the tests share one worker.
+test.describe.configure({ mode: 'default' });
 
 test.beforeEach(async ({ device, server, allowConsoleError }) => {
   allowConsoleError(/401|429/);
@@ -55,7 +57,7 @@ test('the sixth code request in an hour shows the time to wait', async ({ server
 });
 
 test('an unreachable server is reported as unreachable', async () => {
-  await goOffline(page);
+  await page.context().setOffline(true);
   await enterCode(code);
   await expect(page.getByText('Can’t reach the server. Try again')).toBeVisible();
 });

@@ -7,7 +7,7 @@ test('offline edits from two tabs both reach the server', async ({
 }) => {
   const taskId = await manager.create('task', { title: 'Close up', assigneeId: employee.id });
   for (const text of ['Mop', 'Lock']) await manager.create('checklistItem', { taskId, text });
-  const firstTab = await device(employee, { path: `/tasks/${taskId}` });
+  const firstTab = await device(employee, { path: `/tasks/${taskId}`, serviceWorkers: 'allow' });
   const secondTab = await firstTab.context().newPage();
   await secondTab.goto(`/tasks/${taskId}`);
   for (const tab of [firstTab, secondTab])

@@ -32,7 +32,7 @@ test("offline work survives a restart and reaches the manager's open screen", as
   const taskId = await manager.create('task', { title: 'Close up', assigneeId: employee.id });
   await manager.create('checklistItem', { taskId, text: 'Lock the door' });
   const managerPage = await device(manager, { path: `/tasks/${taskId}` });
-  const employeePage = await device(employee, { path: '/tasks' });
+  const employeePage = await device(employee, { path: '/tasks', serviceWorkers: 'allow' });
   await getLink(employeePage, 'Close up').click();
 
   await goOffline(employeePage);

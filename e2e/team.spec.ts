@@ -1,16 +1,7 @@
 import { expect, getButton, newEmail, selectMenuItem, signIn, test } from './support';
+import { readDeviceStorage } from './support/deviceStorage';
 
-/** Returns all values in the app's IndexedDB store as one string. */
-const readDeviceStorage = (page) =>
-  page.evaluate(async () => {
-    const awaitResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const database = await awaitResult(indexedDB.open('crewlark'));
-    const values = await awaitResult(
-      database.transaction('storage').objectStore('storage').getAll(),
-    );
-    return values.join('\n');
-  });
+const readStoredText = async (page) => Object.values(await readDeviceStorage(page)).join('\n');
 
 const createInvite = (team) => team.owner.request('POST', '/invites', { role: 'employee' });
 
@@ -52,7 +43,7 @@ test('a deactivated member’s open app loses access and clears its copy', async
   allowConsoleError(/403/);
   await team.manager.create('task', { title: 'Count the till', assigneeId: team.employee.id });
   const employeePage = await device(team.employee);
-  await expect.poll(() => readDeviceStorage(employeePage)).toContain('Count the till');
+  await expect.poll(() => readStoredText(employeePage)).toContain('Count the till');
 
   const ownerPage = await device(team.owner, { path: `/team/${team.employee.id}` });
   await selectMenuItem(ownerPage, 'Deactivate');
@@ -60,7 +51,7 @@ test('a deactivated member’s open app loses access and clears its copy', async
   await getButton(ownerPage, 'Deactivate').click();
 
   await expect(employeePage.getByText('You no longer have access to Cafe Aurora')).toBeVisible();
-  await expect.poll(() => readDeviceStorage(employeePage)).not.toMatch(/Count the till|Maya Reyes/);
+  await expect.poll(() => readStoredText(employeePage)).not.toMatch(/Count the till|Maya Reyes/);
 });
 
 test('a promoted member’s open app gains the manager’s screens', async ({ team, device }) => {

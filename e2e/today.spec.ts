@@ -12,10 +12,7 @@ test('an employee completes a simple task in two taps from Today', async ({ team
   await getRegion(page, 'My tasks').getByRole('link', { name: 'Mop the floor' }).click();
   await page.getByRole('button', { name: 'Complete', exact: true }).click();
 
-  // The change is held for the 5-second undo window before it is sent.
-  await expect
-    .poll(() => manager.row('task', taskId), { timeout: 30_000 })
-    .toMatchObject({ status: 'done' });
+  await expect.poll(() => manager.row('task', taskId)).toMatchObject({ status: 'done' });
 });
 
 test('a group task is on Today for each member until one takes it', async ({ team, device }) => {

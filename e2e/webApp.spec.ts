@@ -1,7 +1,7 @@
 import { expect, goOffline, restart, test } from './support';
 
 test('the app starts at any of its addresses with no network', async ({ device }) => {
-  const page = await device();
+  const page = await device(undefined, { serviceWorkers: 'allow' });
   await expect(page.getByRole('heading').first()).toBeVisible();
   await goOffline(page);
   const missing = [];
@@ -15,7 +15,7 @@ test('the app starts at any of its addresses with no network', async ({ device }
 
 test('the service worker leaves the API to the server', async ({ device, allowConsoleError }) => {
   allowConsoleError(/status of 40[14]/);
-  const page = await device();
+  const page = await device(undefined, { serviceWorkers: 'allow' });
   await page.waitForFunction(() => navigator.serviceWorker.controller);
 
   expect((await page.goto('/team')).fromServiceWorker()).toBe(true);

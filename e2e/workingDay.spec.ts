@@ -25,9 +25,11 @@ test('a working day of a manager and two employees, partly offline', async ({ te
   });
   await manager.create('task', { title: 'Descale the kettle', groupId: groups.kitchen });
   await manager.create('task', { title: 'Fix the tap', deadline: getDeadline(1) });
-  const [maya, jonas, anna] = await Promise.all(
-    [manager, employee, colleague].map((person) => device(person)),
-  );
+  const [maya, jonas, anna] = await Promise.all([
+    device(manager),
+    device(employee),
+    device(colleague, { serviceWorkers: 'allow' }),
+  ]);
 
   await test.step('the manager assigns the opening routine from a template', async () => {
     await getLink(maya, 'New task').click();
@@ -55,7 +57,7 @@ test('a working day of a manager and two employees, partly offline', async ({ te
     await openTab(maya, 'Tasks');
     await getButton(maya, 'Assign: Fix the tap').click();
     await maya.getByRole('radio', { name: employee.name }).click();
-    await expect(getLink(jonas, 'Fix the tap')).toBeVisible({ timeout: 15_000 });
+    await expect(getLink(jonas, 'Fix the tap')).toBeVisible();
   });
 
   await test.step("the manager's list follows the opening routine live", async () => {
@@ -103,7 +105,7 @@ test('a working day of a manager and two employees, partly offline', async ({ te
     await getLink(anna, 'Fix the tap').click();
     await expect(anna.getByText('The wrench is in the van', { exact: true })).toBeVisible();
     await getButton(anna, 'Complete').click();
-    await expect(getStatusBar(maya, 'Done')).toBeVisible({ timeout: 15_000 });
+    await expect(getStatusBar(maya, 'Done')).toBeVisible();
     await goBack(maya);
   });
 

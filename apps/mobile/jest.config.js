@@ -24,13 +24,19 @@ const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
   // The presets for one platform leave out Babel's settings, and expect a babel.config.js.
-  transform: { [SOURCE]: ['babel-jest', { ...babel, caller: { ...babel.caller, platform } }] },
+  transform: {
+    [SOURCE]: ['babel-jest', { ...babel, caller: { ...babel.caller, platform, engine: 'hermes' } }],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiled.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   resolver: 'react-native-worklets/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/nativeModules.ts'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/test/nativeModules.ts',
+    '<rootDir>/test/knownWarnings.ts',
+  ],
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

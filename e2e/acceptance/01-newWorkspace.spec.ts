@@ -1,4 +1,4 @@
-import { expect, getButton, newEmail, test } from '../support';
+import { expect, getButton, newEmail, test } from './support';
 
 test('New workspace', async ({ device }) => {
   const page = await device({ email: newEmail() });

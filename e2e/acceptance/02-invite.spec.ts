@@ -1,4 +1,4 @@
-import { expect, getButton, newEmail, test } from '../support';
+import { expect, getButton, newEmail, test } from './support';
 
 async function joinWithCode(page, code, name) {
   await page.getByRole('link', { name: 'Join a workspace' }).click();

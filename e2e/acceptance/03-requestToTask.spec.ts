@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, test } from './support';
 
 test('Request to task', async ({ team, device }) => {
   const page = await device(team.manager, { path: '/requests' });

@@ -1,4 +1,4 @@
-import { expect, getButton, test } from '../support';
+import { expect, getButton, test } from './support';
 
 test('Checklist block', async ({ team: { manager, employee }, device }) => {
   const taskId = await manager.create('task', { title: 'Close up', assigneeId: employee.id });

@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, test } from './support';
 import { createPhotoTask, givePhoto } from '../support/photos';
 
 test('a submitted photo moves the task to review, with its verdict in the queue', async ({

@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, test } from './support';
 import { createPhotoTask, sendProof } from '../support/photos';
 
 test('approving on-time proof completes the task and pays 15 points', async ({ team, device }) => {

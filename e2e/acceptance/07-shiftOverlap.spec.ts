@@ -1,5 +1,5 @@
 import { dayOf, plusDays, shiftSpan } from '@crewlark/core';
-import { expect, goOffline, test, ZONE } from '../support';
+import { expect, goOffline, test, ZONE } from './support';
 
 test('an overlapping shift is rejected with the conflict shown, offline too', async ({
   team,

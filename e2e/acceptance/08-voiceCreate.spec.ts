@@ -1,5 +1,5 @@
 import { dayDeadline, dayOf, plusDays } from '@crewlark/core';
-import { expect, test, ZONE } from '../support';
+import { expect, test, ZONE } from './support';
 import { holdToTalk } from '../support/voice';
 
 test('a spoken task is proposed, and exists only after Confirm', async ({

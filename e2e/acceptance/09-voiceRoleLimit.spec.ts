@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, test } from './support';
 import { waitForOneSecondOfAudio } from '../support/voice';
 
 test('an employee cannot delete a group by voice', async ({ team, device, models }) => {

@@ -1,4 +1,4 @@
-import { expect, getButton, getLink, goOffline, goOnline, selectMenuItem, test } from '../support';
+import { expect, getButton, getLink, goOffline, goOnline, selectMenuItem, test } from './support';
 
 const SYNC_TIMEOUT_MS = 10_000;
 

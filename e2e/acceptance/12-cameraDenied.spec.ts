@@ -1,4 +1,4 @@
-import { expect, test } from '../support';
+import { expect, test } from './support';
 import { createPhotoTask, givePhoto } from '../support/photos';
 
 test('the photo library is offered if the camera permission is denied', async ({

@@ -13,7 +13,7 @@ import { catchCode, type Site } from './site';
 
 export type Rows = { [E in Entity]: Row<E>[] };
 
-async function call(url: string, method: string, body?: object, token?: string) {
+async function sendRequest(url: string, method: string, body?: object, token?: string) {
   const isJson = body !== undefined && !(body instanceof FormData);
   const response = await fetch(url, {
     method,
@@ -25,16 +25,21 @@ async function call(url: string, method: string, body?: object, token?: string) 
   return text ? JSON.parse(text) : undefined;
 }
 
-/** Someone signed in to the HTTP API, to set a scene or check one without a browser. */
-export async function openAccount(site: Site, email: string) {
+/** Signs in through the HTTP API, and returns the tokens, the user and their memberships. */
+export async function createSession(site: Site, email: string) {
   const code = await catchCode(site, email, () =>
-    call(`${site.apiUrl}/auth/request-code`, 'POST', { email }),
+    sendRequest(`${site.apiUrl}/auth/request-code`, 'POST', { email }),
   );
-  const { token } = await call(`${site.apiUrl}/auth/verify-code`, 'POST', { email, code });
+  return sendRequest(`${site.apiUrl}/auth/verify-code`, 'POST', { email, code });
+}
+
+/** Returns an API client signed in as `email`, to create and read rows without a browser. */
+export async function openAccount(site: Site, email: string) {
+  const { token } = await createSession(site, email);
 
   /** Sends JSON or a FormData, and throws unless the server accepts it. */
   const request = (method: string, path: string, body?: object) =>
-    call(site.apiUrl + path, method, body, token);
+    sendRequest(site.apiUrl + path, method, body, token);
 
   /** Sends the steps as one change, and throws if it is refused. */
   async function push(...steps: Step[]): Promise<void> {
@@ -43,7 +48,7 @@ export async function openAccount(site: Site, email: string) {
     if (results[0].error) throw new Error(`Refused: ${JSON.stringify(results[0].error)}`);
   }
 
-  /** Makes a row, and gives its id. */
+  /** Creates a row, and returns its id. */
   async function create<E extends Entity>(entity: E, input: Input<E>): Promise<string> {
     const id = randomUUID();
     await push(createRow(entity, id, input));
@@ -53,7 +58,7 @@ export async function openAccount(site: Site, email: string) {
   const edit = <E extends Entity>(entity: E, id: string, input: Input<E>) =>
     push(editRow(entity, id, input));
 
-  /** Everything that the server shows this person. */
+  /** Returns all rows that are visible to this account. */
   async function pull(): Promise<Rows> {
     const pages = [await request('GET', '/sync')];
     while (pages.at(-1).next) {

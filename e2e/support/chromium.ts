@@ -2,6 +2,8 @@ import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 const usualNames = [
+  // It builds no browser window for each context, and so needs much less CPU time.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',
@@ -17,6 +19,11 @@ function findChromium(): string {
 
 export const launchOptions = (): LaunchOptions => ({
   executablePath: findChromium(),
-  // Gives every device a camera and a microphone.
-  args: ['--use-fake-device-for-media-stream', '--disable-gpu', '--disable-quic'],
+  args: [
+    // Gives every device a camera and a microphone. The headless shell has no prompt to allow them.
+    '--use-fake-device-for-media-stream',
+    '--use-fake-ui-for-media-stream',
+    '--disable-gpu',
+    '--disable-quic',
+  ],
 });

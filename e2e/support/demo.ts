@@ -8,6 +8,7 @@ import { demoPeople } from '../../dev/demo/people';
 import { openAccount } from './account';
 import { launchOptions } from './chromium';
 import { type DeviceOptions, newDevice, onConsoleError } from './device';
+import { findFreePort } from './ports';
 import { startProgram } from './program';
 import { signIn } from './signIn';
 import type { Site } from './site';
@@ -48,16 +49,16 @@ export async function openDemo(address: string) {
 
 export type Demo = Awaited<ReturnType<typeof openDemo>>;
 
-async function twoFreePorts(): Promise<number> {
-  const first = await getPort();
-  return (await getPort({ port: first + 1 })) === first + 1 ? first : twoFreePorts();
+async function findTwoAdjacentPorts(): Promise<number> {
+  const first = await findFreePort();
+  return (await getPort({ port: first + 1 })) === first + 1 ? first : findTwoAdjacentPorts();
 }
 
 /** The same, on a dev server of its own with a fresh demo, which `close` throws away. */
 export async function startDemo(): Promise<Demo> {
   const database = await createScratchDatabase();
   const photos = await mkdtemp(path.join(tmpdir(), 'crewlark-demo-'));
-  const port = await twoFreePorts();
+  const port = await findTwoAdjacentPorts();
   const stop = await startProgram(['--import', 'tsx', 'dev/run.ts'], {
     cwd: path.join(import.meta.dirname, '../..'),
     env: {

@@ -1,5 +1,6 @@
 import type { Language } from '@crewlark/core';
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+import { waitForStorageIdle } from './deviceStorage';
 
 export const sizes = {
   narrow: { width: 320, height: 640 },
@@ -15,7 +16,9 @@ export interface DeviceOptions extends BrowserContextOptions {
 // Both use the 24-hour clock.
 const locales: Record<Language, string> = { en: 'en-GB', es: 'es-ES' };
 
-/** A device with nothing stored on it, by default a phone that allows camera and microphone. */
+const contextsWithoutServiceWorker = new WeakSet<BrowserContext>();
+
+/** Opens a page in a new context, by default a phone that allows camera and microphone. */
 export async function newDevice(browser: Browser, options: DeviceOptions): Promise<Page> {
   const { size = 'phone', language = 'en', ...others } = options;
   const context = await browser.newContext({
@@ -27,24 +30,34 @@ export async function newDevice(browser: Browser, options: DeviceOptions): Promi
     permissions: ['camera', 'microphone', 'clipboard-read', 'clipboard-write'],
     ...others,
   });
+  if (options.serviceWorkers === 'block') contextsWithoutServiceWorker.add(context);
   return context.newPage();
 }
 
-/** Airplane mode, once a build's service worker holds the files that the app needs to start. */
+/** Disconnects the device, after a build's service worker has cached the app's files. */
 export async function goOffline(page: Page): Promise<void> {
-  await page.evaluate(async () => {
+  if (contextsWithoutServiceWorker.has(page.context())) {
+    throw new Error("goOffline requires a device with the option serviceWorkers: 'allow'.");
+  }
+  await page.waitForFunction(() => {
     const isBuild = document.querySelector('script[src^="/_expo/static/"]');
-    if (isBuild) await navigator.serviceWorker.ready;
+    return !isBuild || navigator.serviceWorker.controller;
   });
   await page.context().setOffline(true);
 }
 
 export const goOnline = (page: Page): Promise<void> => page.context().setOffline(false);
 
-/** Closes the app and opens it again. Only what it stored survives. */
+const sendToBackground = (page: Page): Promise<void> =>
+  page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+/** Leaves the app, closes it and opens it at `path`. Only its stored state survives. */
 export async function restart(page: Page, path = '/'): Promise<void> {
-  // The app stores what it has pulled a moment later, sooner than a person could close it.
-  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  await sendToBackground(page);
+  await waitForStorageIdle(page);
   await page.goto('about:blank');
   await page.goto(path);
 }

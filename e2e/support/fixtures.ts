@@ -1,12 +1,18 @@
 import { test as base, expect as baseExpect, type Page } from '@playwright/test';
 import { accessibilityFaults } from './accessibility';
 import { type DeviceOptions, newDevice, onConsoleError } from './device';
+import { waitForStoredCopy } from './deviceStorage';
+import { waitForStableDate } from './midnight';
 import type { ModelScript } from './models';
 import { type Server, startServer } from './server';
-import { signIn } from './signIn';
+import { openSignedIn, signIn } from './signIn';
 import { createTeam, type Team, ZONE } from './team';
 
 interface TestFixtures {
+  /** Whether `device` signs in through the screens, or stores a session from the API. */
+  signInMethod: 'screens' | 'api';
+  /** Ensures that "today" is the same date from a test's start to its end. */
+  stableDate: undefined;
   team: Team;
   /** Opens the app on a device of its own, signed in as `person`, or fresh from the install. */
   device(
@@ -28,6 +34,9 @@ interface WorkerFixtures {
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   settings: [{}, { scope: 'worker', option: true }],
+  signInMethod: 'api',
+  // Installing the service worker downloads the app again, and it hides requests from `page.route`.
+  serviceWorkers: 'block',
 
   server: [
     async ({ settings }, use) => {
@@ -36,6 +45,14 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await server.stop();
     },
     { scope: 'worker' },
+  ],
+
+  stableDate: [
+    async ({}, use) => {
+      await waitForStableDate();
+      await use(undefined);
+    },
+    { auto: true, timeout: 0 },
   ],
 
   team: async ({ server }, use) => use(await createTeam(server)),
@@ -53,16 +70,25 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   allowConsoleError: ({ consoleErrors }, use) =>
     use((pattern) => consoleErrors.allowed.push(pattern)),
 
-  device: async ({ browser, server, consoleErrors }, use) => {
+  device: async ({ browser, server, consoleErrors, signInMethod, serviceWorkers }, use) => {
     const pages: Page[] = [];
     await use(async (person, { path = '/', ...options } = {}) => {
-      const page = await newDevice(browser, { baseURL: server.url, timezoneId: ZONE, ...options });
+      const page = await newDevice(browser, {
+        baseURL: server.url,
+        timezoneId: ZONE,
+        serviceWorkers,
+        ...options,
+      });
       pages.push(page);
       onConsoleError(page, (text) => consoleErrors.seen.push(text));
-      if (person) await signIn(page, server, person.email);
-      // The tabs appear once a member's device has its first copy of the workspace.
-      if (person?.id) await page.getByRole('navigation').waitFor();
-      if (!person || path !== '/') await page.goto(path);
+      if (person && signInMethod === 'api') {
+        await openSignedIn(page, server, person.email, path);
+      } else {
+        await page.goto(path);
+        if (person) await signIn(page, server, person.email);
+      }
+      await baseExpect(page.locator('#root')).not.toBeEmpty();
+      if (person?.id) await waitForStoredCopy(page);
       return page;
     });
     await Promise.all(pages.map((page) => page.context().close()));

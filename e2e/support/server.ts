@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { createScratchDatabase } from '../../dev/database';
 import { startMailbox } from './mailbox';
 import { startModels } from './models';
+import { findFreePort } from './ports';
 import { startProgram } from './program';
 
 const apps = path.join(import.meta.dirname, '../../apps');
@@ -20,8 +20,8 @@ export async function startServer(settings: NodeJS.ProcessEnv) {
   const database = await createScratchDatabase();
   const mailbox = await startMailbox();
   const models = await startModels();
-  const folder = await mkdtemp(path.join(tmpdir(), 'crewlark-e2e-'));
-  const port = await getPort();
+  const directory = await mkdtemp(path.join(tmpdir(), 'crewlark-e2e-'));
+  const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
   const env = {
     NODE_ENV: 'production',
@@ -30,7 +30,7 @@ export async function startServer(settings: NodeJS.ProcessEnv) {
     SMTP_URL: mailbox.url,
     MAIL_FROM: 'Crewlark <crewlark@example.test>',
     PUBLIC_URL: url,
-    PHOTO_DIR: folder,
+    PHOTO_DIR: directory,
     HOST: '127.0.0.1',
     PORT: String(port),
     RATE_LIMIT_SCALE: '1000',
@@ -40,11 +40,11 @@ export async function startServer(settings: NodeJS.ProcessEnv) {
 
   async function cleanUp() {
     models.close();
-    await Promise.all([mailbox.close(), database.drop(), rm(folder, { recursive: true })]);
+    await Promise.all([mailbox.close(), database.drop(), rm(directory, { recursive: true })]);
   }
 
-  // It starts in an empty folder, where it finds no developer's .env.
-  const stop = await startProgram([entry], { env, cwd: folder, ready: 'is listening', cleanUp });
+  // The working directory has no .env file.
+  const stop = await startProgram([entry], { env, cwd: directory, ready: 'is listening', cleanUp });
   return { url, apiUrl: url, databaseUrl: database.url, mail: mailbox.read, models, stop };
 }
 

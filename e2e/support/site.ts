@@ -16,15 +16,15 @@ export interface Site {
   mail(): Promise<Mail[]>;
 }
 
-/** Runs `ask`, and gives the sign-in code that it caused to be mailed to `email`. */
-export async function catchCode(site: Site, email: string, ask: () => Promise<unknown>) {
-  const newestCode = async () =>
+/** Calls `requestCode`, and returns the sign-in code that is then mailed to `email`. */
+export async function catchCode(site: Site, email: string, requestCode: () => Promise<unknown>) {
+  const readCodes = async () =>
     (await site.mail())
       .filter(({ to }) => to === email)
-      .flatMap(({ subject }) => subject.match(/\b\d{6}\b/) ?? [])[0];
+      .flatMap(({ subject }) => subject.match(/\b\d{6}\b/) ?? []);
 
-  const earlier = await newestCode();
-  await ask();
-  await expect.poll(newestCode, `a code for ${email}`).not.toBe(earlier);
-  return newestCode();
+  const earlierCodes = await readCodes();
+  await requestCode();
+  await expect.poll(readCodes, `a code for ${email}`).not.toEqual(earlierCodes);
+  return (await readCodes())[0];
 }
