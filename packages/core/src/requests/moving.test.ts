@@ -43,3 +43,10 @@ it('moves subtasks too, and leaves finished and undated tasks', () => {
   add({});
   expect(moveTo('03-27 23:59').map(({ taskId }) => taskId)).toEqual([subtask, parentTaskId]);
 });
+
+it('does not move a subtask past its parent', () => {
+  const { add, moveTo } = scene('03-21 18:00');
+  const parentTaskId = add({ deadline: berlin('03-21 16:00') });
+  const taskId = add({ deadline: berlin('03-21 07:00'), parentTaskId, requestId: null });
+  expect(moveTo('03-20 18:00')[0]).toMatchObject({ taskId, to: berlin('03-20 16:00') });
+});

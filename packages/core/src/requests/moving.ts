@@ -1,4 +1,5 @@
 import type { ClientRequest } from '../entities/clientRequest';
+import type { Task } from '../entities/task';
 import type { Rows } from '../rows/rows';
 import { awaitsWork, byDeadline } from '../rules/tasks/state';
 import { daysBetween } from '../time/days';
@@ -36,21 +37,30 @@ function followDate(
 
 /**
  * How a request's tasks and their subtasks would follow it to a new date: by as many days, at the
- * same time of day. What was due before the request stays before it.
+ * same time of day. What was due before the request, or before its parent task, stays before it.
  */
 export function movesWithRequest(
   rows: Rows,
   request: ClientRequest,
   date: NewDate,
 ): DeadlineMove[] {
-  const family = rows
+  function getNewDeadline({ parentTaskId }: Task, deadline: Instant): Instant {
+    const newDeadline = followDate(deadline, request.dueAt, date);
+    const parentDeadline = rows.get('task', parentTaskId)?.deadline;
+    return parentDeadline && deadline <= parentDeadline
+      ? earlierOf(newDeadline, followDate(parentDeadline, request.dueAt, date))
+      : newDeadline;
+  }
+
+  const tasks = rows
     .list('openRequestTasks', request.id)
     .flatMap((task) => [task, ...rows.list('subtasks', task.id)]);
-  return [...new Set(family)]
+  return [...new Set(tasks)]
     .filter(awaitsWork)
     .sort(byDeadline)
-    .flatMap(({ id, title, deadline: from }) =>
-      from ? { taskId: id, title, from, to: followDate(from, request.dueAt, date) } : [],
-    )
+    .flatMap((task) => {
+      const { id, title, deadline: from } = task;
+      return from ? { taskId: id, title, from, to: getNewDeadline(task, from) } : [];
+    })
     .filter(({ from, to }) => from !== to);
 }

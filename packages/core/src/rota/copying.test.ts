@@ -48,6 +48,12 @@ it('says why it skips each shift', () => {
   ]);
 });
 
+it('skips hours that the member has declined in the target week', () => {
+  plan(team, ana, '01-05 09:00-17:00');
+  ana.edit('shift', plan(team, ana, '01-12 09:00-17:00'), { status: 'declined' });
+  expect(copyInto('2027-01-11')).toMatchObject({ copies: [], skipped: [{ why: 'declined' }] });
+});
+
 it('skips a night that a clock change makes too long', () => {
   plan(team, ana, '10-23 19:00-11:00');
   expect(copyInto('2027-10-25').skipped).toMatchObject([{ why: 'clock_change' }]);

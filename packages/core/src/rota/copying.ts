@@ -43,15 +43,16 @@ export function planWeekCopy(
 ): WeekCopy {
   const zone = calendar.timezone;
   const plan: WeekCopy = { copies: [], skipped: [], alreadyPlanned: 0 };
+  const declinedShifts = rows.all('shift').filter((shift) => !isWorked(shift));
 
   function findSkipReason(source: Shift, copy: Copy): SkipReason | undefined {
     if (!rows.get('member', copy.memberId)?.active) return { why: 'left' };
-    if (!isWorked(source)) return { why: 'declined' };
+    const overlapsCopy = (other: Copy): boolean =>
+      other.memberId === copy.memberId && sharesTime(other, copy);
+    if (!isWorked(source) || declinedShifts.some(overlapsCopy)) return { why: 'declined' };
     if (spanFault(copy)) return { why: 'clock_change' };
     // A daylight saving transition can make two copies overlap.
-    const overlap =
-      findOverlap(rows, copy) ??
-      plan.copies.find((other) => other.memberId === copy.memberId && sharesTime(other, copy));
+    const overlap = findOverlap(rows, copy) ?? plan.copies.find(overlapsCopy);
     if (overlap) return { why: 'overlap', clash: overlap };
     const isOff = !overDaysOff && dayOffOn(rows, copy.memberId, dayOf(copy.startAt, zone));
     return isOff ? { why: 'day_off' } : undefined;

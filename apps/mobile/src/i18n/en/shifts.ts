@@ -168,7 +168,7 @@ export const shifts = {
     skipped: 'Skipped',
     why: {
       left: 'No longer in the team',
-      declined: 'Declined last week',
+      declined: 'Declined these hours',
       day_off: 'Has the day off',
       overlap: 'Overlaps {{times}}',
       clock_change: 'The clocks change, so these times don’t fit',

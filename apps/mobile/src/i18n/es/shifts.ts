@@ -170,7 +170,7 @@ export const shifts: Translation<'shifts'> = {
     skipped: 'Omitidos',
     why: {
       left: 'Ya no está en el equipo',
-      declined: 'Rechazado la semana anterior',
+      declined: 'Rechazó este horario',
       day_off: 'Tiene el día libre',
       overlap: 'Se solapa con {{times}}',
       clock_change: 'Con el cambio de hora, este horario no cabe',
