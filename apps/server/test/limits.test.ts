@@ -13,8 +13,10 @@ const MAX_RESIDENT_MEGABYTES = 512;
 const deployment = useDeployment();
 let server, team;
 beforeAll(async () => {
-  // The heap limit that Node chooses in a container with 512 MB.
-  server = await deployment.startServer({ NODE_OPTIONS: '--max-old-space-size=256' });
+  // Heap limits for a container with 512 MB. Their defaults vary with the machine and Node version.
+  server = await deployment.startServer({
+    NODE_OPTIONS: '--max-old-space-size=256 --max-semi-space-size=4',
+  });
   team = await createTeam(server);
 });
 
@@ -24,6 +26,12 @@ afterEach(async () => {
   const peakMegabytes = Number(status.match(/VmHWM:\s+(\d+) kB/)[1]) / 1024;
   expect(peakMegabytes).toBeLessThan(MAX_RESIDENT_MEGABYTES);
 });
+
+/** Resets the peak, which otherwise depends on when the previous test's garbage is collected. */
+async function restartServer() {
+  await server.stop('SIGKILL');
+  await server.start();
+}
 
 const sendPush = (person, body) => person.call('post', '/sync').type('json').send(body);
 
@@ -88,12 +96,14 @@ it('refuses a PNG that is over 65,535 pixels wide', async () => {
 });
 
 it('answers concurrent pushes whose 2 MB expand to 650,000 objects', async () => {
+  await restartServer();
   const edit = { changeId: randomUUID(), value: Array(650_000).fill({}) };
   const body = JSON.stringify({ edits: [edit] });
   expect(await sendConcurrently(3, (person) => sendPush(person, body))).toEqual([200]);
 });
 
 it('accepts concurrent uploads of the maximum size', async () => {
+  await restartServer();
   const files = Array(3).fill(await createPaddedJpeg(10 * MEGABYTE - 1));
   expect(await sendConcurrently(3, (person) => uploadToNewTask(person, files))).toEqual([200]);
 });
