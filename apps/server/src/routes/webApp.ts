@@ -13,7 +13,7 @@ export function webAppRoutes(): Router {
   if (!existsSync(webAppFolder)) return router;
 
   // Mail clients load the logo from another origin, which the default policy blocks.
-  router.get(MAIL_LOGO_PATH, crossOriginResourcePolicy({ policy: 'cross-origin' }));
+  router.use(MAIL_LOGO_PATH, crossOriginResourcePolicy({ policy: 'cross-origin' }));
   router.use(
     staticFiles(webAppFolder, {
       enableBrotli: true,
