@@ -4,7 +4,7 @@ import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '*.spec.ts',
+  testMatch: '**/*.spec.ts',
   fullyParallel: true,
   // The extra worker uses a core while another waits, such as for a change's 5 s undo window.
   workers: Math.min(availableParallelism() + 1, 8),
