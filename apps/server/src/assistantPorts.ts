@@ -4,7 +4,6 @@ import {
   createTranscriber,
   type Endpoint,
   grammar,
-  warmUpGrammar,
 } from '@crewlark/assistant';
 import type { Ports } from './ports';
 import type { Settings } from './settings';
@@ -17,9 +16,8 @@ type AssistantPorts = Pick<
   'commandParser' | 'fallbackParser' | 'photoVerifier' | 'transcriber'
 >;
 
-/** The warmed-up grammar, and clients for the servers at `MODEL_URL` and `SPEECH_URL` if set. */
+/** The grammar, and clients for the servers at `MODEL_URL` and `SPEECH_URL` if set. */
 export function createAssistantPorts(settings: Settings): AssistantPorts {
-  warmUpGrammar();
   const model = endpoint(settings.MODEL_URL, settings.MODEL_NAME, settings.MODEL_KEY);
   const speech = endpoint(settings.SPEECH_URL, settings.SPEECH_MODEL, settings.SPEECH_KEY);
   return {

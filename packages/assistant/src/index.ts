@@ -3,5 +3,4 @@ export * from './clients/photoVerifier';
 export * from './clients/transcriber';
 export * from './firstToUnderstand';
 export { grammar, parse } from './grammar/parse';
-export { warmUpGrammar } from './grammar/warmUp';
 export * from './model/modelParser';

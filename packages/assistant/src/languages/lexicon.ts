@@ -1,4 +1,4 @@
-import { compileList, type Notation, compileVocabulary } from '../text/notation';
+import { compileList, compilePattern, type Notation, compileVocabulary } from '../text/notation';
 import { remembering } from '../text/remembering';
 import type { cues } from './en';
 import * as remarks from './en/remarks';
@@ -13,8 +13,6 @@ export interface Words {
   cues: Record<Cue, string>;
   /** Lists that only this language's other lists refer to. */
   terms: Record<string, string>;
-  /** Commands that between them reach every reader. `warmUpGrammar` parses them at startup. */
-  sampleCommands: string[];
   inflection: RegExp;
   suffix: RegExp;
   /** Whether an adjective comes after its noun. */
@@ -44,11 +42,11 @@ export interface Words {
 }
 
 const anchored: Record<Anchor, (source: string) => RegExp> = {
-  anywhere: (source) => new RegExp(source),
-  start: (source) => new RegExp(`^${source}`),
-  end: (source) => new RegExp(`${source}$`),
-  whole: (source) => new RegExp(`^${source}$`),
-  all: (source) => new RegExp(source, 'g'),
+  anywhere: (source) => compilePattern(source),
+  start: (source) => compilePattern(`^${source}`),
+  end: (source) => compilePattern(`${source}$`),
+  whole: (source) => compilePattern(`^${source}$`),
+  all: (source) => compilePattern(source, 'g'),
 };
 
 /** Lists of everyday words, which stay the speaker's own although the grammar knows them. */
@@ -79,7 +77,8 @@ export class Lexicon {
   readonly months: ReadonlyMap<string, number>;
   readonly #weekdays: ReadonlyMap<string, number>;
   readonly #notation: Notation;
-  readonly #vocabulary: RegExp;
+  readonly #keywordNotation: Notation;
+  #vocabulary?: RegExp;
   readonly #workStems: ReadonlySet<string>;
   readonly #synonymStems: readonly ReadonlySet<string>[];
   readonly #patternsOf = remembering<Cue, Partial<Record<Anchor, RegExp>>>(() => ({}));
@@ -97,7 +96,7 @@ export class Lexicon {
     const calendar = { month: words.months.join('|'), weekday: words.weekdays.join('|') };
     const lists = { ...words.cues, ...words.terms, ...calendar };
     const everyday = Object.fromEntries(everydayLists.map((name) => [name, '']));
-    this.#vocabulary = compileVocabulary({ lists: { ...lists, ...everyday }, inflection, suffix });
+    this.#keywordNotation = { lists: { ...lists, ...everyday }, inflection, suffix };
     this.#notation = {
       lists: { ...lists, workVerb: words.workVerbs.join('|') },
       inflection,
@@ -130,6 +129,7 @@ export class Lexicon {
 
   /** Whether the word is the speaker's own: no tag or number, and in none of the grammar's lists. */
   isFreeWord(word: string): boolean {
+    this.#vocabulary ??= compileVocabulary(this.#keywordNotation);
     return !/^[@\d]/.test(word) && !this.#vocabulary.test(word);
   }
 

@@ -18,8 +18,8 @@ const symbols = new Map([
   ['[', '(?:'],
   [']', ')?'],
   [']+', '){0,9}'],
-  ['&(', '(?='],
-  ['!(', '(?!'],
+  ['&(', '(?=(?:'],
+  ['!(', '(?!(?:'],
   ['}', ')'],
   ['|', '|'],
   ['^', '^'],
@@ -43,6 +43,12 @@ const numberShapes = new Map([
 
 const NEVER_MATCHES = '(?!)';
 
+/**
+ * Ends each pattern and lookahead. Elsewhere the next word's leading space is the boundary: an
+ * assertion after every word makes the patterns a third longer and slower to compile.
+ */
+const WORD_END = '(?!\\S)';
+
 const piece = /<\w+>|\{\w+|[&!]\(|[)\]]\+?|[([|}]|[^\s()[\]|{}]+/g;
 
 export interface Notation {
@@ -56,22 +62,39 @@ export interface Notation {
 const wordSource = (word: string, { inflection }: Notation): string =>
   numberShapes.get(word) ?? word.replace('*', '[a-z]*').replace('~', `(?:${inflection.source})?`);
 
-// A choice among single words shares one space and one boundary, which compiles far faster.
-const wordChoices = /(?<=\(\?[:=!]|\|)(?: [\w@']+\(\?!\\S\)\|)+ [\w@']+\(\?!\\S\)(?=[|)])/g;
-const factored = (choices: string): string => ` (?:${choices.replace(/ |\(\?!\\S\)/g, '')})(?!\\S)`;
+// An alternation of single words shares one leading space, which compiles faster.
+const wordAlternation = /(?<=\(\?:|\|)(?: [\w@']+\|)+ [\w@']+(?=[|)])/g;
+const factorSpace = (alternation: string): string => ` (?:${alternation.replaceAll(' ', '')})`;
 
-/** The source of the regular expression for one of the lists. */
+/** The source of the regular expression for the phrase list named `list`. */
 export function compileList(list: string, notation: Notation): string {
-  let captures = 0;
-  const translate = (part: string): string => {
+  let captureCount = 0;
+  const openGroups: string[] = [];
+  const translatePart = (part: string): string => {
+    if (part.endsWith('(')) openGroups.push(part);
+    const closesLookahead = part.startsWith(')') && openGroups.pop() !== '(';
+    if (closesLookahead) return `)${WORD_END})`;
     // A name may be captured in several branches, so each gets a number.
-    if (part.startsWith('{')) return `(?<${part.slice(1)}_${captures++}>`;
-    if (!part.startsWith('<')) return symbols.get(part) ?? ` ${wordSource(part, notation)}(?!\\S)`;
+    if (part.startsWith('{')) return `(?<${part.slice(1)}_${captureCount++}>`;
+    if (!part.startsWith('<')) return symbols.get(part) ?? ` ${wordSource(part, notation)}`;
     const source = notation.lists[part.slice(1, -1)];
     if (source === undefined) throw new Error(`Undefined phrase list ${part} in <${list}>`);
-    return `(?:${source.match(piece)?.map(translate).join('') ?? NEVER_MATCHES})`;
+    return `(?:${source.match(piece)?.map(translatePart).join('') ?? NEVER_MATCHES})`;
   };
-  return translate(`<${list}>`).replace(wordChoices, factored);
+  return translatePart(`<${list}>`).replace(wordAlternation, factorSpace) + WORD_END;
+}
+
+/**
+ * V8 runs a new pattern as bytecode first, and for large patterns that takes four times as long to
+ * generate as machine code. It skips the bytecode if the first input has 1,000 characters or more.
+ */
+const TIER_UP_INPUT = '.'.repeat(1000);
+
+/** Creates a regular expression and has it compiled directly to machine code. */
+export function compilePattern(source: string, flags?: string): RegExp {
+  const pattern = new RegExp(source, flags);
+  pattern.test(TIER_UP_INPUT);
+  return pattern;
 }
 
 /** Compiles a pattern that matches each keyword of `notation.lists`. */
@@ -82,7 +105,7 @@ export function compileVocabulary(notation: Notation): RegExp {
     .map((word) =>
       wordSource(word, notation).replace(/\[a-z\]\*$/, `(?:${notation.suffix.source})`),
     );
-  return new RegExp(`^(?:${sources.join('|')})$`);
+  return compilePattern(`^(?:${sources.join('|')})$`);
 }
 
 export type Captures = Partial<Record<string, string>>;

@@ -31,16 +31,6 @@ export const spanish: Words = {
     ...shifts.terms,
     ...groups.terms,
   },
-  sampleCommands: [
-    'Crea una tarea urgente para Liam: fregar la sala el viernes a las 5, con foto',
-    'Liam tiene que barrer el patio mañana, y recuérdame revisarlo el 3 de junio',
-    'Pulir los grifos, Liam, todos los lunes',
-    'El menú está hecho, y aplaza la solicitud de Fiona dos días',
-    'Pásale el menú a Liam',
-    'Ha llamado Rosa Gil, quiere una tarta mañana, teléfono 600 000 123',
-    'Pon a Liam el sábado de nueve a cinco, y alarga mi turno del viernes una hora',
-    'Crea un grupo llamado Barra y añade a Liam a Bistro',
-  ],
   months: dates.months,
   weekdays: dates.weekdays,
   // The endings of an order or a request, then the pronouns that join it: "cámbiaselo".
