@@ -25,10 +25,16 @@ function readWeekday(captures: Captures, lexicon: Lexicon): number {
   return lexicon.findWeekday(captures.weekday ?? '') ?? implied;
 }
 
-/** The first days of the months that the words allow, nearest first. */
-function* monthsMeant(captures: Captures, { today }: Now, lexicon: Lexicon): Generator<Day> {
+/** The first days of the months that `captures` allows, nearest first. */
+function* generateMonthStarts(
+  captures: Captures,
+  { today }: Now,
+  lexicon: Lexicon,
+): Generator<Day> {
   const month = lexicon.months.get(captures.month ?? '') ?? Number(captures.month);
-  const year = captures.nextYear ? Number(today.slice(0, 4)) + 1 : captures.year?.replace(' ', '');
+  const year = captures.nextYear
+    ? Number(today.slice(0, 4)) + 1
+    : captures.year?.replace(' ', '').padStart(4, '20');
   const first = `${year ?? today.slice(0, 4)}-${month ? twoDigits(month) : today.slice(5, 7)}-01`;
   if (year) yield first;
   else if (captures.nextMonth) yield plusMonths(first, 1);
@@ -41,7 +47,7 @@ function* monthsMeant(captures: Captures, { today }: Now, lexicon: Lexicon): Gen
 const inSomeMonth =
   (pick: (first: Day, captures: Captures, lexicon: Lexicon) => Day | undefined): DayRule =>
   (captures, now, lexicon) => {
-    for (const first of monthsMeant(captures, now, lexicon)) {
+    for (const first of generateMonthStarts(captures, now, lexicon)) {
       const day = pick(first, captures, lexicon);
       if (day && (captures.year ?? day >= now.today)) return day;
     }
@@ -68,8 +74,12 @@ export const dayRules = {
       : plusDays(now.today, captures.afterNext ? 14 : 7);
     return inWeekOf(inWeek, readWeekday(captures, lexicon), now);
   },
-  weekFromDay: ({ tomorrow, afterNext }, { today }) =>
-    plusDays(today, (tomorrow ? 1 : 0) + (afterNext ? 14 : 7)),
+  weekFromDay: (captures, { today }, lexicon) => {
+    const start = captures.weekday
+      ? onOrAfter(today, readWeekday(captures, lexicon))
+      : plusDays(today, captures.tomorrow ? 1 : 0);
+    return plusDays(start, captures.afterNext ? 14 : 7);
+  },
   dayOfMonth: inSomeMonth((first, captures, lexicon) => {
     const day = `${first.slice(0, 8)}${twoDigits(parseInt(captures.day ?? '1'))}`;
     if (!field.day.safeParse(day).success) return undefined;
@@ -80,7 +90,7 @@ export const dayRules = {
   weekdayOfMonth: inSomeMonth((first, captures, lexicon) => {
     const from = captures.nth
       ? plusDays(first, (parseInt(captures.nth) - 1) * 7)
-      : plusDays(lastOfMonth(first), -6);
+      : plusDays(lastOfMonth(first), captures.penultimate ? -13 : -6);
     return onOrAfter(from, readWeekday(captures, lexicon));
   }),
   workdayOfMonth: inSomeMonth((first, { last }) =>
@@ -88,7 +98,9 @@ export const dayRules = {
       ? dayAfter(plusMonths(first, 1), ONE_WORKDAY, -1)
       : dayAfter(plusDays(first, -1), ONE_WORKDAY),
   ),
-  endOfMonth: inSomeMonth(lastOfMonth),
+  endOfMonth: inSomeMonth((first, { penultimate }) =>
+    plusDays(lastOfMonth(first), penultimate ? -1 : 0),
+  ),
   middleOfMonth: inSomeMonth((first) => plusDays(first, 14)),
   holiday: findHoliday,
 } satisfies Partial<Record<Cue, DayRule>>;

@@ -1,6 +1,8 @@
+import { plusDays, weekdayOf } from '@crewlark/core';
 import type { ParsingResult, Refiner } from 'chrono-node';
 import type { Phrase } from '../text/phrase';
 import { whenOf, writeWhen } from './components';
+import { onOrAfter } from './days';
 import { isDoubtful, isMeantAsDate } from './doubt';
 import { dayAfter, readDuration } from './duration';
 import { SPOKEN } from './parsers';
@@ -87,6 +89,17 @@ const createClockOffsetRefiner = (phrase: Phrase): Refiner =>
     return writeWhen(offset, { time: { ...time, minutes } });
   });
 
+/** Joins "Tuesday" and "Christmas" in "the Tuesday before Christmas". */
+const createWeekdayOffsetRefiner = (phrase: Phrase): Refiner =>
+  joining((offset, base, between) => {
+    const { day: baseDay } = whenOf(base);
+    const { day, floating } = whenOf(offset);
+    const span = phrase.spanAt(base.index, base.text).before.find('weekdayOffset', 'end');
+    if (!span || !between || !baseDay || !day || !floating) return false;
+    const searchStart = plusDays(baseDay, span.inside.has('earlierThan') ? -7 : 1);
+    return writeWhen(offset, { day: onOrAfter(searchStart, weekdayOf(day)) });
+  });
+
 const nonEmpty: Refiner = {
   refine: (_, results) => results.filter((result) => Object.keys(whenOf(result)).length > 0),
 };
@@ -105,6 +118,7 @@ export const spokenRefiners = (phrase: Phrase): Refiner[] => [
   firstAndLongest,
   offsets(phrase),
   createClockOffsetRefiner(phrase),
+  createWeekdayOffsetRefiner(phrase),
   nonEmpty,
   daysWithTimes(phrase),
 ];

@@ -63,6 +63,8 @@ const everydayLists = [
   'holiday',
   'quantityLead',
   'unknownDay',
+  'workplace',
+  'approximately',
   ...Object.keys({ ...remarks.terms, ...remarks.cues }),
 ];
 

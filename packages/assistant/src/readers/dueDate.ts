@@ -1,3 +1,4 @@
+import { readClock } from '../dates/clock';
 import { fromNow } from '../dates/parsers';
 import type { Now, When } from '../dates/when';
 import type { Phrase } from '../text/phrase';
@@ -41,6 +42,13 @@ function hasOtherDueDate(unresolved: Span): boolean {
     .some(({ inside }) => inside.first('when')?.day && (!needsDueWord || inside.has('surelyDue')));
 }
 
+/** A deadline has one time: "ten to five" is 16:50, and any other range is due at its end. */
+function collapseRange({ until, ...when }: When, phrase: Phrase): When {
+  if (!until) return when;
+  const clock = phrase.untagged.find('minutesToHour')?.inside;
+  return { ...when, time: clock ? readClock(clock.text.trim(), phrase.lexicon) : until };
+}
+
 interface DueDate {
   when?: When;
   /** True if a due date was said but could not be resolved. */
@@ -68,8 +76,8 @@ export function takeDueDate(phrase: Phrase, now: Now): DueDate {
   const day = dates.find(({ when }) => when.day);
   const time = day?.when.time ? undefined : dates.find(({ when }) => !when.day);
   if (day ?? time) {
-    const { until, ...when } = { ...day?.when, ...time?.when };
-    return { when: { ...when, time: until ?? when.time }, rest: phrase.cut(day?.span, time?.span) };
+    const when = collapseRange({ ...day?.when, ...time?.when }, phrase);
+    return { when, rest: phrase.cut(day?.span, time?.span) };
   }
 
   const delay = phrase.find('dueAfter');
@@ -77,12 +85,12 @@ export function takeDueDate(phrase: Phrase, now: Now): DueDate {
   return { when: duration && fromNow(duration, now), rest: phrase.cut(delay) };
 }
 
-/** The date that something moves to, as against the one it had or one said in passing. */
-export function targetDate(phrase: Phrase): When | undefined {
+/** The new date in `phrase`, ignoring the previous date and incidental ones. */
+export function findTargetDate(phrase: Phrase): When | undefined {
   const rest = phrase.cut(...phrase.findAll('oldDate'));
   const led = rest.findAll('newDate').flatMap(({ inside }) => inside.all('when'));
   const [first, ...others] = [...led, ...rest.all('when')];
   if (!first) return undefined;
-  const { until, ...when } = first.day ? first : { ...others.find(({ day }) => day), ...first };
-  return { ...when, time: until ?? when.time };
+  const when = first.day ? first : { ...others.find(({ day }) => day), ...first };
+  return collapseRange(when, rest);
 }

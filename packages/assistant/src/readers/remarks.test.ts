@@ -33,6 +33,19 @@ test.each([
   ['an earlier change', 'Liam swapped his shift last week', 'ya creé una tarea para eso'],
   ['a news alert', 'notify me of breaking news', 'avísame de las noticias'],
   ['praise', 'we have a great team', 'tenemos un equipo estupendo'],
+  ['an addressed question', 'Liam have you washed the towels', 'sabemos si Begoña ha cancelado'],
+  ['a condition', 'provided the gate is finished', 'aunque las macetas estén regadas'],
+  [
+    'an unrequested edit',
+    'it would be daft to delay the gate',
+    'sería absurdo retrasar las macetas',
+  ],
+  ['an abandoned edit', 'I was about to cancel the gate', 'por poco anulamos el turno de Liam'],
+  ['a negated edit', "we won't cancel the gate", 'no vamos a cancelar las macetas'],
+  ['a property', 'the gate starts with a button', 'las macetas llevan dos horas'],
+  ['a past shift', 'Liam was here until nine last night', 'Liam se quedó anoche hasta las nueve'],
+  ['an undated plan', 'Liam is going to buy a boat', 'Liam va a comprar un barco'],
+  ['an unrelated verb or place', 'I sold the gate to Liam', 'el sábado no puedo ir al teatro'],
   ['a greeting', 'tell Liam to have a nice weekend', 'dile a Liam que feliz cumpleaños'],
 ])('returns no action for %s', (_, english, spanish) => {
   expect([...parseLabelled('en', english), ...parseLabelled('es', spanish)]).toEqual([]);
@@ -42,7 +55,15 @@ test.each([
   ['en', 'Mark finally finished the gate, it took ages'],
   ['en', "Fiona's anniversary dinner is done"],
   ['en', 'the gate is done looks fantastic'],
+  ['en', "the gate took ages but it's done"],
   ['es', 'ya están regadas las macetas'],
 ])('%s: still reads the report: %s', (language, transcript) => {
   expect(parseLabelled(language, transcript)).toMatchObject([{ status: 'done' }]);
+});
+
+test.each([
+  ['en', "we've been forced to postpone the towels to Friday"],
+  ['es', 'hemos tenido que aplazar las macetas al viernes'],
+])('%s: reads an infinitive after a directive: %s', (language, transcript) => {
+  expect(parseLabelled(language, transcript)).toMatchObject([{ type: 'task.postpone' }]);
 });

@@ -2,7 +2,7 @@ import type { Instant } from '@crewlark/core';
 import { changeDeadline, postponedDeadline, shiftedDeadline } from '../dates/deadlines';
 import type { Now } from '../dates/when';
 import type { Phrase } from '../text/phrase';
-import { findUnresolvedDate, targetDate } from './dueDate';
+import { findUnresolvedDate, findTargetDate } from './dueDate';
 import { readStatus } from './progress';
 
 export interface Reschedule {
@@ -35,7 +35,7 @@ export function readReschedule(phrase: Phrase, now: Now): Reschedule | undefined
   const offset = words.has('newDate') ? undefined : words.first('duration');
   if (offset)
     return { kind, to: (current) => shiftedDeadline(current, offset, advance ? -1 : 1, now) };
-  const when = targetDate(words);
+  const when = findTargetDate(words);
   if (kind === 'delay')
     return { kind, to: when && ((current) => postponedDeadline(current, when, now)) };
   return when && { kind, to: (current) => changeDeadline(current, when, now) };

@@ -6,7 +6,8 @@
  *     word~     with an inflection  word*    with any ending
  *     _         any word            …        a few words, or none
  *     &(a)      only before a       !(a)     not before a       ^  $   start and end
- *     {name a}  a, captured         #        a number (more shapes below)
+ *     =(a)      only after a        {name a} a, captured
+ *     #         a number (more shapes below)
  *
  * It compiles to a regular expression over words that each follow one space. An empty list
  * matches nothing.
@@ -19,6 +20,7 @@ const symbols = new Map([
   [']', ')?'],
   [']+', '){0,9}'],
   ['&(', '(?=(?:'],
+  ['=(', '(?<=(?:'],
   ['!(', '(?!(?:'],
   ['}', ')'],
   ['|', '|'],
@@ -39,17 +41,18 @@ const numberShapes = new Map([
   ['#th', '(?:[1-9]|[12]\\d|3[01])th'],
   ['#month', '(?:0?[1-9]|1[0-2])'],
   ['#year', '20\\d\\d'],
+  ['#yy', '[23]\\d'],
 ]);
 
 const NEVER_MATCHES = '(?!)';
 
 /**
- * Ends each pattern and lookahead. Elsewhere the next word's leading space is the boundary: an
+ * Ends each pattern and lookaround. Elsewhere the next word's leading space is the boundary: an
  * assertion after every word makes the patterns a third longer and slower to compile.
  */
 const WORD_END = '(?!\\S)';
 
-const piece = /<\w+>|\{\w+|[&!]\(|[)\]]\+?|[([|}]|[^\s()[\]|{}]+/g;
+const piece = /<\w+>|\{\w+|[&!=]\(|[)\]]\+?|[([|}]|[^\s()[\]|{}]+/g;
 
 export interface Notation {
   lists: Readonly<Record<string, string>>;
@@ -72,8 +75,8 @@ export function compileList(list: string, notation: Notation): string {
   const openGroups: string[] = [];
   const translatePart = (part: string): string => {
     if (part.endsWith('(')) openGroups.push(part);
-    const closesLookahead = part.startsWith(')') && openGroups.pop() !== '(';
-    if (closesLookahead) return `)${WORD_END})`;
+    const closesLookaround = part.startsWith(')') && openGroups.pop() !== '(';
+    if (closesLookaround) return `)${WORD_END})`;
     // A name may be captured in several branches, so each gets a number.
     if (part.startsWith('{')) return `(?<${part.slice(1)}_${captureCount++}>`;
     if (!part.startsWith('<')) return symbols.get(part) ?? ` ${wordSource(part, notation)}`;

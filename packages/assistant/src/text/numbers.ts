@@ -35,7 +35,9 @@ export function joinNumbers(tokens: readonly Token[], lexicon: Lexicon): Token[]
         `${pending.total}${ordinal ? 'th' : ''}`,
       ),
     );
-    if (ordinal || token.pause) pending = undefined;
+    // Only another ordinal continues an ordinal: "vigésimo primero".
+    const endsOrdinal = ordinal && !lexicon.ordinals.has(tokens[index + 1]?.word ?? '');
+    if (endsOrdinal || token.pause) pending = undefined;
   }
   return result;
 }

@@ -25,6 +25,7 @@ export const weekdays = [
 
 export const terms = {
   next: `next | following`,
+  last: `last | {penultimate penultimate | (2th | next) to last | 2th last}`,
   weekdays: `mondays | tuesdays | wednesdays | thursdays | fridays | saturdays | sundays`,
   year: `[of | in] {year #year | 20 #minutes !(am | pm)}
     | [of] {nextYear next year} | [of] this year`,
@@ -62,44 +63,53 @@ export const terms = {
 export const cues = {
   today: `[later] today | this day`,
   tomorrow: `tomorrow | [the] <next> day`,
-  dayAfterTomorrow: `[the] day after tomorrow | the day after next`,
+  dayAfterTomorrow: `[the] day after tomorrow | the day after next !(<weekday>)`,
   comingWeekday: `[this week [on] | this [coming | upcoming] | [the] (coming | upcoming)]
         {weekday <weekday>} [[of] this week]
+    | (the | [the] (1th | last)) &(<weekdayOffset>) {weekday <weekday>}
     | (this | the) {weekend weekend}
-    | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow}`,
+    | {end [the] end of [the | this] [working] week | [later | sometime] this week | eow
+        | =(before) (the | this) week (ends | is (out | over))}`,
   laterWeek: `{weekday <weekday>} {span (# | a) week~} (from (now | today) | later)
     | {span (# | a) week~} from now [on] {weekday <weekday>}
     | [the] ({weekday <weekday>} | {weekend weekend}) {afterNext after next}
     | not this {weekday <weekday>} [but] ([the] next [1] | the 1 after)
     | [{weekday <weekday>} [of]] the {afterNext week after next}
     | [the | this] <next> {weekday <weekday>}
-    | {weekday <weekday>} ([of | in] [the] <next> week | week)
+    | {weekday <weekday>} [of | in] [the] (<next> | coming) week
     | {weekday <weekday>} in {span <duration>} ['s] [time]
     | in {span <duration>} ['s] [time] on [the | a] {weekday <weekday>}
-    | [the] <next> week ['s | on] {weekday <weekday>}
+    | [the] (<next> | coming) week ['s | on] {weekday <weekday>}
     | <next> {weekend weekend}
     | {vague [[the] {end end} of | [the] (start | beginning) of | early | sometime] [the] <next>
         week}
     | {afterNext 2} {weekday <weekdays>} from now`,
-  weekFromDay: `(today | {tomorrow tomorrow}) (week | {afterNext fortnight})`,
+  weekFromDay: `(today | {tomorrow tomorrow} | {weekday <weekday>})
+        (week | {afterNext fortnight})`,
   dayOfMonth: `[this | next] [{weekday <weekday>}] ([the] {day #th | #day} [day] [of | -]
         <someMonth> | {month <month>} [the] <dayNumber> [<year>] | [the] {day #th}
         | the <dayNumber>)
     | [this | next] {weekday <weekday>} !(1) <dayNumber> !(#minutes | oh)
     | {year #year} {month <month>} <dayNumber>
-    | {nextMonth next month} [on] the <dayNumber>
+    | {nextMonth next month} ([on] the <dayNumber> | {day #th})
+    | {nextYear next year} [on] ({month <month>} [the] <dayNumber>
+        | [the] {day #th | #day} [of] {month <month>})
     | [the] (start | beginning) of <someMonth>
     | {nextMonth next month} | on <dayNumber> &($ | at) | !(may | mar) {month <month>}`,
   calendarName: `<month>`,
   calendarNameInDate: `(# | #th | end | start | middle | beginning) [of] <month>
     | (in | until | till | mid) <month>
     | <month> ([the] #th | #day !(<afterHour> | <unit> | point~ | more))`,
-  weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | last) ({weekday <weekday>} (of | in)
-        <someMonth> | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
+  weekdayOfMonth: `[the] ({nth 1th | 2th | 3th | 4th | 5th} | <last>)
+        ({weekday <weekday>} (of | in) <someMonth>
+        | week (of | in) <someMonth> [[on] {weekday <weekday>}])`,
   workdayOfMonth: `[the] (1th | {last last}) (working | business | work) day (of | in) <someMonth>`,
-  endOfMonth: `[the] (end | last day) of (<someMonth> | month) | month end | [later] this month`,
+  endOfMonth: `[the] (end | <last> day) of (<someMonth> | month) | month end | [later] this month
+    | =(before) <someMonth> (ends | is (out | over))`,
   middleOfMonth: `(mid | [the] middle of) <someMonth> | mid month`,
-  holiday: `{dec24 christmas eve} | {dec25 christmas day} | {dec26 boxing day}
+  holiday: `{dec24 christmas eve}
+    | {dec25 christmas day | =(by | before | after | until | till) christmas}
+    | {dec26 boxing day}
     | {dec31 new (year 's | years) eve}
     | {jan1 new (year 's | years) day}
     | {feb14 (valentine 's | valentines) day}
@@ -108,11 +118,13 @@ export const cues = {
   fromNow: `(in | within) [about | around | under | less than | the next | the] <duration>
         !(later | earlier | early
         | late | <fraction>) ['s] [time]
-    | <duration> (from now | ['s] time $)
+    | <duration> ((from | after) now | ['s] time $)
     | [the] next (working | business) day
     | within the hour`,
   offset: `(<duration> | the day) (after | from | before)
     | (a | #) (week~ | fortnight | month~) (on | &(today | tomorrow))`,
+  weekdayOffset: `<weekday> (before | after | following)`,
+  minutesToHour: `!(=(from)) (5 | 10) to #hour !(#minutes) [<meridiem>] [<inDayPart>]`,
   earlierThan: `before`,
   laterThan: `after`,
 
@@ -132,11 +144,12 @@ export const cues = {
     | !((20 | 25) to #month !(#minutes)) [from] {from <plainClock>} (to | - | till | until
         | through [to]) {until <plainClock>} !(<unit> | point~)`,
   startOfDay: `1th thing [in the morning]`,
-  endOfDay: `[the] (end of [the] (day | play | business) | eod | close of (business | play)
+  endOfDay: `[the] (end of [the] (day | play | business) | eod | cob
+        | close of (business | play)
         | end of [the] &(today | tomorrow | [this | next] <weekday>))`,
   sameTime: `this time &(tomorrow | next | on <weekday>)`,
   partOfToday: `[early | late | later] (tonight | this [early | late] <dayPart>)`,
-  partOfDay: `<inDayPart> | [early | late] <dayPart>`,
+  partOfDay: `<inDayPart> | [early | mid | late] <dayPart> | the <dayPart> &(of)`,
   morning: `morning~ | early shift`,
   afternoon: `afternoon~ | late shift`,
   evening: `evening~`,
@@ -155,7 +168,8 @@ export const cues = {
     | no later than
     | (move | push | change | bring | postpone | delay | reschedule | extend | deadline | start~
         | end~ | finish* | shift) … (to | from | not)
-    | reminder for | (at | by) #hour <correction>`,
+    | reminder for | (at | by) #hour <correction>
+    | (<weekday> | tomorrow) <dayPart>`,
   pointLead: `at | by | until | till | before`,
   amountLead: `for | to | of | than | with`,
   quantityLead: `(table | booking | dinner | lunch | party) (for | of)
@@ -192,7 +206,8 @@ export const cues = {
         <unknownDay>
     | [due] [by | on | for] [the] ((30 | 31 | 30th | 31th) [of] <month>
         | <month> [the] (30 | 31 | 30th | 31th))
-    | [due] [by | before] [the] end of [the | this] (quarter | term | season)`,
+    | [due] [by | before] [the] end of [the | this] (quarter | term | season)
+    | # <weekdays> from now`,
   datePair: `[due] [by | on] [the] @when [(or | and) [else | maybe] [on | by] | after | before
         | following | (of | in) the week (of | after | before)] @when !('s)`,
   surelyDue: `due | deadline | by | before | latest | later than | starting`,

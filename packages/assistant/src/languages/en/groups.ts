@@ -37,6 +37,7 @@ export const cues = {
     | change [the] <groupNoun> @group to
     | @group [<groupNoun>] ((<must> | <will>) [now] be | <is> [now])
         (called | named | renamed [to | as] | known as)
+    | @group [<groupNoun>] [now] goes by [the name [of]]
     | @group <groupNoun> (becomes | is now !(<smallWord>))
     | @group … (rename | call) it [to | as]
     | change @group to !(@member | @when)

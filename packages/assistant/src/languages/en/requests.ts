@@ -40,7 +40,8 @@ export const cues = {
   wants: `want~ | need~ | would like
     | [<is> | has] (ask~ | looking) (for | about | if)
     | [has] requested | <is> (after | requesting) | requests | [has] ordered | <is> interested in
-    | (enquired | inquired) about | would love | [has] booked`,
+    | (enquired | inquired) about | would love | [has] booked
+    | after &(a (quote | price) | an estimate)`,
   obligation: `need~ to !(book | order | have | get)`,
   namedPersonWants: `^ [<preamble>]+ !(<the>) _ _ [_] (wants | would like | [<is> | has]
         (ask~ | looking) (for | about) | [has] requested | <is> after)`,

@@ -124,7 +124,7 @@ export const cues = {
     | (forget | scratch | ignore) (all that | i said)
     | (no | wait | actually) [wait] (forget | scratch | ignore) (it | that)
     | scratch that`,
-  negation: `(not | never | no longer | no need | nobody | no 1 | without | neither)
+  negation: `(not | never | no longer | no need | nobody | no 1 | without | neither | anything but)
         [yet | even | ever | really | quite | be | been | being | have | has | 's | had | got | to
         | want | need | going | able | managed | you | actually | fully | all]+`,
   correction: `(no | sorry | wait | actually | i mean | i meant | or rather | rather

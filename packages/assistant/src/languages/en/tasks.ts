@@ -56,6 +56,7 @@ export const cues = {
     | (set up | created | added | made | put (in | on)) &(for | to)`,
   ontoList: `(on | to | onto | in) (<taskList> | my (list | reminders))
     | as a [new] (task | job | to do)`,
+  saveAsTask: `<listing> <it> [down] <ontoList> | make <it> [into] a (task | job)`,
   anyList: `(on | to | onto | in) (the | my) list`,
   listing: `add | put | stick | pop | write | note | jot | log | down | save | schedule | create
     | set up`,
@@ -63,7 +64,7 @@ export const cues = {
   nextTitle: `and <verb>`,
   coordinatedVerb: `and *s &(<the>)`,
   reminder: `(notify | alert | ping | nudge) me &(to | (about | of) !(… (<offTopic> | updates)))
-    | be reminded | help me remember
+    | be reminded | i need reminding | help me remember
     | make sure [that] i [do not forget | remember]
     | set [up] [a | an] (notification | alert) !(for … <offTopic>)
     | (remind | remember) me !(what | who | how | where | which | why)
@@ -139,6 +140,8 @@ export const cues = {
     | @member <must> | @member <will>`,
   futureTense: `@member <will>`,
   complaint: `the (!(<statement>) _)+ &(<statement>)`,
+  missingItem: `=(out of | low on | short (of | on)) (!(<preamble> | <commandVerb>) _)+`,
+  verbWithQuantifier: `_ (some [more] | more)`,
   verbWithPronoun: `_ [a <photoNoun> of | for | on | at | about | with | over
         | up on] (it | them | that 1)`,
   objectBoundary: `up | out | off | down | back | away | to | for | from | with | at | on

@@ -26,6 +26,10 @@ export const spellings: Record<string, string> = {
     ...wordsIn('mon tues wednes thurs fri satur sun').flatMap((prefix) =>
       spellBefore(`${prefix}days`, 'shift not', `${prefix}day 's`),
     ),
+    ...wordsIn('one two three four five six seven eight nine ten eleven twelve').map((hour) => [
+      `${hour}ish`,
+      `${hour} ish`,
+    ]),
     ...spellBefore('ill', 'be do have handle miss take work', 'i will'),
     ...spellBefore('were', 'closed going not out working', 'we are'),
   ]),

@@ -25,13 +25,14 @@ export const weekdays = [
 
 export const terms = {
   next: `proximo | proxima | siguiente`,
+  last: `ultimo | ultima | {penultimate penultimo | penultima}`,
   weekdays: `<weekday> | sabados | domingos`,
   coming: `que (viene | entra) | <next> | entrante`,
   nextWeek: `[la] (<next> semana | semana <coming>) | la otra semana`,
   nextMonth: `[el] (<next> mes | mes <coming>)`,
   year: `[de | en] [el] [ano] {year #year}
     | de [el] {nextYear <next> ano | ano <coming>}
-    | de este ano`,
+    | de el {year #yy} &($ | a las) | de este ano`,
   someMonth: `[el mes de] {month <month>} [<year>]
     | {nextMonth <nextMonth>} | [este | el] mes [actual]`,
   unknownDay: `[la] semana santa | pascua | carnaval | el puente !(de) | la quincena de <month>
@@ -39,8 +40,10 @@ export const terms = {
   dayNumber: `{day #th | #day !(<afterHour> | <unit> | punto*)}`,
   afterHour: `am | pm | en punto | y (media | cuarto) | menos | (a | -) (#hour | #:#)
     | de la <dayPart>`,
+  approximately: `tipo | por ahi de | cerca de | en torno a`,
   dayPart: `manana | tarde | noche | madrugada`,
-  inDayPart: `(de | por | en | a) la <dayPart> | de madrugada`,
+  inDayPart: `(de | por | en | a) la <dayPart> | de madrugada
+    | =(<weekday> | hoy | manana) de (tarde | noche) &(a)`,
   unit: `{minutes minuto | minutos | min | mins}
     | {hours hora | horas | h}
     | {workdays (dia | dias) (laborable* | habil* | laboral*)}
@@ -62,9 +65,11 @@ export const cues = {
   tomorrow: `[el dia de] manana [mismo] | [el] (dia siguiente | <next> dia)`,
   dayAfterTomorrow: `pasado manana | [el dia] despues de manana`,
   comingWeekday: `[el | este | esta semana [el]] [dia] {weekday <weekday>} [[de] esta semana]
+    | el (1th | ultimo) &(<weekdayOffset>) {weekday <weekday>}
     | este {weekday <weekday>} que viene
     | (el | este) {weekend fin de semana | finde}
-    | {end [el] (final | finales | fin) de (la | esta) semana | finales de semana | esta semana}`,
+    | {end [el] (final | finales | fin) de (la | esta) semana | finales de semana | esta semana
+        | que [se] (termine | acabe | finalice) (la | esta) semana}`,
   laterWeek: `[el | este] (<next> {weekday <weekday>} | {weekday <weekday>}
         ([de] <nextWeek> | <coming> | ([de] dentro de | en | de aqui a) {span <duration>}))
     | (dentro de | en | de aqui a) {span <duration>} [el] {weekday <weekday>}
@@ -72,28 +77,30 @@ export const cues = {
     | el {weekend <next> fin de semana | fin de semana <coming>}
     | {vague [({end [el] final | finales} | principios | primeros) de] <nextWeek>}
     | [de] [el | este] {weekday <weekday>} en (8 | {afterNext 15}) [dias]
-    | este {weekday <weekday>} no [sino] el (<coming> | otro) !(<weekday>)`,
+    | este {weekday <weekday>} no [sino] el (<coming> | otro) !(<weekday>)
+    | (dentro de | en) {afterNext 2} {weekday <weekdays>}`,
   weekFromDay: `[de] (hoy | {tomorrow manana}) en (8 | {afterNext 15}) [dias] !(<unit>)`,
   dayOfMonth: `[el | este] [<next>] [{weekday <weekday>}]
         ([el] [dia] {day #th | #day} ([de | -] <someMonth> | de el {month #month} [<year>])
         | {month <month>} <dayNumber> [<year>] | (el [dia] | dia) <dayNumber>)
     | [el | este] [<next>] {weekday <weekday>} <dayNumber>
     | {nextMonth <nextMonth>} [el [dia] <dayNumber>]
+    | el {nextYear <next> ano | ano <coming>} el {day #th | #day} de {month <month>}
     | (principios | primeros) de <someMonth>
     | !(mar | may) {month <month>}`,
   calendarName: `<month> | <weekday>`,
   calendarNameInDate: `(# | #th | fin | final* | principios | mediados | mes) de <month>
     | (en | hasta) <month> | <weekday> (a | y) <weekday>
     | <weekday> #day !(<unit> | punto*)`,
-  weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th | 4th} | ultimo | ultima)
+  weekdayOfMonth: `[el | la] ({nth 1th | 2th | 3th | 4th} | <last>)
         ({weekday <weekday>} de <someMonth> | semana de <someMonth> [[el] {weekday <weekday>}])`,
   workdayOfMonth: `[el] (1th | {last ultimo}) dia (habil | laborable | laboral) de <someMonth>`,
-  endOfMonth: `[el] (fin | final | finales | ultimo dia) de <someMonth>
+  endOfMonth: `[el] (fin | final | finales | <last> dia) de <someMonth>
     | este mes
-    | que (termine | acabe) (el | este) mes`,
+    | que [se] (termine | acabe | finalice) <someMonth>`,
   middleOfMonth: `(mediados | mitad) de <someMonth>`,
   holiday: `{dec24 nochebuena}
-    | {dec25 el dia de navidad | navidad $}
+    | {dec25 el dia de navidad | navidad $ | =((antes | despues) de) navidad}
     | {dec31 nochevieja | fin de ano $}
     | {jan1 ano nuevo} | {jan6 el dia de reyes} | {feb14 san valentin}`,
   fromNow: `(en [(un | el) plazo de | menos de] | dentro de | de aqui a) [unos | unas
@@ -102,6 +109,8 @@ export const cues = {
     | <duration> (a partir de | desde) ahora`,
   offset: `(<duration> | el dia) (despues de | antes de | a partir de | desde)
     | la vispera de | el dia (anterior | siguiente) a`,
+  weekdayOffset: `<weekday> ((antes | despues) de | (anterior | siguiente | posterior) a)`,
+  minutesToHour: ``,
   earlierThan: `antes | vispera | anterior`,
   laterThan: `despues`,
 
@@ -123,13 +132,14 @@ export const cues = {
     | ultima hora`,
   sameTime: `(esta | estas) [misma] (hora | horas)`,
   partOfToday: `esta [misma] <dayPart>`,
-  partOfDay: `<inDayPart> | (la | media) manana | tarde | noche | la (noche | tarde) &(de)`,
+  partOfDay: `<inDayPart> | (la | media) manana | media tarde
+    | tarde | noche | la (noche | tarde) &(de)`,
   morning: `(la | esta | misma | media | cada) manana | mananas | madrugada`,
   afternoon: `(la | esta | misma | de | cada | ^) tarde | tardes`,
   evening: `atardecer`,
   night: `noche | noches | nocturno`,
   dateJoint: `a [el | eso de | partir de] | de | sobre | hacia | alrededor de | antes de | para
-    | en | como a | temprano a`,
+    | en | como a | temprano a | <approximately>`,
 
   bareTime: `[las | la] #hour [[y] #minutes | y #day]
     | [la] una | #hour (horas | h)
@@ -140,7 +150,7 @@ export const cues = {
   bareQuantity: `(las | los) #hour`,
   bareDayPart: `tarde | noche`,
   timeLead: `a | a eso de | sobre | hacia | hasta | desde | antes de | alrededor de | partir de
-    | en (vez | lugar) de | para`,
+    | en (vez | lugar) de | para | <approximately>`,
   pointLead: `a | hasta`,
   amountLead: `para | de | con | turno*`,
   quantityLead: `para | a`,
@@ -163,12 +173,15 @@ export const cues = {
         | [que] (vence | venza) | (lo | la | los | las) (quiere* | necesita*) | [que] es
         | (tiene | tienen) &(hasta) | (<must> estar | que este) [hech* | list*]) | empezando
         | comenzando | que empiece] [[para] antes de | para | a [el] | a partir de | a eso de
-        | a mas tardar | como muy tarde | sobre | hacia | hasta | desde | alrededor de] @when
+        | a mas tardar | como muy tarde | sobre | hacia | hasta | desde | alrededor de
+        | <approximately>] @when
         [como muy tarde | a mas tardar | sin falta]`,
-  dueAfter: `[para] @duration (despues | mas tarde) | despues de @duration`,
+  dueAfter: `[para] @duration (despues | mas tarde)
+    | ((despues | luego | a el cabo) de | tras | pasados | pasadas) @duration`,
   unknownDate: `([para] [@when | @duration] (antes | despues) de | para) <unknownDay>
     | [para | antes de] [el] (30 | 31) de <month>
-    | [a | para | antes de] [el] (fin | final*) de [el | la] (trimestre | temporada)`,
+    | [a | para | antes de] [el] (fin | final*) de [el | la] (trimestre | temporada)
+    | dentro de # @when`,
   datePair: `[para] @when [(o | y) [para] | despues de | (anterior | siguiente) a
         | de la semana de] @when`,
   surelyDue: `fecha | plazo | vence | antes de | tardar | empezando`,

@@ -35,7 +35,8 @@ export const cues = {
     | @group … (eliminalo | borralo | quitalo | disuelvelo | sobra | ya no (hace falta | existe))`,
   joins: `((anad* | agreg* | mete~ | meta~ | <put> | incluy* | incluir* | incorpor* | integr*
         | suma~ | apunta~ | pasa~ | mueve~ | mover | cambia~ | traslada~ | asigna~ | entra | entre
-        | une | va | quiero) … (a | en | con) | (forma* | es | sea | ser) [ahora] parte de
+        | une | unen | entran | va | van | quiero) … (a | en | con)
+        | (forma* | es | sea | ser) [ahora] parte de
         | (esta | este | estar | trabaja) [ahora | tambien] en | ahora es de) <theGroup>
         [y [a | en] <theGroup>]+
     | ^ [<preamble>]+ _ a <people> (a | en) [<el>] <groupNoun> [de] @group

@@ -106,8 +106,10 @@ export const cues = {
     | no (creo | se si | estoy segur*) | dudo | suele* | normalmente | siempre !(no) | verdad $
     | de repente | capaz que | lo mismo hay que | no se $`,
   retraction: `olvidalo | dejalo | no he dicho nada | mejor no | da igual`,
-  negation: `(no | nunca | nadie | sin | ni | tampoco) [<clitic> | <have> | <is> | sido
-        | hace falta | quiero | hay | <must> | que | voy a | va a | vayas a | todavia | aun
+  negation: `(no | nunca | nadie | sin | ni | tampoco | de todo menos)
+        [<clitic> | <have> | <is> | sido
+        | hace falta | quiero | hay | <must> | que | (voy | va | vamos | van) a
+        | vayas a | todavia | aun
         | puedo | puede | podemos | pueden | podido | de el todo | estar]+`,
   correction: `(no | perdon | perdona | digo | quiero decir | mejor dicho | mejor | espera | bueno
         | que diga)+`,

@@ -1,11 +1,14 @@
 export const terms = {
   turno: `turno | turnos | horario | jornada | hora de (entrada | salida)`,
+  workplace: `<turno> | trabajo | curro | chamba | local | tienda | obra | oficina | <business>`,
 };
 
 export const cues = {
   shiftNoun: `<turno> | cuadrante`,
   newShift: `(<create> | dale | dame | asigna~ | planifica~ | tiene | hara | trabaja)
         [(a | para) <who>] [@when] (<un> [nuevo] | [nuevo]) turno
+    | apunta~ a @member &(@when durante @duration)
+    | @member echa* una mano &(@when)
     | nuevo turno | turno nuevo | ^ turno (para | de noche)
     | (<put> | apunta~ | mete~ | anade~) [a <who>] (en | a) el (cuadrante | horario)`,
   existingShift: `(mi | mis | su) <turno> | <turno> [de @when] de @member | <declineShift>
@@ -32,10 +35,12 @@ export const cues = {
   nextShift: `<next> turno`,
   newShiftDay: `(a | para) @when`,
 
-  declineShift: `rechaz* | rechac* | declin* | renuncia~ | di que no | no acepto | renuncio
+  declineShift: `rechaz* | rechac* | declin* | renuncia~ | (di | decir | digo) que no
+    | no acepto | renuncio
     | no quiero [hacer | trabajar] (el | mi) <turno>
     | paso de (el | mi)`,
-  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir | llegar | presentarme | acudir
+  cannotWork: `no (puedo | podre | voy a poder) (trabajar | ir !(a <el> !(<workplace>) _)
+        | llegar | presentarme | acudir
         | estar | coger | tomar | aceptar | cubrir | asistir | tengo | porque | estoy | es que
         | venir | hacer~ | @when | $ | con el turno)
     | no estoy disponible
@@ -63,7 +68,7 @@ export const cues = {
     | busca~ a alguien
     | alguien lo (quiere | coge | hace)
     | que me cambi*
-    | alguien … (tom* | cog* | coj* | se quede [con]) mi`,
+    | alguien … (tom* | cog* | coj* | (se quede | quedarse) [con]) mi`,
   coverWanted: `me cubr* | cubrirme | trabajar | no (puedo | podre | voy a poder) | rechazalo
     | hago yo`,
   deleteShift: `<delete> | saca~
@@ -73,6 +78,7 @@ export const cues = {
         | entra)
     | no (hace falta | necesito | necesitamos | (voy | vamos) a necesitar) (que (venga | trabaje)
         | a) @member
+    | no (hace falta | necesito | necesitamos) que @member (venga | trabaje)
     | descansa | descanse | libre $ | que @member no (venga | trabaje)
     | que no (venga | trabaje) @member | @member [ya] no hace falta
     | tiene (fiesta | descanso | permiso | vacaciones)

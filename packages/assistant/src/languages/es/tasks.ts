@@ -42,6 +42,7 @@ export const cues = {
   ontoList: `(a | en) (la lista [de (tareas | pendientes)] !(de !(@member)) | [las] tareas
         [pendientes] | [los] pendientes) [de @member]
     | como [una] [nueva] tarea`,
+  saveAsTask: `&(*lo | *la) <listing> <ontoList>`,
   anyList: `(a | en) la lista`,
   listing: `<create>`,
   severalTasks: `(2 | 3 | estas) tareas`,
@@ -117,13 +118,16 @@ export const cues = {
     | cambi* (conmigo | con @member)
     | (hacer | hace | haga | hara) de @member
     | me (cambi* | cubr* | sustitu* | haga el turno)
-    | (tom* | cog* | coj* | se quede [con]) mi <turno>`,
+    | (tom* | cog* | coj* | se quede [con]) mi <turno>
+    | echa* una mano $`,
   handling: `hacer | haga* | encargarse | se encargue* | ocuparse | se ocupe* | termin* | acab*
     | empezar | empiece*`,
   assigning: `asigna~ | encarga~`,
   modal: `(puede | podria) @member`,
   futureTense: `@member va a`,
   complaint: `<el> (!(<statement>) _)+ &(<statement>)`,
+  missingItem: `=(qued* sin | no (queda | quedan | hay)) (!(<preamble> | <commandVerb>) _)+`,
+  verbWithQuantifier: `_ mas`,
   verbWithPronoun: `(*rlo | *rla | *rlos | *rlas) !(todo | <the>)`,
   objectBoundary: `para | con | en | y`,
   needing: `<is> (sin | por) | hay que`,
@@ -196,6 +200,7 @@ export const cues = {
     | no (hace falta | hay que | es necesari* | necesitamos) [hacer] <thing>
     | ya no [<clitic>] (hace* falta | quiere* | necesita* | es necesari*)
     | se (<have> echado | echa | echan | echo | echaron) [para] atras
+    | <thing> [ya] no se (hace | hara) $
     | a el final no [<clitic>] (quiere* | necesita* | viene | se hace)
     | no (vamos | voy | se va) a (hacer <thing> | <thing>) !(… @when)
     | se (suspende | cae | descarta) | sobra $ | retira~ &(<thing>) | ha retirado | desiste

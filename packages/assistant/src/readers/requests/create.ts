@@ -8,7 +8,7 @@ import { clientNameIn } from './clientName';
 import { takeDueDate } from '../dueDate';
 import { asName, asSentence, toInfinitive, ownWords } from '../freeText';
 
-/** What the client wants: the first words that say anything, once the rest is taken out. */
+/** The first free text in `rest`, which excludes the client, phone number and date. */
 function readDescription(rest: Phrase): string | undefined {
   const starts = rest.tokens.flatMap(({ pause }, index) => (pause ? index + 1 : [])).slice(0, 8);
   const texts = [rest.find('descriptionLabel')?.to ?? 0, ...starts].map((from) => {
@@ -18,7 +18,7 @@ function readDescription(rest: Phrase): string | undefined {
   });
   const description =
     texts.find((text) => text.hasFreeWord || text.startsWith('verb')) ??
-    texts.find((text) => text.startsWith('indefinite'));
+    texts.find((text) => text.startsWith('indefinite') || text.has('verb'));
   return asSentence(description?.raw ?? '', limits.requestDescription);
 }
 

@@ -75,3 +75,9 @@ test.each([
     { type: 'request.update', request, ...fields },
   ]);
 });
+
+test('keeps a description that consists of keywords', () => {
+  expect(parseLabelled('en', 'log a request for Ivy Chen full service')).toEqual([
+    { type: 'request.create', clientName: 'Ivy Chen', description: 'Full service' },
+  ]);
+});

@@ -61,7 +61,13 @@ function readShiftChangeType(
   const isHandover = clause.has('handover') && clause.all('member').length > 1;
   const keepsShift = hasNewTime || isHandover || clause.first('duration');
   if (clause.affirms('deleteShift') && !(changes && keepsShift)) return 'shift.delete';
-  if (changes) return 'shift.update';
+  // In "no podré trabajar, viene mi hermana", the second verb gives a reason.
+  const isReason =
+    clause.has('cannotWork') &&
+    !keepsShift &&
+    !clause.first('member') &&
+    !clause.has('commandVerb');
+  if (changes && !isReason) return 'shift.update';
   if (clause.has('cannotWork')) return 'shift.decline';
   const hasNewHours = clause.has('existingShift') && clause.all('when').some(({ until }) => until);
   return hasNewHours && !clause.has('notWorking') ? 'shift.update' : undefined;

@@ -3,7 +3,7 @@ import { clientsIn, workIn } from '../../names/work';
 import type { Scene } from '../../proposals/scene';
 import type { Phrase } from '../../text/phrase';
 import { trimAside } from '../freeText';
-import { findUnexplainedWords, isImperative } from '../remarks';
+import { findUnexplainedWords, isImperative, isUnrequestedEdit } from '../remarks';
 import { readShiftChange } from './change';
 import { readNewShift } from './create';
 
@@ -23,7 +23,10 @@ export function readShift(clause: Phrase, scene: Scene): VoiceAction[] {
   const isAboutExisting = changes.length > 0 || clause.has('existingShift');
   const actions = isAboutExisting ? changes : readNewShift(clause, scene);
   if (actions.length === 0) return [];
-  if (!isImperative(clause) && actions.every((action) => isRestatement(action, scene))) return [];
+  const isPast = clause.has('pastTime') && !clause.has('commandVerb');
+  if (isPast || isUnrequestedEdit(clause)) return [];
+  const changesNothing = actions.every((action) => isRestatement(action, scene));
+  if (changesNothing && !isImperative(clause)) return [];
 
   const clients = clientsIn(clause, scene.directory('clients'));
   const others = [

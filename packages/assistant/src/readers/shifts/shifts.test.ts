@@ -126,3 +126,12 @@ test.each([
 ])('reads a second shift without its noun in: %s', (transcript, expectedTypes) => {
   expect(parseLabelled('en', transcript).map(({ type }) => type)).toEqual(expectedTypes);
 });
+
+test.each([
+  ['el sábado no podré trabajar viene mi hermana', 'shift.decline', ownSaturdayShift],
+  ['tengo que decir que no al turno del sábado', 'shift.decline', ownSaturdayShift],
+  ['¿podría alguien quedarse con mi turno de mañana?', 'shift.swap', ownThursdayShift],
+  ['no hace falta que Liam venga el viernes', 'shift.delete', liamsShift],
+])('es: reads the indirect request: %s', (transcript, type, shift) => {
+  expect(parseLabelled('es', transcript)).toEqual([{ type, shift }]);
+});

@@ -109,3 +109,19 @@ test('reads "photo" as a list item', () => {
 test('returns no action for bonus points over the limit', () => {
   expect(parseLabelled('en', 'ask Liam to mop the hall for 99999 points')).toEqual([]);
 });
+
+test.each([
+  ['en', 'Liam is going to ring the bank, note that as a task', 'Ring the bank'],
+  ['es', 'Liam va a llamar al banco, apúntalo como tarea', 'Llamar al banco'],
+])('%s: keeps the assignee of a statement saved as a task', (language, transcript, title) => {
+  expect(parseLabelled(language, transcript)).toEqual([
+    { type: 'task.create', title, assignee: 'Liam Doyle' },
+  ]);
+});
+
+test.each([
+  ['en', "we're out of cups so get Liam to buy some more", 'Buy some more cups'],
+  ['es', 'no quedan vasos, dile a Liam que compre más', 'Comprar más vasos'],
+])('%s: completes the title with the missing item', (language, transcript, title) => {
+  expect(parseLabelled(language, transcript)).toMatchObject([{ title }]);
+});

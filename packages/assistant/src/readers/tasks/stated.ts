@@ -4,6 +4,7 @@ import type { Phrase } from '../../text/phrase';
 import type { Span } from '../../text/span';
 import { assigneesIn } from '../assignees';
 import { ownWords, toInfinitive } from '../freeText';
+import { readDelegatedTask } from './delegated';
 import { proposeTasks, takeAssignees, takeDetails } from './draft';
 import { findTitleAround, resolvePronoun } from './titles';
 
@@ -33,6 +34,11 @@ function readTitles(frame: Span, body: Phrase): Phrase[] {
 
 /** "Add a task…" and "remind me to…". */
 export function readStatedTask(clause: Phrase, scene: Scene): VoiceAction[] {
+  // In "Tom will mop the hall, note that as a task", the first part is the whole command.
+  const statement = clause.find('saveAsTask', 'end')?.before;
+  const delegatedTasks = statement ? readDelegatedTask(statement, scene) : [];
+  if (delegatedTasks.length > 0) return delegatedTasks;
+
   const { details, rest } = takeDetails(clause, scene);
   const reminder = rest.affirms('reminder');
   const frame = reminder ?? rest.affirms('newTask');

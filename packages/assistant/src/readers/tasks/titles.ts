@@ -58,6 +58,12 @@ export function replacePronoun(title: Phrase, referent: Phrase): Phrase {
 
 /** "The tap drips, add a task to fix it" gives "fix the tap". */
 export function resolvePronoun(title: Phrase, earlier: Phrase): Phrase {
+  // "We're out of cups, order more" gives "order more cups".
+  const missingItem = title.find('verbWithQuantifier', 'whole') && earlier.find('missingItem');
+  if (missingItem)
+    return title
+      .with(title.tokens.map((token) => ({ ...token, gap: ' ' })))
+      .concat(missingItem.inside);
   const referent = earlier.find('complaint')?.inside;
   return referent ? replacePronoun(title, lowerFirstWord(referent)) : title;
 }
