@@ -1,18 +1,11 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  clamp,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
 import { ErrorState } from '@/components/ui';
 import { type PhotoRef, usePhoto } from '@/store';
+import { PhotoZoom } from './PhotoZoom';
 
-const USUAL_ZOOM = 2.5;
-const MOST_ZOOM = 5;
 const SWIPE_LENGTH = 60;
 
 interface Props {
@@ -28,35 +21,17 @@ export function ZoomablePhoto({ photo, label, zoomed, onZoom, onSwipe }: Props):
   const full = usePhoto(photo, 'full');
   const thumb = usePhoto(photo, 'thumb');
   const uri = full.uri ?? thumb.uri;
-  const frame = useSharedValue({ width: 0, height: 0 });
-  const scale = useSharedValue(1);
-  // From -1 to 1: how far it is moved towards the limit that the zoom sets.
-  const shift = useSharedValue({ x: 0, y: 0 });
-
-  useEffect(() => {
-    if (zoomed !== scale.get() > 1) scale.set(withTiming(zoomed ? USUAL_ZOOM : 1));
-  }, [zoomed, scale]);
-
-  function slack(side: 'width' | 'height'): number {
-    'worklet';
-    return (frame.get()[side] * (scale.get() - 1)) / 2;
-  }
+  const [zoom] = useState(() => new PhotoZoom());
+  useEffect(() => zoom.setZoomed(zoomed), [zoom, zoomed]);
 
   const pinch = Gesture.Pinch()
     .runOnJS(true)
-    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MOST_ZOOM)))
-    .onEnd(() => onZoom(scale.get() > 1));
+    .onChange(({ scaleChange }) => zoom.scaleBy(scaleChange))
+    .onEnd(() => onZoom(zoom.isZoomed));
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
-    .onChange(({ changeX, changeY }) => {
-      if (scale.get() === 1) return;
-      const { x, y } = shift.get();
-      shift.set({
-        x: clamp(x + changeX / slack('width'), -1, 1),
-        y: clamp(y + changeY / slack('height'), -1, 1),
-      });
-    })
+    .onChange(({ changeX, changeY }) => zoom.moveBy(changeX, changeY))
     .onEnd(({ translationX }, finished) => {
       if (finished && !zoomed && Math.abs(translationX) > SWIPE_LENGTH)
         onSwipe(translationX < 0 ? 1 : -1);
@@ -67,26 +42,16 @@ export function ZoomablePhoto({ photo, label, zoomed, onZoom, onSwipe }: Props):
     .maxDistance(20)
     .onStart(() => onZoom(!zoomed));
 
-  const placed = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: shift.get().x * slack('width') },
-      { translateY: shift.get().y * slack('height') },
-      { scale: scale.get() },
-    ],
-  }));
-
   if (!uri && full.failed) return <ErrorState onRetry={full.retry} />;
   return (
     // An overlay lies outside the app's own root view.
     <GestureHandlerRootView
       style={styles.frame}
-      onLayout={({ nativeEvent: { layout } }) =>
-        frame.set({ width: layout.width, height: layout.height })
-      }
+      onLayout={({ nativeEvent: { layout } }) => zoom.setFrame(layout)}
     >
       <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-        <Animated.View style={styles.frame}>
-          <Animated.View style={[styles.picture, placed]}>
+        <View collapsable={false} style={styles.frame}>
+          <Animated.View style={[styles.picture, { transform: zoom.transform }]}>
             {!!uri && (
               <Image
                 source={{ uri }}
@@ -99,7 +64,7 @@ export function ZoomablePhoto({ photo, label, zoomed, onZoom, onSwipe }: Props):
               />
             )}
           </Animated.View>
-        </Animated.View>
+        </View>
       </GestureDetector>
     </GestureHandlerRootView>
   );
