@@ -1,7 +1,7 @@
 import type { Calendar } from '@crewlark/core';
 import type { Scheme } from '@crewlark/theme';
 import type { ReactNode } from 'react';
-import { FormatProvider } from '@/i18n';
+import { FormatProvider, TranslationProvider } from '@/i18n';
 import { ConfirmProvider } from './overlays/confirm';
 import { ToastProvider } from './overlays/toast';
 import { SchemeContext } from './theme/theme';
@@ -16,11 +16,13 @@ interface Props {
 export function KitProvider({ scheme, calendar, children }: Props): ReactNode {
   return (
     <SchemeContext value={scheme}>
-      <FormatProvider calendar={calendar}>
-        <ToastProvider>
-          <ConfirmProvider>{children}</ConfirmProvider>
-        </ToastProvider>
-      </FormatProvider>
+      <TranslationProvider>
+        <FormatProvider calendar={calendar}>
+          <ToastProvider>
+            <ConfirmProvider>{children}</ConfirmProvider>
+          </ToastProvider>
+        </FormatProvider>
+      </TranslationProvider>
     </SchemeContext>
   );
 }

@@ -1,6 +1,6 @@
 import { type Calendar, dayOf, field, timeOf } from '@crewlark/core';
 import { createContext, type ReactNode, use, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../TranslationProvider';
 import { useNow } from '../useNow';
 import { createFormat, type Format } from './createFormat';
 import { deviceCalendar, deviceUses24Hours } from './device';
@@ -17,9 +17,15 @@ export function FormatProvider({ calendar, children }: Props): ReactNode {
   const { t, i18n } = useTranslation();
   const language = field.language.parse(i18n.resolvedLanguage);
   const now = useNow();
-  const today = dayOf(now, timezone);
-  const abroad = timeOf(now, timezone) !== timeOf(now, deviceCalendar().timezone);
-  const uses24Hours = deviceUses24Hours();
+  // Reading the device's calendar constructs Intl formatters, so it runs only once a minute.
+  const { today, abroad, uses24Hours } = useMemo(
+    () => ({
+      today: dayOf(now, timezone),
+      abroad: timeOf(now, timezone) !== timeOf(now, deviceCalendar().timezone),
+      uses24Hours: deviceUses24Hours(),
+    }),
+    [now, timezone],
+  );
   const format = useMemo(
     () => createFormat(t, { language, timezone, weekStartsOn, today, uses24Hours, abroad }),
     [t, language, timezone, weekStartsOn, today, uses24Hours, abroad],
