@@ -1,8 +1,10 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet } from 'react-native';
-import { Icon, nativeDriver } from '@/components/ui';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui';
+import { Tween } from '@/platform/Tween';
 
 const DURATION_MS = 900;
+const FADE_MS = 400;
 const STAR_COUNT = 12;
 const starColors = ['violet', 'blue', 'green'] as const;
 
@@ -15,32 +17,33 @@ const stars = Array.from({ length: STAR_COUNT }, (_, index) => ({
 
 /** Animates stars outward from the centre of the parent view, once on mount. */
 export function StarBurst(): ReactNode {
-  const [progress] = useState(() => new Animated.Value(0));
-  useEffect(() => {
-    const animation = Animated.timing(progress, {
-      toValue: 1,
-      duration: DURATION_MS,
-      easing: Easing.out(Easing.quad),
-      useNativeDriver: nativeDriver,
-    });
-    animation.start();
-    return () => animation.stop();
-  }, [progress]);
-
-  const opacity = progress.interpolate({ inputRange: [0, 0.8, 1], outputRange: [1, 1, 0] });
-  return stars.map(({ angle, color, distance, size }) => {
-    const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [0, -distance] });
-    return (
-      <Animated.View
-        key={angle}
-        style={[styles.star, { opacity, transform: [{ rotate: angle }, { translateY }] }]}
-      >
-        <Icon name="star" size={size} color={color} />
-      </Animated.View>
-    );
-  });
+  return (
+    <Tween
+      property="opacity"
+      from={1}
+      to={0}
+      delay={DURATION_MS - FADE_MS}
+      duration={FADE_MS}
+      style={styles.burst}
+    >
+      {stars.map(({ angle, color, distance, size }) => (
+        <View key={angle} style={[styles.star, { transform: [{ rotate: angle }] }]}>
+          <Tween
+            property="translateY"
+            from={0}
+            to={-distance}
+            duration={DURATION_MS}
+            easing="ease-out"
+          >
+            <Icon name="star" size={size} color={color} />
+          </Tween>
+        </View>
+      ))}
+    </Tween>
+  );
 }
 
 const styles = StyleSheet.create({
+  burst: { position: 'absolute', inset: 0 },
   star: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,13 +1,14 @@
 import { measures, palettes, radii, shadows } from '@crewlark/theme';
-import { type ReactNode, use, useEffect, useState } from 'react';
-import { Animated, Easing, StyleSheet, View } from 'react-native';
+import { type ReactNode, use, useState } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Tween } from '@/platform/Tween';
 import { Icon } from '../content/Icon';
 import { Row } from '../content/layout';
 import { Text } from '../content/Text';
 import { TextButton } from '../controls/TextButton';
 import { toneIcons } from '../feedback/Banner';
-import { nativeDriver, useEntrance, useReducedMotion } from '../theme/motion';
+import { useEntrance, useReducedMotion } from '../theme/motion';
 import { SchemeContext } from '../theme/theme';
 import { type ShownToast, ShownToastContext } from './toast';
 import { useIsTopmostOutlet } from './useIsTopmostOutlet';
@@ -67,20 +68,16 @@ function Toast({ message, tone = 'green', icon, action, dismiss, ...time }: Show
 }
 
 function Countdown({ shownAt, duration }: Pick<ShownToast, 'shownAt' | 'duration'>): ReactNode {
-  const [left] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const remaining = Math.max(shownAt + duration - Date.now(), 0);
-    left.setValue(remaining / duration);
-    const countdown = Animated.timing(left, {
-      toValue: 0,
-      duration: remaining,
-      easing: Easing.linear,
-      useNativeDriver: nativeDriver,
-    });
-    countdown.start();
-    return () => countdown.stop();
-  }, [left, shownAt, duration]);
-  return <Animated.View style={[styles.countdown, { transform: [{ scaleX: left }] }]} />;
+  const [remainingTime] = useState(() => Math.max(shownAt + duration - Date.now(), 0));
+  return (
+    <Tween
+      property="scaleX"
+      from={remainingTime / duration}
+      to={0}
+      duration={remainingTime}
+      style={styles.countdown}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
