@@ -1,6 +1,7 @@
 import { brand, radii, shadows, type Space } from '@crewlark/theme';
 import type { ReactNode } from 'react';
 import { type Press, Tappable, type TappableState } from '../controls/Tappable';
+import { gaps, paddings } from '../theme/spacing';
 import { makeStyles } from '../theme/theme';
 import { Divided } from './layout';
 
@@ -20,7 +21,13 @@ export function Card({ gap = 12, padding = 16, selected, grow, ...rest }: Props)
   return (
     <Tappable
       {...rest}
-      style={[styles.card, { gap, padding }, selected && styles.selected, grow && styles.grow]}
+      style={[
+        styles.card,
+        gaps[gap],
+        paddings[padding],
+        selected && styles.selected,
+        grow && styles.grow,
+      ]}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type { Space } from '@crewlark/theme';
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { gaps } from '../theme/spacing';
 import { makeStyles } from '../theme/theme';
 
 const alignments = StyleSheet.create({
@@ -36,7 +37,7 @@ export function Stack({ gap = 12, align, justify, grow, style, ...rest }: Props)
     <View
       {...rest}
       style={[
-        { gap },
+        gaps[gap],
         align && alignments[align],
         justify && justifications[justify],
         grow && styles.grow,

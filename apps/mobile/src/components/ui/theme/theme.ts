@@ -21,7 +21,7 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
 }
 
 /** One style for each member of a closed set. */
-export const styleEach = <Key extends string, Style>(
+export const styleEach = <Key extends string | number, Style>(
   keys: readonly Key[],
   style: (key: Key) => Style,
 ): Record<Key, Style> =>
