@@ -46,6 +46,7 @@ export { Sheet } from './overlays/Sheet';
 export { useToast } from './overlays/toast';
 export { ToastOutlet } from './overlays/ToastOutlet';
 export { useDiscardGuard } from './overlays/useDiscardGuard';
+export { Deferred } from './screen/Deferred';
 export { ContentInsetsContext, type Frame, FrameContext } from './screen/frame';
 export { List, type Section, SectionedList } from './screen/List';
 export { Screen } from './screen/Screen';

@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { Deferred } from '@/components/ui';
 import { useOnPointsEarned } from '@/store';
 import { CelebrationBanner } from './CelebrationBanner';
 
@@ -15,5 +16,11 @@ export function PointsCelebration(): ReactNode {
     return () => clearTimeout(timer);
   }, [amount]);
 
-  return amount > 0 && <CelebrationBanner key={amount} amount={amount} />;
+  return (
+    amount > 0 && (
+      <Deferred>
+        <CelebrationBanner key={amount} amount={amount} />
+      </Deferred>
+    )
+  );
 }

@@ -1,6 +1,13 @@
 import { memo, type ReactNode, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { OlderRecordsNote } from '@/components/records/OlderRecordsNote';
-import { EmptyState, Screen, SearchField, SectionedList, Segmented } from '@/components/ui';
+import {
+  Deferred,
+  EmptyState,
+  Screen,
+  SearchField,
+  SectionedList,
+  Segmented,
+} from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { getResultDetail, ResultCard } from './ResultCard';
@@ -47,7 +54,9 @@ export function SearchScreen({ params, setParams }: ScreenProps<'Search'>): Reac
         </>
       }
     >
-      <Results typed={typed} kind={kind} />
+      <Deferred>
+        <Results typed={typed} kind={kind} />
+      </Deferred>
     </Screen>
   );
 }

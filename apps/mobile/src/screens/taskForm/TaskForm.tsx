@@ -3,7 +3,7 @@ import { type ReactNode, useRef } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { type ScrollView, StyleSheet } from 'react-native';
 import { useMemberNames } from '@/components/people/members';
-import { Banner, Button, Row, Screen, Text } from '@/components/ui';
+import { Banner, Button, Deferred, Row, Screen, Text } from '@/components/ui';
 import { useSchemaForm, useTranslation } from '@/i18n';
 import { useMay, useReplica, useRow } from '@/store';
 import { AssigneeField } from './AssigneeField';
@@ -68,17 +68,19 @@ export function TaskForm({ draft, before, onSaved, onAnother }: Props): ReactNod
         {inReview && <Banner tone="amber" title={t('taskForm.inReview')} />}
         <TitleField autoFocus={draft.title === ''} />
         <TaskDeadlineField />
-        {manages && <AssigneeField isNew={isNew} />}
-        <Details
-          scrollRef={scrollRef}
-          of={isNew ? 'newTask' : 'task'}
-          offered={offeredDetails({ manages, isSubtask, inReview })}
-        />
-        {!manages && (
-          <Text variant="caption" color="quiet">
-            {t('taskForm.personal')}
-          </Text>
-        )}
+        <Deferred>
+          {manages && <AssigneeField isNew={isNew} />}
+          <Details
+            scrollRef={scrollRef}
+            of={isNew ? 'newTask' : 'task'}
+            offered={offeredDetails({ manages, isSubtask, inReview })}
+          />
+          {!manages && (
+            <Text variant="caption" color="quiet">
+              {t('taskForm.personal')}
+            </Text>
+          )}
+        </Deferred>
       </Screen>
     </FormProvider>
   );

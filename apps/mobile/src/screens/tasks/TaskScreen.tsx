@@ -3,7 +3,7 @@ import { type ReactNode, useCallback, useState } from 'react';
 import { ProofSection } from '@/components/proof/ProofSection';
 import { useProofWaiting } from '@/components/proof/useProofWaiting';
 import { MissingRecord } from '@/components/records/MissingRecord';
-import { Screen, Text } from '@/components/ui';
+import { Deferred, Screen, Text } from '@/components/ui';
 import { useNow, useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
 import { useMe, useRecord, useRows } from '@/store';
@@ -69,16 +69,18 @@ function TaskDetail({ task }: { task: Task }): ReactNode {
       <TaskFactsCard task={task} choices={choices} onReassign={changes.reassign} />
       {hasDescription && <Text selectable>{task.description}</Text>}
       <TaskParts taskId={task.id} choices={isUploading ? {} : choices} spotlight={spotlight} />
-      <ProofSection taskId={task.id} />
-      <ActivitySection taskId={task.id} onReportStuck={onReportStuck} />
-      {onReportStuck && (
-        <StuckSheet
-          taskId={task.id}
-          open={isStuckSheetOpen}
-          onClose={() => setStuckSheetOpen(false)}
-        />
-      )}
-      {changes.sheets}
+      <Deferred>
+        <ProofSection taskId={task.id} />
+        <ActivitySection taskId={task.id} onReportStuck={onReportStuck} />
+        {onReportStuck && (
+          <StuckSheet
+            taskId={task.id}
+            open={isStuckSheetOpen}
+            onClose={() => setStuckSheetOpen(false)}
+          />
+        )}
+        {changes.sheets}
+      </Deferred>
     </Screen>
   );
 }

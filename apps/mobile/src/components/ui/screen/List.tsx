@@ -46,6 +46,8 @@ const keyOf = (entry: Entry<unknown>): string => entry.key;
 const typeOf = (entry: Entry<unknown>): string => entry.type;
 // FlashList would otherwise hold the old first row in place, hiding a new one above it.
 const unanchored = { disabled: true };
+// FlashList's default on iOS and Android. Its web default renders twice as many off-screen rows.
+const DRAW_DISTANCE = 250;
 
 /** A list of any length, for a `<Screen body="list">`. Sections without items are left out. */
 export function SectionedList<Item extends { id: string }>({
@@ -88,6 +90,7 @@ export function SectionedList<Item extends { id: string }>({
       data={entries}
       renderItem={renderEntry}
       keyExtractor={keyOf}
+      drawDistance={DRAW_DISTANCE}
       getItemType={typeOf}
       maintainVisibleContentPosition={unanchored}
       keyboardShouldPersistTaps="handled"
