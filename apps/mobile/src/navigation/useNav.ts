@@ -63,10 +63,13 @@ export function useNav(): Nav {
       if (name === split?.detail) return split.select((params as { id: string }).id);
 
       const current = root?.getCurrentRoute();
+      // The root dispatches to the focused tab navigator, so the stack does not re-render twice.
+      if (isTab(name) && isTab(current?.name ?? '')) {
+        return root?.dispatch(CommonActions.navigate(name, params));
+      }
+
       // A browser's Back retraces every step, so there the stack only grows.
-      const returns = inBrowser
-        ? isTab(name) && isTab(current?.name ?? '')
-        : isTab(name) || isDestination(name);
+      const returns = !inBrowser && (isTab(name) || isDestination(name));
       const isDoubleTap = current && pathOf(current.name, current.params) === pathOf(name, params);
 
       if (returns) dispatch(returnTo(name, params));

@@ -1,5 +1,13 @@
-import { createContext, type ReactNode, useContext, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useLayoutEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import { Provider, useSelector } from 'react-redux';
+import { createPausableStore } from './replica/pausableStore';
 import type { Replica } from './replica/replica';
 import type { WorkspaceState } from './replica/replicaStore';
 import type { Client } from './session/client';
@@ -52,4 +60,17 @@ export function WorkspaceProvider(props: Props): ReactNode {
       </Provider>
     </ReplicaContext>
   );
+}
+
+interface PausableProps {
+  isPaused: boolean;
+  children: ReactNode;
+}
+
+/** While `isPaused`, `children` re-render only after the workspace has stopped changing. */
+export function PausableWorkspace({ isPaused, children }: PausableProps): ReactNode {
+  const replica = useReplica();
+  const [store] = useState(() => createPausableStore(replica.store));
+  useLayoutEffect(() => store.setPaused(isPaused), [store, isPaused]);
+  return <Provider store={store}>{children}</Provider>;
 }

@@ -54,9 +54,31 @@ export const useList = <S extends Scope>(scope: S, key: string): readonly ScopeR
 export const useAll = <E extends Entity>(entity: E): readonly Row<E>[] =>
   useWorkspaceState(({ replica }) => replica.rows.all(entity));
 
+const getProfile = ({ points, updatedAt, mutedNotices, ...fields }: Member): object => ({
+  ...fields,
+  mutedNotices: mutedNotices.join(),
+});
+
+const isSameProfile = (a: Member | undefined, b: Member | undefined): boolean =>
+  a === b || (!!a && !!b && shallowEqual(getProfile(a), getProfile(b)));
+
+/** Ignores changes to `points`, which every completed task causes. Read those with `useRow`. */
+export const useMembers = (): readonly Member[] =>
+  useWorkspaceState(
+    ({ replica }) => replica.rows.all('member'),
+    (a, b) => a.length === b.length && a.every((member, index) => isSameProfile(member, b[index])),
+  );
+
 // WorkspaceProvider shows its children only once these two rows are there.
 
-export const useMe = (): Member => useRow('member', useReplica().seat.memberId) as Member;
+/** Ignores changes to `points`, as `useMembers` does. */
+export function useMe(): Member {
+  const { memberId } = useReplica().seat;
+  return useWorkspaceState(
+    ({ replica }) => replica.rows.get('member', memberId),
+    isSameProfile,
+  ) as Member;
+}
 
 export const useWorkspace = (): Workspace =>
   useRow('workspace', useReplica().seat.workspaceId) as Workspace;

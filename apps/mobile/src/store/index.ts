@@ -11,5 +11,11 @@ export { type Committed, UNDO_MS } from './replica/editor';
 export type { OutboxEntry, ProofEntry, RefusedEntry, Rejection } from './replica/outbox';
 export { type Lookup, useRecord } from './replica/useRecord';
 export { Client } from './session/client';
-export { ClientContext, useClient, useReplica, WorkspaceProvider } from './StoreProvider';
+export {
+  ClientContext,
+  PausableWorkspace,
+  useClient,
+  useReplica,
+  WorkspaceProvider,
+} from './StoreProvider';
 export * from './voice';

@@ -1,7 +1,7 @@
 import { clip, type Member } from '@crewlark/core';
 import { useMemo } from 'react';
 import { type TFunction, useTranslation } from '@/i18n';
-import { useAll, useRows } from '@/store';
+import { useMembers, useRows } from '@/store';
 
 export interface MemberNames {
   full(memberId: string | null | undefined): string;
@@ -41,13 +41,13 @@ function createMemberNames(members: readonly Member[], t: TFunction): MemberName
 /** Names members by id. Nobody is "Unassigned", and a deleted account is "Former member". */
 export function useMemberNames(): MemberNames {
   const { t } = useTranslation();
-  const members = useAll('member');
+  const members = useMembers();
   return useMemo(() => createMemberNames(members, t), [members, t]);
 }
 
 /** Those who can be given work, by name. */
 export function useActiveMembers(): Member[] {
-  const members = useAll('member');
+  const members = useMembers();
   return useMemo(
     () =>
       members

@@ -2,7 +2,7 @@ import { type Shift, shiftsToCover } from '@crewlark/core';
 import { useMemo } from 'react';
 import { useMemberNames } from '@/components/people/members';
 import { useNow, useTranslation } from '@/i18n';
-import { useAll, useMe } from '@/store';
+import { useAll, useMe, useMembers } from '@/store';
 
 export function useShiftsToCover(): Shift[] {
   const shifts = useAll('shift');
@@ -14,7 +14,7 @@ export function useShiftsToCover(): Shift[] {
 export function useCoverReason(): (shift: Shift) => string {
   const { t } = useTranslation();
   const me = useMe();
-  const members = useAll('member');
+  const members = useMembers();
   const names = useMemberNames();
   return ({ memberId, status }) => {
     const why = status === 'declined' ? status : 'swap_requested';

@@ -1,15 +1,22 @@
 import { useIsFocused, useNavigationState } from '@react-navigation/native';
 import { createContext, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { PausableWorkspace } from '@/store';
 
 const SCREENS_KEPT_BELOW = 2;
 
 /**
- * In browsers, takes a covered screen out of the keyboard's reach. It keeps its size, because under
- * `display: none` every row of a FlashList measures zero, and so all of them would be drawn.
+ * Pauses an unfocused screen's store updates and, in browsers, removes it from the focus order.
+ * Under `display: none` a FlashList would measure zero-height rows and render all of them, and
+ * toggling the inherited `visibility` would recalculate the style of every descendant.
  */
 export function Scene({ children }: { children: ReactNode }): ReactNode {
-  return <View style={useIsFocused() ? styles.shown : styles.covered}>{children}</View>;
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.scene, !isFocused && styles.hidden]}>
+      <PausableWorkspace isPaused={!isFocused}>{children}</PausableWorkspace>
+    </View>
+  );
 }
 
 /** Whether a screen lies so far down the stack that it need not be kept up to date. */
@@ -33,6 +40,9 @@ export function StackScene({
 }
 
 const styles = StyleSheet.create({
-  shown: { flex: 1 },
-  covered: { flex: 1, ...(Platform.OS === 'web' && { visibility: 'hidden' }) },
+  scene: {
+    flex: 1,
+    ...(Platform.OS === 'web' && { contain: 'strict' }),
+  },
+  hidden: Platform.select<object>({ web: { contentVisibility: 'hidden' }, default: {} }),
 });

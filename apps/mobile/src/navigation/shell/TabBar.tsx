@@ -1,6 +1,6 @@
 import { radii } from '@crewlark/theme';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CountBubble, Icon, makeStyles, Tappable, Text, useWide } from '@/components/ui';
 import { useTranslation } from '@/i18n';
@@ -25,7 +25,9 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
       {tabs.map((tab) => (
         <Tab
           key={tab.name}
-          tab={tab}
+          name={tab.name}
+          icon={tab.icon}
+          useCount={tab.useCount}
           params={state.routes.find(({ name }) => name === tab.name)?.params}
           active={state.routes[state.index]?.name === tab.name}
         />
@@ -34,14 +36,13 @@ export function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
   );
 }
 
-interface TabProps {
-  tab: Destination | typeof more;
+interface TabProps extends Pick<Destination | typeof more, 'name' | 'icon' | 'useCount'> {
   /** Those that the tab was left with, so its filters stay. */
   params: object | undefined;
   active: boolean;
 }
 
-function Tab({ tab: { name, icon, useCount }, params, active }: TabProps): ReactNode {
+const Tab = memo(function Tab({ name, icon, useCount, params, active }: TabProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const nav = useNav();
@@ -66,7 +67,7 @@ function Tab({ tab: { name, icon, useCount }, params, active }: TabProps): React
       </Text>
     </Tappable>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   bar: {

@@ -3,7 +3,7 @@ import { memo, type ReactNode, useMemo, useState } from 'react';
 import { Button, EmptyState, ListCard, SectionHeader } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import { useNav } from '@/navigation';
-import { useAll, useMay, useMe } from '@/store';
+import { useAll, useMay, useMe, useMembers } from '@/store';
 import { useBonusRule, useCurrentMonth } from './hooks';
 import { LeaderboardEntry } from './LeaderboardEntry';
 
@@ -13,7 +13,7 @@ export const Leaderboard = memo(function Leaderboard({ month }: { month: string 
   const { t } = useTranslation();
   const { timezone } = useFormat();
   const me = useMe();
-  const members = useAll('member');
+  const members = useMembers();
   const totals = useAll('monthTotal');
   const target = useBonusRule().monthlyTarget;
   const isCurrentMonth = useCurrentMonth() === month;

@@ -11,7 +11,7 @@ import {
 } from '@/components/ui';
 import { useFormat, useTranslation } from '@/i18n';
 import type { ScreenProps } from '@/navigation';
-import { useAll } from '@/store';
+import { useMembers } from '@/store';
 import { useReportEvents } from '@/store/remote/reports';
 import { ReportEventCard } from './ReportEventCard';
 import { ReportPlaceholder, StaleReportBanner } from './requestStates';
@@ -32,7 +32,7 @@ export function ReportTasksScreen({ params, setParams }: ScreenProps<'ReportTask
     const eventsByDay = groupBy(events ?? [], (event) => format.dayOf(event.at));
     return [...eventsByDay].map(([day, items]) => ({ key: day, title: format.day(day), items }));
   }, [events, format]);
-  const memberOptions = useAll('member')
+  const memberOptions = useMembers()
     .filter((member) => member.active || member.id === memberId)
     .map(({ id }) => ({ value: id, label: names.full(id) }))
     .sort((a, b) => a.label.localeCompare(b.label));

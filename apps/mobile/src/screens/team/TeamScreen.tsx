@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useTranslation } from '@/i18n';
 import { type ScreenProps, useNav } from '@/navigation';
-import { useAll, useMay } from '@/store';
+import { useMay, useMembers } from '@/store';
 import { MemberCard } from './MemberCard';
 import { NewInviteSheet } from './NewInviteSheet';
 import { useInvites } from './useInvites';
@@ -30,7 +30,7 @@ export function TeamScreen({ params }: ScreenProps<'Team'>): ReactNode {
   const [query, setQuery] = useState('');
   const [isInviteOpen, setInviteOpen] = useState(false);
 
-  const members = useAll('member').filter(({ active, userId }) => active || (canSeeAll && userId));
+  const members = useMembers().filter(({ active, userId }) => active || (canSeeAll && userId));
   const matches = members
     .filter(({ displayName }) => fold(displayName).includes(fold(query)))
     .sort(compareMembers);

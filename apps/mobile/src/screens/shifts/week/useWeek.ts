@@ -10,7 +10,7 @@ import {
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useMemo } from 'react';
 import { useFormat, useNow } from '@/i18n';
-import { useAll, useMay, useMe } from '@/store';
+import { useAll, useMay, useMe, useMembers } from '@/store';
 import { useRotaQuery } from '@/store/remote/rota';
 
 export interface Week {
@@ -36,7 +36,7 @@ export function useWeek({ first, group, mine }: View): Week {
   const now = useNow();
   const me = useMe();
   const canManage = useMay('shift.manage');
-  const allMembers = useAll('member');
+  const allMembers = useMembers();
   const shifts = useAll('shift');
   const daysOff = useAll('dayOff');
 

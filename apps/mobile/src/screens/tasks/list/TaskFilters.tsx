@@ -4,7 +4,7 @@ import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { useMemberNames } from '@/components/people/members';
 import { Chip, ChipRow, FilterChip, type Option, Segmented, Stack } from '@/components/ui';
 import { useTranslation } from '@/i18n';
-import { useAll, useMay, useMe } from '@/store';
+import { useAll, useMay, useMe, useMembers } from '@/store';
 import type { FilterProps } from './useTaskFilter';
 
 const byLabel = (a: Option<string>, b: Option<string>): number => a.label.localeCompare(b.label);
@@ -21,7 +21,7 @@ export function TaskFilters({ filter, onChange }: FilterProps): ReactNode {
     label: names.full(id),
     leading: <MemberAvatar memberId={id} />,
   });
-  const people = useAll('member')
+  const people = useMembers()
     .filter(({ id, active }) => active || id === filter.assigneeId)
     .map(({ id }) => personOf(id));
 
