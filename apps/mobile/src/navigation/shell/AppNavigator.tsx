@@ -21,6 +21,7 @@ import { Gate } from './Gate';
 import { RouteHost } from './RouteHost';
 import { Scene, StackScene } from './Scene';
 import { TabBar } from './TabBar';
+import { useMountedTabCount } from './useMountedTabCount';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -28,6 +29,7 @@ const Stack = createStackNavigator();
 const Tab = createBottomTabNavigator();
 
 function Tabs(): ReactNode {
+  const mountedTabCount = useMountedTabCount();
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -35,8 +37,13 @@ function Tabs(): ReactNode {
       backBehavior={inBrowser ? 'fullHistory' : 'firstRoute'}
       screenOptions={{ headerShown: false }}
     >
-      {tabNames.map((name) => (
-        <Tab.Screen key={name} name={name} component={RouteHost} />
+      {tabNames.map((name, index) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={RouteHost}
+          options={{ lazy: index >= mountedTabCount }}
+        />
       ))}
     </Tab.Navigator>
   );
