@@ -29,9 +29,8 @@ const project = (platform) => ({
   },
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiled.join('|')})`,
-    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    '/node_modules/@react-native/babel-preset/',
   ],
-  resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/test/nativeModules.ts',
