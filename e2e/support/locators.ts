@@ -17,3 +17,7 @@ export async function selectMenuItem(
   await getButton(page, menuName).click();
   await page.getByRole('menuitem', { name: itemName }).click();
 }
+
+/** Locates `text` on the visible screen only. Hidden tabs stay mounted, and may repeat it. */
+export const getVisibleText = (page: Page, text: string): Locator =>
+  page.getByText(text).filter({ visible: true });
