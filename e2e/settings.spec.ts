@@ -1,4 +1,4 @@
-import { expect, getButton, goOffline, goOnline, restart, test } from './support';
+import { expect, getButton, getVisibleText, goOffline, goOnline, restart, test } from './support';
 
 const pressRow = (page, name) => page.getByRole('button', { name }).click();
 const getDialogButton = (page, name) => getButton(page.getByRole('dialog'), name);
@@ -51,7 +51,7 @@ test('deleting a workspace requires its name, then opens the remaining one', asy
   await getDialogButton(page, 'Delete workspace').click();
 
   await page.getByRole('navigation').getByRole('link', { name: 'More' }).click();
-  await expect(page.getByText('Manager · Cafe Aurora')).toBeVisible();
+  await expect(getVisibleText(page, 'Manager · Cafe Aurora')).toBeVisible();
 });
 
 test('a deleted account’s done task shows "Former member"', async ({

@@ -1,5 +1,5 @@
 import { devices } from '@playwright/test';
-import { expect, newEmail, signIn, test } from './support';
+import { expect, getVisibleText, newEmail, signIn, test } from './support';
 
 test('says why a sign-in did not work', async ({ device, allowConsoleError }) => {
   allowConsoleError(/401|ERR_FAILED/);
@@ -30,7 +30,7 @@ test('an invite link keeps its code through sign-in', async ({ device, server, t
   await page.getByLabel('Your name').fill('Nia Bello');
   await page.getByRole('button', { name: 'Join' }).click();
   await page.getByRole('navigation').getByRole('link', { name: 'More' }).click();
-  await expect(page.getByText('Employee · Cafe Aurora')).toBeVisible();
+  await expect(getVisibleText(page, 'Employee · Cafe Aurora')).toBeVisible();
 });
 
 test('an invite link in a phone’s browser links to the installed app', async ({ device }) => {

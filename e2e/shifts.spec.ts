@@ -1,5 +1,5 @@
 import { dayOf, instantAt, plusDays, shiftSpan, weekStartOf } from '@crewlark/core';
-import { expect, getLink, selectMenuItem, test, ZONE } from './support';
+import { expect, getLink, getVisibleText, selectMenuItem, test, ZONE } from './support';
 
 const monday = weekStartOf(plusDays(dayOf(new Date().toISOString(), ZONE), 14), 1);
 const nineToFive = (day) => shiftSpan(day, { start: '09:00', end: '17:00' }, ZONE);
@@ -35,7 +35,7 @@ test('a swap goes from request to approval on two devices', async ({ team, devic
   await press(maya, 'Approve swap');
   await press(maya, 'Move task');
 
-  await expect(jonas.getByText('No shifts this week')).toBeVisible();
+  await expect(getVisibleText(jonas, 'No shifts this week')).toBeVisible();
   await expect
     .poll(() => colleague.row('task', taskId))
     .toMatchObject({ assigneeId: colleague.id });

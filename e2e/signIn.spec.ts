@@ -1,4 +1,4 @@
-import { expect, goOffline, newEmail, restart, signIn, test } from './support';
+import { expect, getVisibleText, goOffline, newEmail, restart, signIn, test } from './support';
 
 test('a newcomer signs in with the code from the mail', async ({ device, server, request }) => {
   const email = newEmail();
@@ -32,6 +32,6 @@ test('a member stays signed in after a restart with no network', async ({
   await goOffline(page);
   await restart(page, '/more');
 
-  await expect(page.getByText(team.manager.name)).toBeVisible();
-  await expect(page.getByText('Manager · Cafe Aurora')).toBeVisible();
+  await expect(getVisibleText(page, team.manager.name)).toBeVisible();
+  await expect(getVisibleText(page, 'Manager · Cafe Aurora')).toBeVisible();
 });

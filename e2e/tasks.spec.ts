@@ -2,6 +2,7 @@ import {
   expect,
   getButton,
   getLink,
+  getVisibleText,
   goOffline,
   goOnline,
   restart,
@@ -110,6 +111,6 @@ test('deleting the task that is open beside the list closes its pane', async ({ 
   await selectMenuItem(page, 'Delete');
   await getButton(page, 'Delete task').click();
 
-  await expect(page.getByText('No open tasks')).toBeVisible();
+  await expect(getVisibleText(page, 'No open tasks')).toBeVisible();
   await expect(page).toHaveURL('/tasks');
 });

@@ -1,5 +1,5 @@
 import { DAY, HOUR, plusTime } from '@crewlark/core';
-import { expect, restart, test } from './support';
+import { expect, getVisibleText, restart, test } from './support';
 
 const getInstantIn = (offsetMs) => plusTime(new Date().toISOString(), offsetMs);
 const getRegion = (page, name) => page.getByRole('region', { name });
@@ -25,7 +25,7 @@ test('a group task is on Today for each member until one takes it', async ({ tea
   await getRegion(employeePage, 'Up for grabs').getByText('Take it').click();
 
   await expect(getRegion(employeePage, 'My tasks')).toContainText('Descale the kettle');
-  await expect(colleaguePage.getByText('Descale the kettle')).toBeHidden();
+  await expect(getVisibleText(colleaguePage, 'Descale the kettle')).toBeHidden();
 });
 
 test("each of a manager's counts opens its list", async ({ team, device }) => {
@@ -93,6 +93,6 @@ test("the owner's getting-started card tracks progress until dismissed", async (
   await card.getByRole('button', { name: 'Dismiss' }).click();
   await restart(page);
 
-  await expect(page.getByText('No open tasks')).toBeVisible();
+  await expect(getVisibleText(page, 'No open tasks')).toBeVisible();
   await expect(card).toBeHidden();
 });

@@ -1,4 +1,4 @@
-import { expect, getButton, newEmail, test } from './support';
+import { expect, getButton, getVisibleText, newEmail, test } from './support';
 
 test('New workspace', async ({ device }) => {
   const page = await device({ email: newEmail() });
@@ -7,8 +7,8 @@ test('New workspace', async ({ device }) => {
   await page.getByLabel('Your name').fill('Olivia Hart');
   await getButton(page, 'Create workspace').click();
 
-  await expect(page.getByText('No open tasks')).toBeVisible();
+  await expect(getVisibleText(page, 'No open tasks')).toBeVisible();
   await expect(page.getByText(/^No shift/).first()).toBeVisible();
   await page.getByRole('navigation').getByRole('link', { name: 'More' }).click();
-  await expect(page.getByText('Owner · Cafe A')).toBeVisible();
+  await expect(getVisibleText(page, 'Owner · Cafe A')).toBeVisible();
 });

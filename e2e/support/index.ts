@@ -1,6 +1,6 @@
 export { getDeadline } from './deadlines';
 export { goOffline, goOnline, restart } from './device';
 export { expect, test } from './fixtures';
-export { getButton, getLink, selectMenuItem } from './locators';
+export { getButton, getLink, getVisibleText, selectMenuItem } from './locators';
 export { signIn } from './signIn';
 export { newEmail, ZONE } from './team';
