@@ -33,6 +33,11 @@ describe('formatNotice', () => {
     expect(formatInEnglish(kind, { count }).title).toBe(expected);
   });
 
+  it('uses Spanish quotation marks in Spanish', () => {
+    const notice = { kind: 'task_commented', details: { text: 'Sin jabón' } };
+    expect(formatNotice(notice, 'Maya', createFormatter('es')).body).toBe('«Sin jabón»');
+  });
+
   const shift = {
     startAt: '2027-01-05T08:00:00Z',
     endAt: '2027-01-05T16:00:00Z',

@@ -20,6 +20,8 @@ export interface NoticeText {
   body: string;
 }
 
+const quotationMarks: Record<Language, [string, string]> = { en: ['“', '”'], es: ['«', '»'] };
+
 function formatNoticeDate({ kind, details }: Notice, formatter: DateFormatter): string | undefined {
   const { deadline, startAt, endAt, startDay, endDay, count = 1 } = details;
   if (startDay && endDay) return formatter.dayRange(startDay, endDay);
@@ -39,7 +41,9 @@ export function formatNotice(
   const { language } = formatter;
   const { title: subject, text, count = 0 } = notice.details;
   const actor = actorName ?? fallbackActorNames[language];
-  const bodyParts = [subject, formatNoticeDate(notice, formatter), text && `“${text}”`];
+  const [openingMark, closingMark] = quotationMarks[language];
+  const quotedText = text && openingMark + text + closingMark;
+  const bodyParts = [subject, formatNoticeDate(notice, formatter), quotedText];
   return {
     title: titleFormatters[language][notice.kind]({ actor, count }),
     body: bodyParts
