@@ -41,6 +41,17 @@ describe('what an employee receives', () => {
     expect(JSON.stringify(changes)).not.toMatch(/private|@/);
   });
 
+  it('includes only their own notification settings', async () => {
+    const { ana, ben } = await createTeam(server);
+    const settings = { mutedNotices: ['task_assigned'], mailNotices: false };
+    await ben.edit('member', ben.id, settings);
+    const pullBenAs = async (viewer) =>
+      (await viewer.pull()).changes.member.find(({ id }) => id === ben.id);
+
+    expect(await pullBenAs(ben)).toMatchObject(settings);
+    expect(await pullBenAs(ana)).toMatchObject({ mutedNotices: [], mailNotices: true });
+  });
+
   it('follows a reassignment, with the task’s checklist and request', async () => {
     const { manager, ana, ben } = await createTeam(server);
     const requestId = await manager.create('clientRequest', { clientName: 'Client' });

@@ -2,7 +2,7 @@ import { type Entity, entityNames, type Role, type Window } from '@crewlark/core
 import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { type Db, query, queryAfresh, queryOne } from '../query';
 import { isoText, tables } from '../tables';
-import { canLeaveView, fieldsFor, privateEntities, sees, type Viewer } from './views';
+import { canLeaveView, privateEntities, sees, selectVisibleFields, type Viewer } from './views';
 import { followsTasks, type HeldTasks, inWindow } from './window';
 
 /** What a pull reads, in this order. */
@@ -79,7 +79,7 @@ function selectSlice(viewer: Viewer, entity: Entity, selection: Selection & Rang
           WHERE t.workspace_id = ${viewer.workspaceId} AND ${where}
             ${after ? sql`AND (${key}, t.id) > (${after[0]}, ${after[1]})` : empty}
           ORDER BY ${key}, t.id LIMIT ${limit}) t,
-         LATERAL (SELECT ${fieldsFor(viewer, entity)}) r
+         LATERAL (SELECT ${selectVisibleFields(viewer, entity)}) r
     OFFSET 0`;
   return sql`
     SELECT count(*)::integer, coalesce(max(end_offset), 0)::integer AS "byteCount",

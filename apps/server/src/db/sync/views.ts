@@ -77,10 +77,18 @@ export function sees(viewer: Viewer, entity: Entity): Sql {
 export const canLeaveView = (entity: Entity): boolean =>
   ['task', 'clientRequest', 'shift', ...taskBelongings].includes(entity);
 
-const memberWithoutToken = selectFields(tables.member.columns, ['pushToken']);
+const publicMemberFields = selectFields(tables.member.columns, [
+  'pushToken',
+  'mutedNotices',
+  'mailNotices',
+]);
 
-/** Selects the row aliased `t` as this viewer receives it. */
-export const fieldsFor = (viewer: Viewer, entity: Entity): Sql =>
-  entity === 'member'
-    ? sql`${memberWithoutToken}, CASE WHEN t.id = ${viewer.memberId} THEN t.push_token END AS "pushToken"`
-    : tables[entity].fields;
+/** Selects the row aliased `t`. Other members' notification settings are replaced by defaults. */
+export function selectVisibleFields(viewer: Viewer, entity: Entity): Sql {
+  if (entity !== 'member') return tables[entity].fields;
+  const isViewer = sql`t.id = ${viewer.memberId}`;
+  return sql`${publicMemberFields},
+    CASE WHEN ${isViewer} THEN t.push_token END AS "pushToken",
+    CASE WHEN ${isViewer} THEN t.muted_notices ELSE '{}' END AS "mutedNotices",
+    CASE WHEN ${isViewer} THEN t.mail_notices ELSE true END AS "mailNotices"`;
+}
