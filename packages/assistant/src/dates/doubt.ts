@@ -1,4 +1,5 @@
 import type { Span } from '../text/span';
+import { dayPartIn } from './clock';
 
 /** "At 5 tomorrow" and "at 5 call the bank" give a time; "at 5 Mill Lane" and "5 boxes" do not. */
 function countsSomething({ followOn }: Span): boolean {
@@ -6,6 +7,15 @@ function countsSomething({ followOn }: Span): boolean {
   if (!next || /^\d/.test(next)) return false;
   if (followOn.startsWith('countedThing')) return true;
   return followOn.lexicon.isFreeWord(next) && !followOn.startsWith('verb');
+}
+
+/** The 3 in "drain 3 tomorrow" numbers the noun before it. In "drain 3 tonight" it is an hour. */
+function isItemNumber({ inside, leadIn, after }: Span): boolean {
+  const previousWord = leadIn.tokens.at(-1)?.word;
+  if (!previousWord || !inside.find('bareNumber', 'whole')) return false;
+  return (
+    leadIn.lexicon.isFreeWord(previousWord) && !dayPartIn(after.slice(0, 3).text, after.lexicon)
+  );
 }
 
 /**
@@ -26,7 +36,8 @@ export function isMeantAsDate(span: Span, sureDates: readonly Span[]): boolean {
   if (inside.find('bareDay', 'whole')) return true;
   // In "una mesa para ocho", the number is a quantity.
   if (inside.find('bareNumber', 'whole') && leadIn.endsWith('quantityLead')) return false;
-  return follows || leadIn.endsWith('timeLead') || (precedes && !leadIn.endsWith('amountLead'));
+  if (follows || leadIn.endsWith('timeLead')) return true;
+  return precedes && !leadIn.endsWith('amountLead') && !isItemNumber(span);
 }
 
 export const isDoubtful = ({ inside }: Span): boolean =>

@@ -3,7 +3,7 @@ import type { Scene } from '../proposals/scene';
 import type { Phrase } from '../text/phrase';
 import { readGroupChange, readNewGroup } from './groups';
 import { readRequestChange } from './requests/change';
-import { readReportedRequest, readStatedRequest } from './requests/create';
+import { readNewClientRequest, readReportedRequest, readStatedRequest } from './requests/create';
 import { readShift } from './shifts';
 import { readTaskChange, readUnnamedTaskChange } from './tasks/change';
 import { readDelegatedTask } from './tasks/delegated';
@@ -19,6 +19,7 @@ const readers: ((clause: Phrase, scene: Scene) => VoiceAction[])[] = [
   readGroupChange,
   readShift,
   readRequestChange,
+  readNewClientRequest,
   readTaskChange,
   readUnnamedTaskChange,
   readReportedRequest,

@@ -11,10 +11,16 @@ const isAsserted = ({ leadIn }: Span): boolean =>
 const isReported = (span: Span): boolean =>
   isAsserted(span) && !span.followOn.startsWith('otherObject');
 
+/** "Ya está" means done, except before a gerund: "ya está planchando los manteles". */
+const isProgressiveAuxiliary = ({ inside, followOn }: Span): boolean =>
+  inside.endsWith('copula') &&
+  followOn.with(plainTokens(followOn.tokens)).startsWith('ongoingForm');
+
 /** The status that a phrase gives its `@task` or `@request`. */
 export function readStatus(phrase: Phrase): 'in_progress' | 'done' | 'cancelled' | undefined {
   if (phrase.affirms('cancelled')) return 'cancelled';
-  if (phrase.findAll('done').some(isReported)) return 'done';
+  const doneSpans = phrase.findAll('done').filter((span) => !isProgressiveAuxiliary(span));
+  if (doneSpans.some(isReported)) return 'done';
   return phrase.findAll('started').some(isReported) ? 'in_progress' : undefined;
 }
 

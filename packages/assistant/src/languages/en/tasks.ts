@@ -289,6 +289,7 @@ export const cues = {
     | <is> [all | now] (clean | tidy | empty | clear | dry)
     | (have | has | <is> | just | already | got the _ [_]) (cut | put | set | run)
     | ran`,
+  copula: `<is>`,
   ongoingForm: `<is> [now | just | already | currently | busy | still | out | there | outside
         | upstairs | downstairs]+ (being *ed | *ing)`,
 };

@@ -241,5 +241,6 @@ export const cues = {
     | (esta | estan) [ya] (*o | *a | *os | *as)
     | ^ (*e | *i) | @member *o | *uesto | *uesta | *uestos | *uestas | *uelto | *uelta | *scrito
     | impreso | impresa | *bierto`,
+  copula: `<is>`,
   ongoingForm: `*ando | *iendo`,
 };

@@ -67,3 +67,9 @@ export function readReportedRequest(clause: Phrase, scene: Scene): VoiceAction[]
     );
   });
 }
+
+/** "A customer called Ann Lee rang…" introduces a new client, even if it mentions a task's words. */
+export function readNewClientRequest(clause: Phrase, scene: Scene): VoiceAction[] {
+  const introducesClient = clause.has('clientLabel') && clause.has('gotInTouch');
+  return introducesClient ? readReportedRequest(clause, scene) : [];
+}

@@ -4,6 +4,11 @@ import { parseLabelled } from '../../test/fixture';
 test.each([
   [
     'en',
+    'a customer called Ann Lee rang she wants her towels dyed by Friday',
+    { clientName: 'Ann Lee', description: 'Her towels dyed', dueAt: '2027-05-14T23:59' },
+  ],
+  [
+    'en',
     'mr ellis rang he wants the late dinner his number is 07700 900312',
     { clientName: 'Mr Ellis', description: 'The late dinner', clientPhone: '07700 900312' },
   ],

@@ -65,6 +65,7 @@ test.each([
   ['es', 'Marca regar las macetas como hecha.', 'done'],
   ['es', 'Regué las macetas esta mañana.', 'done'],
   ['es', 'inaki esta regando las macetas', 'in_progress'],
+  ['es', 'Iñaki ya está regando las macetas', 'in_progress'],
   ['es', 'Ya no hace falta regar las macetas.', 'cancelled'],
 ])('%s: sets the status from: %s', (language, transcript, status) => {
   expect(parseLabelled(language, transcript)).toEqual([

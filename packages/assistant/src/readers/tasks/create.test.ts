@@ -125,3 +125,12 @@ test.each([
 ])('%s: completes the title with the missing item', (language, transcript, title) => {
   expect(parseLabelled(language, transcript)).toMatchObject([{ title }]);
 });
+
+test.each([
+  ['en', 'create a task unblock drain 3 tomorrow', 'Unblock drain 3'],
+  ['es', 'crea una tarea desatascar el desagüe 3 mañana', 'Desatascar el desagüe 3'],
+])('%s: keeps a number between a noun and a day in the title', (language, transcript, title) => {
+  expect(parseLabelled(language, transcript)).toMatchObject([
+    { title, deadline: '2027-05-13T23:59' },
+  ]);
+});
