@@ -9,7 +9,7 @@ import {
   scopes,
 } from '@crewlark/core';
 import sql, { join, type Sql } from 'sql-template-tag';
-import { type Db, query } from '../query';
+import { type Db, query, queryOne } from '../query';
 import { tables } from '../tables';
 
 const everyRow = (): Sql => sql`true`;
@@ -44,7 +44,7 @@ const scopeConditions: Record<Scope, (keys: string[]) => Sql> = {
 };
 
 /** Rows by id, and scopes by key. */
-export type Wanted = Partial<Record<Entity | Scope, Set<string>>>;
+export type RowKeys = Partial<Record<Entity | Scope, Set<string>>>;
 
 export interface StoredRow {
   entity: Entity;
@@ -52,19 +52,24 @@ export interface StoredRow {
   editTimes: EditTimes;
 }
 
-/** Loads all that is wanted in one statement. */
-export function loadRows(db: Db, workspaceId: string, wanted: Wanted): Promise<StoredRow[]> {
-  const select = (entity: Entity, condition: Sql): Sql =>
+/** Loads the rows under `keys` in one statement, as one JSON value, which is cheaper to parse. */
+export async function loadRows(db: Db, workspaceId: string, keys: RowKeys): Promise<StoredRow[]> {
+  const selectRows = (entity: Entity, condition: Sql): Sql =>
     sql`SELECT ${entity}::text AS entity, edit_times AS "editTimes", ${tables[entity].json} AS row
         FROM ${tables[entity].name} t WHERE workspace_id = ${workspaceId} AND ${condition}`;
 
   const byId = entityNames.flatMap((entity) =>
-    wanted[entity] ? select(entity, sql`id = ANY(${[...wanted[entity]]})`) : [],
+    keys[entity] ? selectRows(entity, sql`id = ANY(${[...keys[entity]]})`) : [],
   );
   const byScope = scopeNames.flatMap((scope) =>
-    wanted[scope] ? select(scopes[scope].entity, scopeConditions[scope]([...wanted[scope]])) : [],
+    keys[scope] ? selectRows(scopes[scope].entity, scopeConditions[scope]([...keys[scope]])) : [],
   );
-  return query<StoredRow>(db, join([...byId, ...byScope], ' UNION ALL '));
+  const { rows } = await queryOne<{ rows: StoredRow[] }>(
+    db,
+    sql`SELECT coalesce(json_agg(stored), '[]') AS rows
+        FROM (${join([...byId, ...byScope], ' UNION ALL ')}) stored`,
+  );
+  return rows;
 }
 
 export interface Receipt {

@@ -1,4 +1,5 @@
 import { type Entity, entityNames, groupBy, type Write } from '@crewlark/core';
+import memoize from 'lodash/memoize.js';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import { type Db, query } from '../query';
 import { foldedColumns } from '../records/foldedColumns';
@@ -12,26 +13,35 @@ export interface Lock {
   stamp: string;
 }
 
-function upsert({ stamp }: Lock, entity: Entity, writes: Write[]): Sql {
+/** The parts of an entity's upsert that are the same for every write. */
+const getUpsertParts = memoize((entity: Entity) => {
+  const columnNames = [
+    'stamp',
+    'edit_times',
+    ...tables[entity].columns.map(([, column]) => column),
+    ...foldedColumns(entity).map(([column]) => column),
+  ];
+  return {
+    columnList: raw(columnNames.map((column) => `"${column}"`).join()),
+    assignments: raw(columnNames.map((column) => `"${column}" = excluded."${column}"`).join()),
+    emptyRecord: Object.fromEntries(columnNames.map((column) => [column, null])),
+  };
+});
+
+function buildUpsert({ stamp }: Lock, entity: Entity, writes: Write[]): Sql {
   const { name, columns } = tables[entity];
+  const { columnList, assignments, emptyRecord } = getUpsertParts(entity);
   const folded = foldedColumns(entity);
   const records = writes.map(({ row, editTimes }) => {
-    const record: Record<string, unknown> = { stamp, edit_times: editTimes };
+    const record: Record<string, unknown> = { ...emptyRecord, stamp, edit_times: editTimes };
     for (const [field, column] of columns) record[column] = row?.[field as keyof typeof row];
     for (const [column, fill] of folded) record[column] = row && fill(row);
     return record;
   });
-  const names = [
-    'stamp',
-    'edit_times',
-    ...columns.map(([, column]) => `"${column}"`),
-    ...folded.map(([column]) => column),
-  ];
-  const updates = names.map((column) => `${column} = excluded.${column}`);
-  return sql`INSERT INTO ${name} (${raw(names.join())})
-             SELECT ${raw(names.join())}
+  return sql`INSERT INTO ${name} (${columnList})
+             SELECT ${columnList}
              FROM json_populate_recordset(NULL::${name}, ${JSON.stringify(records)})
-             ON CONFLICT (workspace_id, id) DO UPDATE SET ${raw(updates.join())}`;
+             ON CONFLICT (workspace_id, id) DO UPDATE SET ${assignments}`;
 }
 
 function removal({ workspaceId, stamp }: Lock, entity: Entity, writes: Write[]): Sql[] {
@@ -56,7 +66,7 @@ export async function saveWrites(lock: Lock, writes: Write[], receipts: Receipt[
   const parts = receipts.length > 0 ? [insertReceipts(lock, receipts)] : [];
   for (const entity of entityNames) {
     const [upserts, removals] = [kept.get(entity), removed.get(entity)];
-    if (upserts) parts.push(upsert(lock, entity, upserts));
+    if (upserts) parts.push(buildUpsert(lock, entity, upserts));
     if (removals) parts.push(...removal(lock, entity, removals));
   }
   if (parts.length === 0) return;
