@@ -28,7 +28,7 @@ function employeeSeesTask({ workspaceId, memberId }: Viewer, task: Sql): Sql {
     sql`(SELECT true FROM task relative
          WHERE relative.workspace_id = ${workspaceId} AND ${relation} AND ${isTheirs(raw('relative'))}
          LIMIT 1)`;
-  // The null check skips the parent lookup, which scans the workspace while statistics are stale.
+  // The null check saves the parent lookup for a task that has no parent.
   return sql`(${isTheirs(task)}
     OR (${task}.parent_task_id IS NOT NULL
         AND ${hasRelative(sql`relative.id = ${task}.parent_task_id`)})
