@@ -48,6 +48,7 @@ export * from './entities/template';
 export * from './entities/voiceCommand';
 export * from './entities/workspace';
 export * from './limits';
+export * from './memoize';
 export * from './monitoring/attention';
 export * from './monitoring/onboarding';
 export * from './monitoring/ownWork';

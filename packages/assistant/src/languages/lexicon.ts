@@ -1,5 +1,5 @@
+import { memoizeByKey } from '@crewlark/core';
 import { compileList, compilePattern, type Notation, compileVocabulary } from '../text/notation';
-import { remembering } from '../text/remembering';
 import type { cues } from './en';
 import * as remarks from './en/remarks';
 
@@ -83,7 +83,7 @@ export class Lexicon {
   #vocabulary?: RegExp;
   readonly #workStems: ReadonlySet<string>;
   readonly #synonymStems: readonly ReadonlySet<string>[];
-  readonly #patternsOf = remembering<Cue, Partial<Record<Anchor, RegExp>>>(() => ({}));
+  readonly #patternsOf = memoizeByKey<Cue, Partial<Record<Anchor, RegExp>>>(() => ({}));
 
   constructor(readonly words: Words) {
     this.spellings = new Map(Object.entries(words.spellings));

@@ -1,6 +1,5 @@
-import { fold } from '@crewlark/core';
+import { fold, memoizeByKey } from '@crewlark/core';
 import type { Lexicon } from '../languages/lexicon';
-import { remembering } from '../text/remembering';
 import { likeness, getSimilarity, soundOf, WordForms } from './likeness';
 
 export interface Entry {
@@ -25,22 +24,22 @@ const wordShape = /\p{L}+(?:'(?!s\b)\p{L}+)*|'s|\d+(?:st|nd|rd|th)?/gu;
 /** Names or titles, indexed by word, so that a word heard is compared with few others. */
 export class Catalogue {
   readonly #words = new Map<string, WrittenWord>();
-  readonly #withFirstSound = remembering<string, WrittenWord[]>(() => []);
-  readonly #startingLike = remembering((start: string) =>
+  readonly #withFirstSound = memoizeByKey<string, WrittenWord[]>(() => []);
+  readonly #startingLike = memoizeByKey((start: string) =>
     this.#withFirstSound(soundOf(start).charAt(0)),
   );
 
   readonly #options: Required<CatalogueOptions>;
 
-  readonly getForms = remembering((word: string) => new WordForms(word, this.#options.stem));
+  readonly getForms = memoizeByKey((word: string) => new WordForms(word, this.#options.stem));
 
   /** A memoized comparison of a transcript's word with the catalogue's words. */
-  readonly getComparer = remembering((heard: WordForms) =>
-    remembering((written: WordForms) => this.#options.compare(heard, written)),
+  readonly getComparer = memoizeByKey((heard: WordForms) =>
+    memoizeByKey((written: WordForms) => this.#options.compare(heard, written)),
   );
 
   /** The entries that hold this word, or one close to it. */
-  readonly entriesWith = remembering((word: string) =>
+  readonly entriesWith = memoizeByKey((word: string) =>
     this.#startingLike(word.slice(0, 3))
       .filter((written) => this.#options.compare(this.getForms(word), written) >= likeness.close)
       .flatMap((written) => written.entries),

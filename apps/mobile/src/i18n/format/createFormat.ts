@@ -7,6 +7,7 @@ import {
   HOUR,
   type Instant,
   type Language,
+  memoizeByKey,
   MINUTE,
   timeBetween,
   timeOf as zonedTimeOf,
@@ -15,7 +16,6 @@ import {
 import type { TFunction } from 'i18next';
 import { type AmountWords, amountWords } from './amounts';
 import { type DayWords, dayWords } from './days';
-import { remembered } from './remembered';
 
 /** Words for times and amounts, in the user's language and the workspace's time zone. */
 export interface Format extends Calendar, DayWords, AmountWords {
@@ -59,9 +59,10 @@ export function createFormat(t: TFunction, { abroad, ...settings }: Settings): F
   const days = dayWords(t, language, today);
   const amounts = amountWords(t, language);
 
-  const dayOf = remembered((instant) => zonedDayOf(instant, timezone));
-  const timeOf = remembered((instant) => zonedTimeOf(instant, timezone));
-  const wallTime = remembered((time) => {
+  // Zone arithmetic and date patterns are too slow to repeat for every row of a long list.
+  const dayOf = memoizeByKey((instant: Instant) => zonedDayOf(instant, timezone));
+  const timeOf = memoizeByKey((instant: Instant) => zonedTimeOf(instant, timezone));
+  const wallTime = memoizeByKey((time: WallTime) => {
     if (uses24Hours) return time;
     const hour = Number(time.slice(0, 2));
     return t(hour < 12 ? 'format.am' : 'format.pm', { time: `${hour % 12 || 12}${time.slice(2)}` });

@@ -1,10 +1,9 @@
-import { type Day, type Language, plusDays, type Weekday } from '@crewlark/core';
+import { type Day, type Language, memoizeByKey, plusDays, type Weekday } from '@crewlark/core';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
-import { remembered } from './remembered';
 
 const locales = { en: enUS, es };
 
@@ -41,12 +40,12 @@ export function dayWords(t: TFunction, language: Language, today: Day): DayWords
     return capitalised(format(parseISO(day), pattern, { locale }));
   }
 
-  const date = remembered((day) => spell(day, 'date'));
+  const date = memoizeByKey((day: Day) => spell(day, 'date'));
 
   return {
     date,
     day: (day) => nearDays[day] ?? date(day),
-    shortDate: remembered((day) => spell(day, 'short')),
+    shortDate: memoizeByKey((day: Day) => spell(day, 'short')),
     dayRange(from, to) {
       if (from === to) return date(from);
       return sameMonth(from, to)
@@ -55,6 +54,6 @@ export function dayWords(t: TFunction, language: Language, today: Day): DayWords
     },
     weekday: (weekday, width = 'abbreviated') =>
       capitalised(locale.localize.day(weekday, { width })),
-    month: remembered((month) => spell(`${month}-01`, 'month')),
+    month: memoizeByKey((month) => spell(`${month}-01`, 'month')),
   };
 }
